@@ -1,0 +1,21 @@
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+// A .test.ts file tests logic in plain Node. A .test.tsx file renders screens, once per platform.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+    },
+    ...['ios', 'android'].map((platform) => ({
+      ...sharedConfig,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    })),
+  ],
+};

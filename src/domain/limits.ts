@@ -1,0 +1,25 @@
+export const MAX_PORTFOLIO_COUNT = 50;
+
+// Per portfolio.
+export const MAX_GRANDCHILD_COUNT = 20;
+export const MAX_PLAN_COUNT = 300;
+export const MAX_SECURITY_COUNT = 30;
+export const MAX_AMOUNT_CHANGE_COUNT = 1000;
+
+export const MAX_PORTFOLIO_NAME_LENGTH = 40;
+export const MAX_GRANDCHILD_NAME_LENGTH = 30;
+export const MAX_NOTE_LENGTH = 40;
+export const MAX_SECURITY_NAME_LENGTH = 120;
+
+export const MIN_AMOUNT_CENTS = 100;
+export const MAX_AMOUNT_CENTS = 10_000_000;
+
+export const MIN_DATE = '1990-01-01';
+export const MAX_DATE = '2100-12-31';
+/** Applies when a start date is entered or changed, not to stored or imported plans. */
+export const MAX_START_AGE_YEARS = 10;
+
+export const MAX_QR_CODE_BYTES = 2000;
+export const MAX_PASTED_TEXT_LENGTH = 64 * 1024;
+export const MAX_INFLATED_PAYLOAD_BYTES = 256 * 1024;
+export const MAX_BACKUP_BYTES = 5 * 1024 * 1024;
