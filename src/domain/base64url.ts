@@ -1,0 +1,12 @@
+export function encodeBase64Url(bytes: Uint8Array): string {
+  const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+  return btoa(binary).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+}
+
+/** `text` must contain only base64url characters. A last character that completes no byte is ignored. */
+export function decodeBase64Url(text: string): Uint8Array {
+  const wholeBytesText = text.length % 4 === 1 ? text.slice(0, -1) : text;
+  const base64 = wholeBytesText.replaceAll('-', '+').replaceAll('_', '/');
+  const binary = atob(base64.padEnd(Math.ceil(base64.length / 4) * 4, '='));
+  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+}

@@ -1,0 +1,17 @@
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function listUnique<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+/** Replaces the entry that has the id of `item`, or appends `item`. */
+export function upsertById<Item extends { id: string }>(
+  items: readonly Item[],
+  item: Item,
+): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map((entry) => (entry.id === item.id ? item : entry))
+    : [...items, item];
+}

@@ -1,0 +1,13 @@
+import type { Totals } from './valuation';
+
+export type GainDirection = 'gain' | 'loss' | 'neutral';
+
+export function getGainDirection(gainCents: number): GainDirection {
+  if (gainCents === 0) return 'neutral';
+  return gainCents > 0 ? 'gain' : 'loss';
+}
+
+/** Returns null when nothing was paid in. */
+export function getGainRatio({ gainCents, paidInCents }: Totals): number | null {
+  return paidInCents === 0 ? null : gainCents / paidInCents;
+}

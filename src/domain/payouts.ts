@@ -1,0 +1,46 @@
+import type { IsoDate } from './iso-date';
+import type { Plan } from './plan';
+import { roundUnits, type Purchase } from './purchases';
+import { findFxRate, findPointOnOrAfter, type Quotes } from './quotes';
+
+/** Units that are held from the close of `priceDate`. */
+export type Lot = { priceDate: IsoDate; units: number };
+
+export type PlanPayouts = { paidOutCents: number; reinvestedLots: Lot[] };
+
+/** Returns a running total of `lots` that must be queried with ascending dates. */
+function createUnitCounter(lots: readonly Lot[]): (beforeDate: IsoDate) => number {
+  let lotIndex = 0;
+  let units = 0;
+  return (beforeDate) => {
+    while (lotIndex < lots.length && lots[lotIndex]!.priceDate < beforeDate) {
+      units += lots[lotIndex]!.units;
+      lotIndex += 1;
+    }
+    return units;
+  };
+}
+
+/** Units held before an ex-date earn its distribution, reinvested units included. */
+export function computePayouts(plan: Plan, purchases: Purchase[], quotes: Quotes): PlanPayouts {
+  const payouts: PlanPayouts = { paidOutCents: 0, reinvestedLots: [] };
+  const countPurchasedUnits = createUnitCounter(purchases);
+  const countReinvestedUnits = createUnitCounter(payouts.reinvestedLots);
+
+  for (const { date, amountPerUnit } of quotes.distributions) {
+    const payout = (countPurchasedUnits(date) + countReinvestedUnits(date)) * amountPerUnit;
+    const point = findPointOnOrAfter(quotes.points, date);
+    const fxRate = findFxRate(quotes, date);
+    if (payout === 0 || !point || fxRate === undefined) continue;
+
+    if (plan.reinvestsDistributions) {
+      payouts.reinvestedLots.push({
+        priceDate: point.date,
+        units: roundUnits(payout / point.close),
+      });
+    } else {
+      payouts.paidOutCents += Math.round(payout * fxRate * 100);
+    }
+  }
+  return payouts;
+}

@@ -1,0 +1,118 @@
+import * as z from 'zod';
+
+import { listUnique, sumBy } from './collections';
+import { PORTFOLIO_CURRENCIES } from './currency';
+import { isoDateSchema } from './iso-date';
+import {
+  MAX_AMOUNT_CHANGE_COUNT,
+  MAX_GRANDCHILD_COUNT,
+  MAX_GRANDCHILD_NAME_LENGTH,
+  MAX_PLAN_COUNT,
+  MAX_PORTFOLIO_NAME_LENGTH,
+  MAX_SECURITY_COUNT,
+  MAX_SECURITY_NAME_LENGTH,
+} from './limits';
+import { planSchema, type Plan } from './plan';
+import { SYMBOL_PATTERN } from './security-identifiers';
+import { createTextSchema, isSameName } from './text';
+
+export const portfolioNameSchema = createTextSchema(MAX_PORTFOLIO_NAME_LENGTH);
+export const grandchildNameSchema = createTextSchema(MAX_GRANDCHILD_NAME_LENGTH);
+
+const grandchildSchema = z.object({
+  id: z.string().min(1),
+  name: grandchildNameSchema,
+  plans: z.array(planSchema),
+});
+
+export type Grandchild = z.infer<typeof grandchildSchema>;
+
+export type PortfolioLimit =
+  'grandchild_limit' | 'plan_limit' | 'security_limit' | 'amount_change_limit';
+
+export function listPlans(grandchildren: readonly Grandchild[]): Plan[] {
+  return grandchildren.flatMap((grandchild) => grandchild.plans);
+}
+
+export function listSymbols(plans: readonly Plan[]): string[] {
+  return listUnique(plans.map((plan) => plan.symbol));
+}
+
+export function findExceededLimit(grandchildren: readonly Grandchild[]): PortfolioLimit | null {
+  const plans = listPlans(grandchildren);
+  const amountChangeCount = sumBy(plans, (plan) => plan.amountChanges.length);
+  if (grandchildren.length > MAX_GRANDCHILD_COUNT) return 'grandchild_limit';
+  if (plans.length > MAX_PLAN_COUNT) return 'plan_limit';
+  if (listSymbols(plans).length > MAX_SECURITY_COUNT) return 'security_limit';
+  if (amountChangeCount > MAX_AMOUNT_CHANGE_COUNT) return 'amount_change_limit';
+  return null;
+}
+
+export function findGrandchildByName(
+  grandchildren: readonly Grandchild[],
+  name: string,
+): Grandchild | undefined {
+  return grandchildren.find((grandchild) => isSameName(grandchild.name, name));
+}
+
+function hasUniqueNames(grandchildren: Grandchild[]): boolean {
+  return grandchildren.every(
+    (grandchild) => findGrandchildByName(grandchildren, grandchild.name) === grandchild,
+  );
+}
+
+/** The one schema for the editors, storage, share links and backups. */
+export const portfolioSchema = z
+  .object({
+    id: z.string().min(1),
+    /** Identifies the portfolio across devices. */
+    shareId: z.guid(),
+    name: portfolioNameSchema,
+    currency: z.enum(PORTFOLIO_CURRENCIES),
+    origin: z.enum(['own', 'imported']),
+    revision: z.int().min(1),
+    updatedAt: z.iso.datetime(),
+    /** The latest version that this device sent or received. */
+    lastShare: z.object({ date: isoDateSchema, revision: z.int().min(1) }).nullable(),
+    /** By symbol. Stored with the portfolio, so that names show before any price has loaded. */
+    securityNames: z.record(
+      z.string().regex(SYMBOL_PATTERN),
+      createTextSchema(MAX_SECURITY_NAME_LENGTH),
+    ),
+    /** The array order is the sort order. */
+    grandchildren: z
+      .array(grandchildSchema)
+      .refine((grandchildren) => findExceededLimit(grandchildren) === null, {
+        error: 'grandchildren exceeds a portfolio limit',
+        abort: true,
+      })
+      .refine(hasUniqueNames, 'grandchild names must be unique'),
+  })
+  .refine(
+    ({ grandchildren, securityNames }) =>
+      listPlans(grandchildren).every((plan) => plan.symbol in securityNames),
+    'securityNames must have an entry for every plan symbol',
+  );
+
+/** The schema rejects the origin 'demo', so the demo can be neither stored nor imported. */
+export type Portfolio = Omit<z.infer<typeof portfolioSchema>, 'origin'> & {
+  origin: 'own' | 'imported' | 'demo';
+};
+
+export function getSecurityName(portfolio: Portfolio, symbol: string): string {
+  return portfolio.securityNames[symbol] ?? symbol;
+}
+
+export type PlanLocation = { plan: Plan; grandchild: Grandchild; grandchildIndex: number };
+
+export function findPlan(portfolio: Portfolio, planId: string): PlanLocation | undefined {
+  for (const [grandchildIndex, grandchild] of portfolio.grandchildren.entries()) {
+    const plan = grandchild.plans.find(({ id }) => id === planId);
+    if (plan) return { plan, grandchild, grandchildIndex };
+  }
+  return undefined;
+}
+
+export function hasUnsharedChanges({ origin, revision, lastShare }: Portfolio): boolean {
+  return origin === 'own' && lastShare !== null && revision > lastShare.revision;
+}
