@@ -1,0 +1,66 @@
+import * as z from 'zod';
+
+import { addCalendarDays, type IsoDate } from '@/domain/iso-date';
+
+import { isKnownQuoteUnit } from './quote-units';
+import type { YahooRequest } from './yahoo-request';
+
+const optionalTextSchema = z.string().optional().catch(undefined);
+
+/** The elements are checked where they are read: zod is too slow for 2,500 of them without a JIT. */
+const columnSchema = z.custom<unknown[]>(Array.isArray).nullish();
+
+const metaSchema = z.object({
+  currency: z.string().refine(isKnownQuoteUnit).nullish(),
+  dataGranularity: z.literal('1d'),
+  gmtoffset: z.number(),
+  regularMarketTime: z.number().optional().catch(undefined),
+  currentTradingPeriod: z
+    .object({ regular: z.object({ start: z.number(), end: z.number() }) })
+    .optional()
+    .catch(undefined),
+  longName: optionalTextSchema,
+  shortName: optionalTextSchema,
+  fullExchangeName: optionalTextSchema,
+  exchangeName: optionalTextSchema,
+});
+
+const dividendSchema = z.object({ date: z.number(), amount: z.number().positive() });
+
+const chartSchema = z.object({
+  meta: metaSchema,
+  timestamp: columnSchema,
+  indicators: z.object({ quote: z.array(z.object({ close: columnSchema })) }).optional(),
+  events: z
+    .object({ dividends: z.record(z.string(), dividendSchema.nullable().catch(null)) })
+    .optional()
+    .catch(undefined),
+});
+
+const chartResponseSchema = z
+  .object({ chart: z.object({ result: z.tuple([chartSchema]) }) })
+  .transform((body) => body.chart.result[0]);
+
+export type YahooChart = z.infer<typeof chartSchema>;
+export type YahooChartMeta = YahooChart['meta'];
+
+export function buildChartRequest(
+  symbol: string,
+  from: IsoDate,
+  to: IsoDate,
+): YahooRequest<YahooChart> {
+  // `from` can derive from a plan's start date, so only its year leaves the device.
+  const period1 = toUnixSeconds(`${from.slice(0, 4)}-01-01`);
+  const period2 = toUnixSeconds(addCalendarDays(to, 1));
+  // `range=10y` is a moving window, and `range=max` returns monthly bars.
+  const query = `interval=1d&period1=${period1}&period2=${period2}&events=div`;
+  return {
+    path: `/v8/finance/chart/${encodeURIComponent(symbol)}?${query}`,
+    bodySchema: chartResponseSchema,
+    errorCodesByStatus: { 400: 'no_history', 404: 'not_found' },
+  };
+}
+
+function toUnixSeconds(date: IsoDate): number {
+  return Date.parse(date) / 1000;
+}

@@ -1,0 +1,25 @@
+import type { IsoDate } from '@/domain/iso-date';
+
+import type { YahooChartMeta } from './yahoo-chart-request';
+
+/**
+ * Bars are stamped at the open, which for exchange rates is midnight. `gmtoffset` is the offset at
+ * request time, so a bar from the other half of the year would land an hour before its date.
+ */
+const DAYLIGHT_SAVING_MARGIN_SECONDS = 7200;
+
+/** Returns the date in the exchange's time zone, or null when `timestamp` is not a Unix time. */
+export function getExchangeDate(timestamp: unknown, meta: YahooChartMeta): IsoDate | null {
+  if (typeof timestamp !== 'number') return null;
+  // The row of the latest trade has that trade's time, which can be just before midnight.
+  const margin = timestamp === meta.regularMarketTime ? 0 : DAYLIGHT_SAVING_MARGIN_SECONDS;
+  const localTime = new Date((timestamp + meta.gmtoffset + margin) * 1000);
+  return Number.isNaN(localTime.getTime()) ? null : localTime.toISOString().slice(0, 10);
+}
+
+/** Returns the date whose bar holds a live price instead of a close, or null after the close. */
+export function getOpenTradingDate(meta: YahooChartMeta, now: Date): IsoDate | null {
+  const period = meta.currentTradingPeriod?.regular;
+  if (!period || now.getTime() >= period.end * 1000) return null;
+  return getExchangeDate(period.start, meta);
+}

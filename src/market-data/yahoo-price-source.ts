@@ -1,0 +1,73 @@
+import { toIsoDate, type IsoDate } from '@/domain/iso-date';
+import { getHistoryStartDate, type FxPoint, type PriceHistory } from '@/domain/market-data';
+import { normalizeSecurityQuery, SYMBOL_PATTERN } from '@/domain/security-identifiers';
+
+import { FX_OUTLIER_FACTOR, PRICE_OUTLIER_FACTOR } from './outliers';
+import { PriceSourceError, type PriceSource } from './price-source';
+import { buildChartRequest } from './yahoo-chart-request';
+import { sendRequest } from './yahoo-request';
+import { buildSearchRequest, selectCandidateSymbols } from './yahoo-search';
+import { buildSecurity } from './yahoo-security';
+import { readSeries, type SeriesOptions } from './yahoo-series';
+
+export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
+  async function fetchHistory(symbol: string, options: SeriesOptions): Promise<PriceHistory> {
+    const { from, to } = options;
+    const chart = await sendRequest(fetchUrl, buildChartRequest(symbol, from, to));
+    const series = readSeries(chart, options, new Date());
+    if (!series)
+      throw new PriceSourceError('no_history', `${symbol} has no closes in ${from}..${to}`);
+    const { currency, points, distributions } = series;
+    return { security: buildSecurity(symbol, currency, chart.meta), points, distributions };
+  }
+
+  async function fetchPriceHistory(
+    symbol: string,
+    from: IsoDate,
+    to: IsoDate,
+  ): Promise<PriceHistory> {
+    if (!SYMBOL_PATTERN.test(symbol)) {
+      throw new PriceSourceError(
+        'not_found',
+        `symbol must match ${SYMBOL_PATTERN}, received ${symbol}`,
+      );
+    }
+    return fetchHistory(symbol, { from, to, outlierFactor: PRICE_OUTLIER_FACTOR });
+  }
+
+  async function fetchFxHistory(pair: string, from: IsoDate, to: IsoDate): Promise<FxPoint[]> {
+    const history = await fetchHistory(`${pair}=X`, { from, to, outlierFactor: FX_OUTLIER_FACTOR });
+    return history.points.map(({ date, close }) => ({ date, rate: close }));
+  }
+
+  async function lookupSecurities(isinOrTicker: string): Promise<PriceHistory[]> {
+    const query = normalizeSecurityQuery(isinOrTicker);
+    // An ISIN matches too. Other text, such as an accidental paste, stays on the device.
+    if (!SYMBOL_PATTERN.test(query)) return [];
+
+    const quotes = await sendRequest(fetchUrl, buildSearchRequest(query));
+    const symbols = selectCandidateSymbols(query, quotes);
+    const today = toIsoDate(new Date());
+    const results = await Promise.allSettled(
+      symbols.map((symbol) => fetchPriceHistory(symbol, getHistoryStartDate(today), today)),
+    );
+
+    const matches = results.flatMap((result) =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
+    for (const [index, result] of results.entries()) {
+      if (result.status === 'fulfilled' || isMissingListingError(result.reason)) continue;
+      // A failure must neither read as "no match" nor leave only other funds than the typed one.
+      if (matches.length === 0 || symbols[index] === query) throw result.reason;
+    }
+    return matches;
+  }
+
+  return { lookupSecurities, fetchPriceHistory, fetchFxHistory };
+}
+
+function isMissingListingError(error: unknown): boolean {
+  return (
+    error instanceof PriceSourceError && (error.code === 'not_found' || error.code === 'no_history')
+  );
+}
