@@ -1,11 +1,5 @@
-import {
-  addCalendarDays,
-  compareDates,
-  getEarlierDate,
-  getLaterDate,
-  type IsoDate,
-} from './iso-date';
-import type { Plan } from './plan';
+import { addCalendarDays, getEarlierDate, getLaterDate, type IsoDate } from './iso-date';
+import type { AmountChange, Plan } from './plan';
 import {
   findNextPurchase,
   findNextScheduledDate,
@@ -24,16 +18,36 @@ export type PlanEdit = {
   newAmountCents: number | null;
 };
 
+/** Lists the changes after `date`. A resumption at the replaced amount takes `newAmountCents`. */
+function listLaterChanges(
+  plan: Plan,
+  date: IsoDate,
+  newAmountCents: number | null,
+): AmountChange[] {
+  const laterChanges = plan.amountChanges.filter((change) => change.effectiveDate > date);
+  if (!newAmountCents) return laterChanges;
+  const replacedAmountCents = getUnpausedAmountOn(plan, date);
+  const nextRaise = laterChanges.find(
+    ({ amountCents }) => amountCents > 0 && amountCents !== replacedAmountCents,
+  );
+  return laterChanges.map((change) => {
+    const isResumption =
+      change.amountCents > 0 && (!nextRaise || change.effectiveDate < nextRaise.effectiveDate);
+    return isResumption ? { ...change, amountCents: newAmountCents } : change;
+  });
+}
+
 /** Sets the amount from `effectiveDate` on; zero pauses. Later changes stay in force. */
 export function changeAmount(plan: Plan, effectiveDate: IsoDate, amountCents: number): Plan {
-  const otherChanges = plan.amountChanges.filter(
-    (change) => change.effectiveDate !== effectiveDate,
+  const earlierChanges = plan.amountChanges.filter(
+    (change) => change.effectiveDate < effectiveDate,
   );
-  const planWithoutChange = { ...plan, amountChanges: otherChanges };
-  if (getAmountOn(planWithoutChange, effectiveDate) === amountCents) return planWithoutChange;
-  const amountChanges = [...otherChanges, { effectiveDate, amountCents }].sort((left, right) =>
-    compareDates(left.effectiveDate, right.effectiveDate),
-  );
+  const previousAmountCents = earlierChanges.at(-1)?.amountCents ?? plan.amountCents;
+  const amountChanges = [
+    ...earlierChanges,
+    ...(amountCents === previousAmountCents ? [] : [{ effectiveDate, amountCents }]),
+    ...listLaterChanges(plan, effectiveDate, amountCents),
+  ];
   return { ...plan, amountChanges };
 }
 
@@ -52,7 +66,7 @@ export function needsEffectiveDate(edit: PlanEdit, today: IsoDate): boolean {
   return pastPurchases.length > 0 && (edit.newAmountCents !== null || needsSuccessorPlan(edit));
 }
 
-/** Returns the date of the first purchase that `edit` can still affect; undefined after the end. */
+/** Returns the date from which `edit` affects the next purchase; undefined for an ended plan. */
 export function findNextEffectiveDate(edit: PlanEdit, today: IsoDate): IsoDate | undefined {
   const { dayOfMonth, intervalMonths } = edit.storedPlan;
   const currentPlan = { ...edit.editedPlan, dayOfMonth, intervalMonths };
@@ -60,18 +74,14 @@ export function findNextEffectiveDate(edit: PlanEdit, today: IsoDate): IsoDate |
     findNextPurchase(currentPlan, today)?.date ?? findNextScheduledDate(currentPlan, today);
   if (!nextDate || !needsSuccessorPlan(edit)) return nextDate;
   // The new day applies from the month of the next purchase, so no month is paid twice.
-  const startDate = getLaterDate(`${nextDate.slice(0, 7)}-01`, addCalendarDays(today, 1));
-  return findNextScheduledDate({ ...edit.editedPlan, startDate }, today);
+  return getLaterDate(`${nextDate.slice(0, 7)}-01`, addCalendarDays(today, 1));
 }
 
 /** Applies `edit` from the start. A new amount replaces the first one; later changes stay. */
 export function correctPlan({ editedPlan, newAmountCents }: PlanEdit): Plan {
   if (newAmountCents === null) return editedPlan;
-  const firstDate = findNextScheduledDate(editedPlan, addCalendarDays(editedPlan.startDate, -1));
-  const amountChanges = editedPlan.amountChanges.filter(
-    (change) =>
-      change.amountCents === 0 || change.effectiveDate > (firstDate ?? editedPlan.startDate),
-  );
+  const dayBeforeStart = addCalendarDays(editedPlan.startDate, -1);
+  const amountChanges = listLaterChanges(editedPlan, dayBeforeStart, newAmountCents);
   return { ...editedPlan, amountCents: newAmountCents, amountChanges };
 }
 
@@ -93,9 +103,7 @@ function buildSuccessorPlan(
   id: string,
 ): Plan {
   const isPaused = newAmountCents === null && getAmountOn(editedPlan, startDate) === 0;
-  const laterChanges = editedPlan.amountChanges.filter(
-    (change) => change.effectiveDate > startDate,
-  );
+  const laterChanges = listLaterChanges(editedPlan, startDate, newAmountCents);
   return {
     ...editedPlan,
     id,
@@ -107,20 +115,13 @@ function buildSuccessorPlan(
   };
 }
 
-export type EditTiming = {
-  effectiveDate: IsoDate;
-  /** The last date on which the stored fund, day and interval apply. */
-  previousEndDate: IsoDate;
-};
-
 /** Returns the plans that replace the stored one. Purchases before the edit stay as they were. */
-export function applyPlanEdit(edit: PlanEdit, timing: EditTiming, successorId: string): Plan[] {
+export function applyPlanEdit(edit: PlanEdit, effectiveDate: IsoDate, successorId: string): Plan[] {
   const { editedPlan, newAmountCents } = edit;
-  const { effectiveDate, previousEndDate } = timing;
   if (effectiveDate <= editedPlan.startDate) return [correctPlan(edit)];
   if (needsSuccessorPlan(edit)) {
     return [
-      buildEndedPlan(edit, previousEndDate),
+      buildEndedPlan(edit, addCalendarDays(effectiveDate, -1)),
       buildSuccessorPlan(edit, effectiveDate, successorId),
     ];
   }

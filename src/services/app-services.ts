@@ -1,0 +1,80 @@
+import type { ComponentType } from 'react';
+
+import type { IsoDate } from '@/domain/iso-date';
+import type { PriceSource } from '@/market-data/price-source';
+
+export type KeyValueStorage = {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
+
+export type CryptoService = {
+  createUuid: () => string;
+  hashSha256: (text: string) => Promise<string>;
+};
+
+export type NetworkService = {
+  checkIsOnline(): Promise<boolean>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+};
+
+export type SharedFile = {
+  fileName: string;
+  mimeType: 'image/png' | 'application/json';
+  bytes: Uint8Array<ArrayBuffer>;
+};
+
+export type ShareSheetService = {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+};
+
+export type CameraPermission = 'undetermined' | 'granted' | 'denied';
+
+export type ViewfinderProps = {
+  /** Called repeatedly while a code is in view. */
+  onScan: (text: string) => void;
+  onUnavailable: () => void;
+};
+
+export type ScannerService = {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  openSystemSettings(): Promise<void>;
+  /** Resolves to the texts of the codes in a picture that the user chooses; null on cancel. */
+  scanPicture(): Promise<string[] | null>;
+  Viewfinder: ComponentType<ViewfinderProps>;
+};
+
+export type PickedFile = { byteCount: number; readBytes: () => Promise<Uint8Array> };
+
+export type DatePickerProps = {
+  label: string;
+  value: IsoDate;
+  onChange: (date: IsoDate) => void;
+  /** Called by a dialog when it closes, after any onChange. */
+  onClose: () => void;
+};
+
+export type DatePickerService = {
+  presentation: 'dialog' | 'inline';
+  Picker: ComponentType<DatePickerProps>;
+};
+
+/** Everything that differs between a phone, the browser preview and the tests. */
+export type AppServices = {
+  priceSource: PriceSource;
+  storage: KeyValueStorage;
+  crypto: CryptoService;
+  network: NetworkService;
+  shareSheet: ShareSheetService;
+  scanner: ScannerService;
+  datePicker: DatePickerService;
+  /** Resolves to null on cancel. */
+  pickFile: () => Promise<PickedFile | null>;
+  readClipboard: () => Promise<string>;
+  getFontScale: () => number;
+};

@@ -1,0 +1,51 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { toIsoDate, toLocalDate } from '@/domain/iso-date';
+import { MAX_DATE, MIN_DATE } from '@/domain/limits';
+import { useTheme } from '@/theme/theme-context';
+
+import type { DatePickerProps, DatePickerService } from '../app-services';
+
+const DATE_BOUNDS = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
+
+function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...DATE_BOUNDS,
+      mode: 'date',
+      value: toLocalDate(value),
+      onValueChange: (_event, date) => {
+        onChange(toIsoDate(date));
+        onClose();
+      },
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+/** Wheels reach a date years ago faster than the calendar does, and fit a 320-point screen. */
+function IosDateWheels({ label, value, onChange }: DatePickerProps): ReactNode {
+  const { colorScheme } = useTheme();
+  return (
+    <DateTimePicker
+      {...DATE_BOUNDS}
+      accessibilityLabel={label}
+      mode="date"
+      display="spinner"
+      themeVariant={colorScheme}
+      value={toLocalDate(value)}
+      onValueChange={(_event, date) => onChange(toIsoDate(date))}
+    />
+  );
+}
+
+export const deviceDatePicker: DatePickerService =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: AndroidDateDialog }
+    : { presentation: 'inline', Picker: IosDateWheels };

@@ -1,0 +1,124 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { upsertById } from '@/domain/collections';
+import { buildImportedPortfolio, previewImport } from '@/domain/import-rules';
+import { MAX_PORTFOLIO_COUNT } from '@/domain/limits';
+import {
+  findExceededLimit,
+  portfolioSchema,
+  type Portfolio,
+  type PortfolioLimit,
+} from '@/domain/portfolio';
+import { createRevision } from '@/domain/portfolio-edits';
+import type { Result } from '@/domain/result';
+import { createTaskQueue } from '@/lib/task-queue';
+import type { AppServices } from '@/services/app-services';
+
+import { loadRecords, removeRecord, saveRecord } from './records';
+import type { SessionStore } from './session-store';
+
+const KEY_PREFIX = 'portfolio:';
+
+export type SaveError = PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'write_failed';
+export type SaveResult = Result<Portfolio, SaveError>;
+export type PortfolioEdit = (portfolio: Portfolio) => Portfolio;
+
+/** Every action writes first and changes the state second, so the screens show only what is stored. */
+export type PortfolioState = {
+  /** Sorted by name. */
+  portfolios: Portfolio[];
+  /** False while a stored portfolio is unreadable, so that its securities are unknown. */
+  isComplete: boolean;
+  loadPortfolios: () => Promise<void>;
+  /** Applies `edit` to the stored version of `portfolio`, or to `portfolio` if it is still unsaved. */
+  editPortfolio: (portfolio: Portfolio, edit: PortfolioEdit) => Promise<SaveResult>;
+  importPortfolio: (incoming: Portfolio) => Promise<SaveResult>;
+  recordShare: (portfolio: Portfolio) => Promise<SaveResult>;
+  /** Resolves to false when the removal fails. */
+  deletePortfolio: (portfolioId: string) => Promise<boolean>;
+};
+
+export type PortfolioStore = StoreApi<PortfolioState>;
+
+function sortByName(portfolios: Portfolio[]): Portfolio[] {
+  return [...portfolios].sort(
+    (left, right) => left.name.localeCompare(right.name) || left.id.localeCompare(right.id),
+  );
+}
+
+export function createPortfolioStore(
+  { storage, crypto }: Pick<AppServices, 'storage' | 'crypto'>,
+  session: SessionStore,
+): PortfolioStore {
+  const enqueueWrite = createTaskQueue();
+
+  return createStore<PortfolioState>((set, get) => {
+    function getLatestVersion(portfolio: Portfolio): Portfolio {
+      return get().portfolios.find(({ id }) => id === portfolio.id) ?? portfolio;
+    }
+
+    async function savePortfolio(portfolio: Portfolio): Promise<SaveResult> {
+      const portfolios = upsertById(get().portfolios, portfolio);
+      if (portfolios.length > MAX_PORTFOLIO_COUNT) return { ok: false, error: 'portfolio_limit' };
+      const exceededLimit = findExceededLimit(portfolio.grandchildren);
+      if (exceededLimit) return { ok: false, error: exceededLimit };
+      if (!portfolioSchema.safeParse(portfolio).success)
+        return { ok: false, error: 'invalid_portfolio' };
+
+      const isSaved = await saveRecord(storage, KEY_PREFIX + portfolio.id, portfolio);
+      if (!isSaved) return { ok: false, error: 'write_failed' };
+      set({ portfolios: sortByName(portfolios) });
+      return { ok: true, value: portfolio };
+    }
+
+    return {
+      portfolios: [],
+      isComplete: false,
+
+      loadPortfolios: async () => {
+        const records = await loadRecords(storage, KEY_PREFIX, portfolioSchema);
+        const portfolios: Portfolio[] = [];
+        for (const record of records) {
+          if (record.ok) portfolios.push(record.value);
+          else session.getState().reportFault(`portfolio_${record.error}`);
+        }
+        set({
+          portfolios: sortByName(portfolios),
+          isComplete: portfolios.length === records.length,
+        });
+      },
+
+      editPortfolio: (portfolio, edit) =>
+        enqueueWrite(async () => {
+          const previous = getLatestVersion(portfolio);
+          const wasDeleted = previous.revision > 0 && !get().portfolios.includes(previous);
+          if (wasDeleted) return { ok: false, error: 'invalid_portfolio' };
+          const next = createRevision(previous, edit(previous), new Date().toISOString());
+          return next === previous ? { ok: true, value: previous } : savePortfolio(next);
+        }),
+
+      importPortfolio: (incoming) =>
+        enqueueWrite(async () => {
+          session.setState({ demo: null });
+          const preview = previewImport(incoming, get().portfolios);
+          if (preview.action === 'up_to_date' && preview.stored)
+            return { ok: true, value: preview.stored };
+          return savePortfolio(buildImportedPortfolio(preview, crypto.createUuid));
+        }),
+
+      recordShare: (portfolio) =>
+        enqueueWrite(() => {
+          const lastShare = { date: session.getState().today, revision: portfolio.revision };
+          return savePortfolio({ ...getLatestVersion(portfolio), lastShare });
+        }),
+
+      deletePortfolio: (portfolioId) =>
+        enqueueWrite(async () => {
+          const isRemoved = await removeRecord(storage, KEY_PREFIX + portfolioId);
+          if (isRemoved)
+            set({ portfolios: get().portfolios.filter(({ id }) => id !== portfolioId) });
+          return isRemoved;
+        }),
+    };
+  });
+}

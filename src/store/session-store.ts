@@ -1,0 +1,42 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { listUnique } from '@/domain/collections';
+import { toIsoDate, type IsoDate } from '@/domain/iso-date';
+import type { MarketData } from '@/domain/market-data';
+import type { Portfolio } from '@/domain/portfolio';
+
+export type Demo = { portfolio: Portfolio; marketData: MarketData };
+
+export type StorageFault =
+  | 'portfolio_unreadable'
+  | 'portfolio_newer_version'
+  | 'series_unreadable'
+  | 'series_write_failed'
+  | 'settings_unreadable'
+  | 'settings_write_failed';
+
+/** State that ends with the process. Nothing here is persisted. */
+export type SessionState = {
+  today: IsoDate;
+  isOnline: boolean;
+  isEditMode: boolean;
+  demo: Demo | null;
+  storageFaults: StorageFault[];
+  reportFault: (fault: StorageFault) => void;
+  dismissFault: (fault: StorageFault) => void;
+};
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>((set, get) => ({
+    today: toIsoDate(new Date()),
+    isOnline: true,
+    isEditMode: false,
+    demo: null,
+    storageFaults: [],
+    reportFault: (fault) => set({ storageFaults: listUnique([...get().storageFaults, fault]) }),
+    dismissFault: (fault) =>
+      set({ storageFaults: get().storageFaults.filter((entry) => entry !== fault) }),
+  }));
+}

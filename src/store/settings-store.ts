@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MAX_PIN_ATTEMPTS, NO_FAILED_ATTEMPTS } from '@/domain/pin-attempts';
+import { createTaskQueue } from '@/lib/task-queue';
+import type { KeyValueStorage } from '@/services/app-services';
+
+import { parseRecord, saveRecord } from './records';
+import type { SessionStore } from './session-store';
+
+const SETTINGS_KEY = 'settings';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+const settingsSchema = z.object({
+  theme: z.enum(THEME_PREFERENCES),
+  /** The edit lock is on exactly when a PIN is set. */
+  pin: z.object({ hash: z.string().min(1), salt: z.string().min(1) }).nullable(),
+  failedPinCount: z.int().min(0).lt(MAX_PIN_ATTEMPTS),
+  lockedUntil: z.number().nullable(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type SettingsState = {
+  settings: Settings;
+  /** Rejects when the read fails, so that a temporary fault cannot turn the lock off. */
+  loadSettings: () => Promise<void>;
+  /** Applies `changes` in memory at once. Resolves to false when the write fails. */
+  updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
+};
+
+export type SettingsStore = StoreApi<SettingsState>;
+
+export function createSettingsStore(
+  storage: KeyValueStorage,
+  session: SessionStore,
+): SettingsStore {
+  const enqueueWrite = createTaskQueue();
+
+  return createStore<SettingsState>((set, get) => ({
+    settings: { theme: 'system', pin: null, ...NO_FAILED_ATTEMPTS },
+
+    loadSettings: async () => {
+      const text = await storage.getItem(SETTINGS_KEY);
+      if (text === null) return;
+      const record = parseRecord(text, settingsSchema);
+      if (record.ok) set({ settings: record.value });
+      else session.getState().reportFault('settings_unreadable');
+    },
+
+    updateSettings: async (changes) => {
+      set({ settings: { ...get().settings, ...changes } });
+      const isSaved = await enqueueWrite(() => saveRecord(storage, SETTINGS_KEY, get().settings));
+      if (!isSaved) session.getState().reportFault('settings_write_failed');
+      return isSaved;
+    },
+  }));
+}

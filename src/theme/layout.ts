@@ -1,0 +1,42 @@
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from './metrics';
+import { useTheme } from './theme-context';
+
+/** Below this content width, divided by the font scale, side-by-side parts stack. */
+const MIN_ROW_WIDTH = 300;
+/** Below this content width, two header buttons fit side by side only with reduced padding. */
+const MIN_PADDED_WIDTH = 340;
+
+/** Set by the two-column layout. Null means that the screen has the whole window. */
+export const PaneWidthContext = createContext<number | null>(null);
+
+export type Layout = {
+  paneWidth: number;
+  isInSplitView: boolean;
+  /** The width of a screen's column, inside its margins. */
+  contentWidth: number;
+  /** The width inside a card's padding and border. */
+  cardContentWidth: number;
+  isStacked: boolean;
+  isNarrow: boolean;
+};
+
+export function useLayout(): Layout {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useTheme();
+  const splitPaneWidth = use(PaneWidthContext);
+  const paneWidth = splitPaneWidth ?? window.width - insets.left - insets.right;
+  const contentWidth = Math.min(paneWidth - 2 * spacing.lg, sizes.maxColumnWidth);
+  return {
+    paneWidth,
+    isInSplitView: splitPaneWidth !== null,
+    contentWidth,
+    cardContentWidth: contentWidth - 2 * (spacing.xl + 1),
+    isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
+    isNarrow: contentWidth < MIN_PADDED_WIDTH,
+  };
+}
