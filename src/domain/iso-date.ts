@@ -9,7 +9,7 @@ import { MAX_DATE, MIN_DATE } from './limits';
 /** 'YYYY-MM-DD': a calendar date, never an instant. String order equals date order. */
 export type IsoDate = string;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 export const isoDateSchema = z.iso
   .date()

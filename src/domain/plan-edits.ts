@@ -130,11 +130,10 @@ export function applyPlanEdit(edit: PlanEdit, effectiveDate: IsoDate, successorI
   ];
 }
 
-/** Returns a plan with the terms of `plan` that starts today, at the current amount. */
-export function copyPlan(plan: Plan, id: string, today: IsoDate): Plan {
+/** Returns a plan with the terms of `plan` that starts today, at the current amount. It needs a new id. */
+export function copyPlan(plan: Plan, today: IsoDate): Plan {
   return {
     ...plan,
-    id,
     amountCents: getCurrentAmount(plan, today),
     amountChanges: [],
     startDate: today,

@@ -16,12 +16,9 @@ import { planSchema, type Plan } from './plan';
 import { SYMBOL_PATTERN } from './security-identifiers';
 import { createTextSchema, isSameName } from './text';
 
-export const portfolioNameSchema = createTextSchema(MAX_PORTFOLIO_NAME_LENGTH);
-export const grandchildNameSchema = createTextSchema(MAX_GRANDCHILD_NAME_LENGTH);
-
 const grandchildSchema = z.object({
   id: z.string().min(1),
-  name: grandchildNameSchema,
+  name: createTextSchema(MAX_GRANDCHILD_NAME_LENGTH),
   plans: z.array(planSchema),
 });
 
@@ -67,7 +64,7 @@ export const portfolioSchema = z
     id: z.string().min(1),
     /** Identifies the portfolio across devices. */
     shareId: z.guid(),
-    name: portfolioNameSchema,
+    name: createTextSchema(MAX_PORTFOLIO_NAME_LENGTH),
     currency: z.enum(PORTFOLIO_CURRENCIES),
     origin: z.enum(['own', 'imported']),
     revision: z.int().min(1),

@@ -80,8 +80,15 @@ export function findNextPurchaseDate(plans: readonly Plan[], date: IsoDate): Iso
   return plans.flatMap((plan) => findNextPurchase(plan, date)?.date ?? []).sort()[0];
 }
 
-/** Returns the amount of the next purchase, or the last amount of a paused or ended plan. */
+export function hasEnded({ endDate }: Plan, today: IsoDate): boolean {
+  return endDate !== null && endDate < today;
+}
+
+/** Returns the date of the next purchase, or the last active date of a paused or ended plan. */
+export function getCurrentAmountDate(plan: Plan, today: IsoDate): IsoDate {
+  return findNextPurchase(plan, today)?.date ?? getEarlierDate(plan.endDate ?? today, today);
+}
+
 export function getCurrentAmount(plan: Plan, today: IsoDate): number {
-  const lastActiveDate = getEarlierDate(plan.endDate ?? today, today);
-  return findNextPurchase(plan, today)?.amountCents ?? getUnpausedAmountOn(plan, lastActiveDate);
+  return getUnpausedAmountOn(plan, getCurrentAmountDate(plan, today));
 }

@@ -1,6 +1,6 @@
 import { deflate, Inflate } from 'pako';
 
-import { decodeBase64Url, encodeBase64Url } from './base64url';
+import { decodeBase64Url, encodeBase64Url } from './base64';
 import type { IsoDate } from './iso-date';
 import { parseJsonBytes } from './json';
 import { MAX_INFLATED_PAYLOAD_BYTES, MAX_PASTED_TEXT_LENGTH, MAX_QR_CODE_BYTES } from './limits';

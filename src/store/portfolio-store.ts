@@ -51,6 +51,7 @@ export function createPortfolioStore(
   session: SessionStore,
 ): PortfolioStore {
   const enqueueWrite = createTaskQueue();
+  const deletedIds = new Set<string>();
 
   return createStore<PortfolioState>((set, get) => {
     function getLatestVersion(portfolio: Portfolio): Portfolio {
@@ -90,9 +91,9 @@ export function createPortfolioStore(
 
       editPortfolio: (portfolio, edit) =>
         enqueueWrite(async () => {
+          // An editor that closes after the deletion must not store the portfolio again.
+          if (deletedIds.has(portfolio.id)) return { ok: false, error: 'invalid_portfolio' };
           const previous = getLatestVersion(portfolio);
-          const wasDeleted = previous.revision > 0 && !get().portfolios.includes(previous);
-          if (wasDeleted) return { ok: false, error: 'invalid_portfolio' };
           const next = createRevision(previous, edit(previous), new Date().toISOString());
           return next === previous ? { ok: true, value: previous } : savePortfolio(next);
         }),
@@ -115,9 +116,10 @@ export function createPortfolioStore(
       deletePortfolio: (portfolioId) =>
         enqueueWrite(async () => {
           const isRemoved = await removeRecord(storage, KEY_PREFIX + portfolioId);
-          if (isRemoved)
-            set({ portfolios: get().portfolios.filter(({ id }) => id !== portfolioId) });
-          return isRemoved;
+          if (!isRemoved) return false;
+          deletedIds.add(portfolioId);
+          set({ portfolios: get().portfolios.filter(({ id }) => id !== portfolioId) });
+          return true;
         }),
     };
   });

@@ -13,7 +13,7 @@ export const typography = {
     letterSpacing: -1.2,
     fontFamily: fontFamilies.extraBold,
   },
-  amount: { fontSize: 34, lineHeight: 42, letterSpacing: -0.6, fontFamily: fontFamilies.extraBold },
+  hero: { fontSize: 34, lineHeight: 42, letterSpacing: -0.6, fontFamily: fontFamilies.extraBold },
   title: { fontSize: 28, lineHeight: 34, letterSpacing: -0.5, fontFamily: fontFamilies.bold },
   heading: { fontSize: 22, lineHeight: 28, letterSpacing: -0.2, fontFamily: fontFamilies.bold },
   body: { fontSize: 20, lineHeight: 28, letterSpacing: 0, fontFamily: fontFamilies.regular },

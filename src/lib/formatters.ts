@@ -1,0 +1,93 @@
+import type { IsoDate } from '@/domain/iso-date';
+
+const DATE_STYLES = {
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  shortMonthYear: { month: 'short', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  year: { year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export type Formatters = {
+  decimalSeparator: string;
+  formatCount: (count: number) => string;
+  /** €1,234.50 */
+  formatMoney: (cents: number, currency: string) => string;
+  /** €50, but €25.50 */
+  formatShortMoney: (cents: number, currency: string) => string;
+  /** +€12.30 or −€12.30 */
+  formatSignedMoney: (cents: number, currency: string) => string;
+  /** +26.9% */
+  formatSignedPercent: (ratio: number) => string;
+  /** 76% */
+  formatShare: (ratio: number) => string;
+  formatUnits: (units: number) => string;
+  formatDate: (date: IsoDate, style?: DateStyle) => string;
+  getCurrencySymbol: (currency: string) => string;
+};
+
+/** Constructing an Intl formatter is slow on Hermes, so each set of options is built once. */
+function memoizeByOptions<Options, Value>(
+  create: (options: Options) => Value,
+): (options: Options) => Value {
+  const values = new Map<string, Value>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const value = values.get(key) ?? create(options);
+    values.set(key, value);
+    return value;
+  };
+}
+
+/** Hermes on iOS has no signDisplay option. */
+function getSign(value: number): string {
+  if (value === 0) return '';
+  return value > 0 ? '+' : '−';
+}
+
+export function createFormatters(locale: string): Formatters {
+  const getNumberFormat = memoizeByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  );
+  const getDateFormat = memoizeByOptions(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  );
+
+  function formatNumber(
+    value: number,
+    digitCount: number,
+    options?: Intl.NumberFormatOptions,
+  ): string {
+    return getNumberFormat({
+      ...options,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }).format(value);
+  }
+
+  function formatCurrency(cents: number, currency: string, digitCount = 2): string {
+    return formatNumber(cents / 100, digitCount, { style: 'currency', currency });
+  }
+
+  return {
+    decimalSeparator: formatNumber(1.5, 1).charAt(1),
+    formatCount: (count) => formatNumber(count, 0),
+    formatMoney: (cents, currency) => formatCurrency(cents, currency),
+    formatShortMoney: (cents, currency) =>
+      formatCurrency(cents, currency, cents % 100 === 0 ? 0 : 2),
+    formatSignedMoney: (cents, currency) =>
+      getSign(cents) + formatCurrency(Math.abs(cents), currency),
+    formatSignedPercent: (ratio) =>
+      getSign(ratio) + formatNumber(Math.abs(ratio), 1, { style: 'percent' }),
+    formatShare: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
+    formatUnits: (units) => formatNumber(units, 4),
+    formatDate: (date, style = 'long') => getDateFormat(style).format(new Date(date)),
+    getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),
+  };
+}
