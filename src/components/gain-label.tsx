@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import type { Totals } from '@/domain/valuation';
+import { describeGain } from '@/lib/gain-text';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { tones } from '@/theme/colors';
+
+import { FittedText } from './ui/fitted-text';
+import { WrappingRow } from './ui/flex';
+import { ThemedText } from './ui/themed-text';
+
+export type GainLabelProps = {
+  totals: Totals;
+  currency: string;
+  figure: 'amount' | 'percentage' | 'both';
+};
+
+/** Arrow, sign, word and colour: each alone tells a gain from a loss. */
+export function GainLabel({ totals, currency, figure }: GainLabelProps): ReactNode {
+  const i18n = useI18n();
+  const gain = describeGain(totals, currency, i18n);
+  const color = tones[gain.direction].content;
+  return (
+    <WrappingRow accessible role="group" aria-label={gain.sentence} gap="xs" align="baseline">
+      <FittedText
+        variant="labelStrong"
+        color={color}
+      >{`${gain.arrow} ${figure === 'percentage' ? gain.percentage : gain.amount}`}</FittedText>
+      <ThemedText variant="label" color={color}>
+        {i18n.t(`gainWord.${gain.direction}`)}
+      </ThemedText>
+      {figure === 'both' && (
+        <ThemedText variant="label" color={color}>{`(${gain.percentage})`}</ThemedText>
+      )}
+    </WrappingRow>
+  );
+}

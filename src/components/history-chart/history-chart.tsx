@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getGainDirection } from '@/domain/gain';
+import {
+  HISTORY_RANGES,
+  summarizeRange,
+  type HistoryRange,
+  type RangeSummary,
+} from '@/domain/history-range';
+import type { IsoDate } from '@/domain/iso-date';
+import { findPointOnOrBefore } from '@/domain/quotes';
+import type { HistoryPoint } from '@/domain/value-history';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import type { Localization } from '@/lib/i18n/localization';
+import { useToday } from '@/store/store-hooks';
+import { spacing } from '@/theme/metrics';
+
+import { ChartLegend } from './chart-legend';
+import { ChartPlot } from './chart-plot';
+import { ChartTooltip } from './chart-tooltip';
+import { Card } from '../ui/card';
+import { SegmentedControl } from '../ui/segmented-control';
+import { ThemedText } from '../ui/themed-text';
+
+function describeRange(
+  summary: RangeSummary,
+  range: HistoryRange,
+  currency: string,
+  i18n: Localization,
+): string {
+  const { t, formatDate, formatShortMoney } = i18n;
+  const period =
+    range === 'All' || summary.isSinceStart
+      ? t('chart.since', { month: formatDate(summary.points[0]!.date, 'monthYear') })
+      : t(`rangePeriod.${range}`);
+  const paidInSentence = t(summary.paidInCents > 0 ? 'chart.paidIn' : 'chart.nothingPaidIn', {
+    period,
+    amount: formatShortMoney(summary.paidInCents, currency),
+  });
+  const gainSentence = t(`rangeGain.${getGainDirection(summary.gainCents)}`, {
+    amount: formatShortMoney(Math.abs(summary.gainCents), currency),
+  });
+  return `${paidInSentence} ${gainSentence}`;
+}
+
+/** `history` must not be empty. */
+export function HistoryChart({
+  history,
+  currency,
+}: {
+  history: HistoryPoint[];
+  currency: string;
+}): ReactNode {
+  const i18n = useI18n();
+  const today = useToday();
+  const [range, setRange] = useState<HistoryRange>('All');
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const summary = useMemo(() => summarizeRange(history, range, today), [history, range, today]);
+  const selectedPoint =
+    selectedDate === null ? undefined : findPointOnOrBefore(summary.points, selectedDate);
+  const sentence = describeRange(summary, range, currency, i18n);
+
+  function selectRange(newRange: HistoryRange): void {
+    setRange(newRange);
+    setSelectedDate(null);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ChartLegend />
+      <View>
+        <ChartPlot
+          points={summary.points}
+          currency={currency}
+          spokenLabel={sentence}
+          selectedPoint={selectedPoint}
+          onSelectDate={setSelectedDate}
+        />
+        {selectedPoint && (
+          <ChartTooltip
+            point={selectedPoint}
+            currency={currency}
+            onClose={() => setSelectedDate(null)}
+          />
+        )}
+      </View>
+      <SegmentedControl
+        label={i18n.t('chart.range')}
+        options={HISTORY_RANGES.map((value) => ({
+          value,
+          label: i18n.t(`rangeLabel.${value}`),
+          spokenLabel: i18n.t(`rangeName.${value}`),
+        }))}
+        value={range}
+        onChange={selectRange}
+      />
+      <ThemedText variant="label" color="onSurfaceVariant">
+        {sentence}
+      </ThemedText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

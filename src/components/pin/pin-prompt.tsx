@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { MAX_PIN_ATTEMPTS } from '@/domain/pin-attempts';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { routes } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+import { useSettings, useStores } from '@/store/store-hooks';
+
+import { CancelButton } from '../header-buttons';
+import { PinEntry } from './pin-entry';
+import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
+import { Page } from '../ui/page';
+import { ThemedText } from '../ui/themed-text';
+import { useAnnouncement } from '../ui/use-announcement';
+
+function LockoutCountdown({ seconds }: { seconds: number }): ReactNode {
+  const { t } = useI18n();
+  const message = t('pin.lockout', { count: seconds });
+  const [firstMessage] = useState(message);
+  useAnnouncement(firstMessage);
+  return (
+    <ThemedText role="timer" variant="labelStrong" color="loss" isCentered>
+      {message}
+    </ThemedText>
+  );
+}
+
+/** Rendered instead of whatever the PIN protects, so that no deep link can skip it. */
+export function PinPrompt({ onVerified }: { onVerified: () => void | Promise<void> }): ReactNode {
+  const { t } = useI18n();
+  const { openRoute } = useNavigator();
+  const { lockStore } = useStores();
+  const lockoutSeconds = useStore(lockStore, (state) => state.lockoutSeconds);
+  const failedPinCount = useSettings((settings) => settings.failedPinCount);
+  const wrongPinMessage =
+    failedPinCount > 0 ? t('pin.wrong', { count: MAX_PIN_ATTEMPTS - failedPinCount }) : undefined;
+
+  async function checkPin(pin: string): Promise<void> {
+    if (await lockStore.getState().verifyPin(pin)) await onVerified();
+  }
+
+  return (
+    <Page header={<CancelButton />}>
+      <PinEntry
+        title={t('pin.enter')}
+        feedback={
+          lockoutSeconds > 0 ? (
+            <LockoutCountdown seconds={lockoutSeconds} />
+          ) : (
+            <ErrorMessage message={wrongPinMessage} />
+          )
+        }
+        isDisabled={lockoutSeconds > 0}
+        onComplete={checkPin}
+      />
+      <Button label={t('pin.forgot')} variant="plain" onPress={() => openRoute(routes.forgotPin)} />
+    </Page>
+  );
+}

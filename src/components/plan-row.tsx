@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import type { IsoDate } from '@/domain/iso-date';
+import type { Plan } from '@/domain/plan';
+import { getSecurityName, type Portfolio } from '@/domain/portfolio';
+import { getAmountOn, hasEnded } from '@/domain/schedule';
+import {
+  describeAmount,
+  describeNextPurchase,
+  describePreviousAmount,
+  describeStart,
+  listStatusLines,
+} from '@/lib/plan-text';
+
+import { IconTile } from './ui/icon-tile';
+import { ListRow } from './ui/list-row';
+import { ThemedText } from './ui/themed-text';
+import { usePlanTextContext } from './use-plan-text-context';
+
+function PlanTile({ plan, today }: { plan: Plan; today: IsoDate }): ReactNode {
+  if (plan.kind === 'oneoff') return <IconTile icon="gift-outline" />;
+  if (hasEnded(plan, today)) return <IconTile icon="calendar-check-outline" tone="neutral" />;
+  if (getAmountOn(plan, today) === 0) return <IconTile icon="pause" tone="neutral" />;
+  return (
+    <IconTile
+      icon={plan.intervalMonths === 12 ? 'cake-variant-outline' : 'calendar-sync-outline'}
+    />
+  );
+}
+
+type PlanRowProps = {
+  portfolio: Portfolio;
+  plan: Plan;
+  /** The date that a recurring plan shows. */
+  shownDate: 'start' | 'nextPurchase';
+  onPress?: () => void;
+};
+
+export function PlanRow({ portfolio, plan, shownDate, onPress }: PlanRowProps): ReactNode {
+  const context = usePlanTextContext(portfolio.currency);
+  const previousAmount = describePreviousAmount(plan, context);
+  const showsStart = shownDate === 'start' || plan.kind === 'oneoff';
+  return (
+    <ListRow
+      leading={<PlanTile plan={plan} today={context.today} />}
+      title={
+        <>
+          {describeAmount(plan, context)}
+          {previousAmount !== undefined && <ThemedText> {previousAmount}</ThemedText>}
+        </>
+      }
+      details={[
+        plan.note,
+        getSecurityName(portfolio, plan.symbol),
+        showsStart ? describeStart(plan, context) : describeNextPurchase([plan], context),
+        ...listStatusLines(plan, context),
+      ]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/lib/i18n/i18n-context';
+import type { PriceStatus } from '@/store/use-price-status';
+
+import { Badge } from './ui/badge';
+import { Button } from './ui/button';
+import { Column } from './ui/flex';
+import { ThemedText } from './ui/themed-text';
+
+type PriceFooterProps = {
+  priceStatus: PriceStatus;
+  /** An extra line above the disclaimer. */
+  note?: string;
+};
+
+function FooterText({ children, isStrong }: { children: string; isStrong?: boolean }): ReactNode {
+  return (
+    <ThemedText
+      variant={isStrong ? 'captionStrong' : 'caption'}
+      color="onSurfaceVariant"
+      isCentered
+    >
+      {children}
+    </ThemedText>
+  );
+}
+
+export function PriceFooter({ priceStatus, note }: PriceFooterProps): ReactNode {
+  const { t, formatDate } = useI18n();
+  const { problem, pricesAsOf, isRefreshing, retryRefresh } = priceStatus;
+  // Without any price, the "Waiting for prices" card has the button.
+  const canRetry = problem === 'refresh_failed' && pricesAsOf !== null;
+  return (
+    <Column gap="sm" align="center">
+      {problem && <Badge label={t('prices.offline')} tone="warning" icon="cloud-off-outline" />}
+      {problem && (
+        <FooterText>{t(isRefreshing ? 'prices.loading' : `priceProblem.${problem}`)}</FooterText>
+      )}
+      {pricesAsOf !== null && (
+        <FooterText isStrong>{t('prices.asOf', { date: formatDate(pricesAsOf) })}</FooterText>
+      )}
+      {canRetry && (
+        <Button label={t('common.tryAgain')} icon="refresh" isCompact onPress={retryRefresh} />
+      )}
+      {note !== undefined && <FooterText>{note}</FooterText>}
+      <FooterText>{t('prices.disclaimer')}</FooterText>
+    </Column>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/lib/i18n/i18n-context';
+import type { PriceStatus } from '@/store/use-price-status';
+
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { StatusPanel } from '../ui/status-panel';
+
+export function WaitingForPricesCard({ priceStatus }: { priceStatus: PriceStatus }): ReactNode {
+  const { t } = useI18n();
+  const isOffline = priceStatus.problem === 'offline';
+  return (
+    <Card>
+      <StatusPanel
+        icon={isOffline ? 'cloud-off-outline' : 'timer-sand'}
+        title={t('prices.waitingTitle')}
+        message={t(isOffline ? 'prices.waitingOffline' : 'prices.waitingFailed')}
+      >
+        {priceStatus.problem === 'refresh_failed' && (
+          <Button
+            label={t('common.tryAgain')}
+            icon="refresh"
+            variant="primary"
+            onPress={priceStatus.retryRefresh}
+          />
+        )}
+      </StatusPanel>
+    </Card>
+  );
+}

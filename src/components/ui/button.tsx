@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useLayout } from '@/theme/layout';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+
+import { Icon, type IconName } from './icon';
+import { ThemedText } from './themed-text';
+import { Touchable, type PressHandler } from './touchable';
+
+const VARIANTS = {
+  primary: { content: 'onAccent', fill: 'accent', border: 'accent' },
+  outlined: { content: 'onSurface', fill: 'surface', border: 'outline' },
+  quiet: { content: 'onSurface', fill: 'surface', border: 'outlineVariant' },
+  tonal: { content: 'accent', fill: 'accentContainer', border: 'accentContainer' },
+  danger: { content: 'loss', fill: 'surface', border: 'loss' },
+  plain: { content: 'accent', fill: 'transparent', border: 'transparent' },
+} satisfies Record<string, Record<'content' | 'fill' | 'border', ColorName>>;
+
+export type ButtonProps = {
+  label: string;
+  onPress: PressHandler;
+  icon?: IconName;
+  variant?: keyof typeof VARIANTS;
+  /** For headers and rows: smaller text and padding. */
+  isCompact?: boolean;
+  /** Replaces `label` for screen readers where several buttons share one label. */
+  spokenLabel?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'outlined',
+  isCompact,
+  spokenLabel,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { isNarrow } = useLayout();
+  const { content, fill, border } = VARIANTS[variant];
+  const isTight = isCompact && isNarrow;
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isTight && styles.tight,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
+    >
+      {icon && <Icon name={icon} color={content} size={isTight ? 20 : 24} />}
+      <ThemedText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={content} isCentered>
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: sizes.buttonHeight,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+  compact: { minHeight: sizes.minTouchTarget, paddingHorizontal: spacing.md },
+  tight: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+
+import type { IsoDate } from '@/domain/iso-date';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useServices } from '@/services/services-context';
+
+import { Button } from './button';
+import type { FieldProps } from './field';
+import { PickerField } from './picker-field';
+
+type DateFieldProps = FieldProps & {
+  /** With a placeholder, this is only the date at which the picker opens. */
+  value: IsoDate;
+  /** Shown instead of `value` while no date is chosen. */
+  placeholder?: string;
+  onChange: (date: IsoDate) => void;
+};
+
+export function DateField({
+  label,
+  error,
+  value,
+  placeholder,
+  onChange,
+}: DateFieldProps): ReactNode {
+  const { t, formatDate } = useI18n();
+  const { Picker, presentation } = useServices().datePicker;
+  const [isOpen, setIsOpen] = useState(false);
+
+  // An inline picker reports changes only, so the date that it opened at is confirmed here.
+  function confirmDate(): void {
+    onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <PickerField
+      label={label}
+      error={error}
+      icon="calendar"
+      valueText={placeholder ?? formatDate(value)}
+      isPlaceholder={placeholder !== undefined}
+      onOpen={() => setIsOpen(true)}
+    >
+      {isOpen && (
+        <Picker label={label} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
+      {isOpen && presentation === 'inline' && (
+        <Button label={t('common.ok')} icon="check" variant="tonal" onPress={confirmDate} />
+      )}
+    </PickerField>
+  );
+}

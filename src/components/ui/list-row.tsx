@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+
+import { Column } from './flex';
+import { Icon } from './icon';
+import { ThemedText } from './themed-text';
+import { Touchable, type PressHandler } from './touchable';
+
+/** From this font scale on, the decorative leading tile gives its width to the text. */
+const MAX_LEADING_FONT_SCALE = 1.5;
+
+type ListRowProps = {
+  title?: ReactNode;
+  /** One line each. Empty entries are skipped. */
+  details?: (string | null | undefined | false)[];
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+  /** Shown between the title and the details. */
+  children?: ReactNode;
+};
+
+export function ListRow({
+  title,
+  details = [],
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
+  const { fontScale } = useTheme();
+  const content = (
+    <>
+      {fontScale < MAX_LEADING_FONT_SCALE && leading}
+      <Column isFlexible>
+        {title !== undefined && <ThemedText variant="bodyStrong">{title}</ThemedText>}
+        {children}
+        {details.filter(Boolean).map((detail, index) => (
+          <ThemedText key={index} variant="label" color="onSurfaceVariant">
+            {detail}
+          </ThemedText>
+        ))}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-right" color="onSurfaceVariant" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+});

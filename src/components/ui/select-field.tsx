@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+
+import { ChoiceList, type ChoiceListProps } from './choice-list';
+import { PickerField } from './picker-field';
+import { SegmentedControl } from './segmented-control';
+import { Sheet } from './sheet';
+
+type SelectFieldProps<Value> = ChoiceListProps<Value> & {
+  value: Value;
+  /** Shows short options as a grid instead of a list. */
+  columnCount?: number;
+};
+
+export function SelectField<Value extends string | number>({
+  columnCount,
+  onChange,
+  ...choices
+}: SelectFieldProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const valueText = choices.options.find((option) => option.value === choices.value)?.label ?? '';
+
+  function selectValue(value: Value): void {
+    setIsOpen(false);
+    onChange(value);
+  }
+
+  return (
+    <PickerField label={choices.label} valueText={valueText} onOpen={() => setIsOpen(true)}>
+      {isOpen && (
+        <Sheet title={choices.label} onClose={() => setIsOpen(false)}>
+          {columnCount ? (
+            <SegmentedControl {...choices} columnCount={columnCount} onChange={selectValue} />
+          ) : (
+            <ChoiceList {...choices} onChange={selectValue} />
+          )}
+        </Sheet>
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useLayout } from '@/theme/layout';
+import { sizes, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+import { scaleTypography } from '@/theme/typography';
+
+import { Button, type ButtonProps } from './button';
+import { Field, useInputBoxStyle, type FieldProps } from './field';
+import { ThemedText } from './themed-text';
+
+type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+    prefix?: string;
+    /** Shown inside the field, or below it when the layout stacks. */
+    action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+    onBlur?: () => void;
+  };
+
+export function TextField({
+  label,
+  error,
+  prefix,
+  action,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, colorScheme, fontScale } = useTheme();
+  const { isStacked } = useLayout();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle(error, isFocused);
+  const { fontFamily, fontSize } = scaleTypography('body', fontScale);
+  const hasInlineAction = action && !isStacked;
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <View style={[boxStyle, hasInlineAction && styles.boxWithAction]}>
+        {prefix !== undefined && <ThemedText color="onSurfaceVariant">{prefix}</ThemedText>}
+        <TextInput
+          aria-label={label}
+          allowFontScaling={false}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.onSurfaceVariant}
+          returnKeyType="done"
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, { color: colors.onSurface, fontFamily, fontSize }]}
+        />
+        {hasInlineAction && <Button {...action} variant="plain" isCompact />}
+      </View>
+      {action && isStacked && <Button {...action} variant="tonal" />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxWithAction: { paddingRight: spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.minTouchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import type { Valuation } from '@/domain/valuation';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import type { TextVariant } from '@/theme/typography';
+
+import { GainLabel, type GainLabelProps } from './gain-label';
+import { FittedText } from './ui/fitted-text';
+import { ThemedText } from './ui/themed-text';
+
+type ValueWithGainProps = Omit<GainLabelProps, 'totals'> & {
+  valuation: Valuation;
+  variant: TextVariant;
+};
+
+/** The figures of a list entry. Without a priced purchase it gives the reason, never €0. */
+export function ValueWithGain({
+  valuation,
+  currency,
+  variant,
+  figure,
+}: ValueWithGainProps): ReactNode {
+  const { t, formatMoney } = useI18n();
+  const hasUnpricedAmounts = valuation.unpricedAmounts.length > 0;
+  if (valuation.purchases.length === 0) {
+    return (
+      <ThemedText variant="label" color="onSurfaceVariant">
+        {t(hasUnpricedAmounts ? 'prices.waitingTitle' : 'empty.noPurchasesTitle')}
+      </ThemedText>
+    );
+  }
+  return (
+    <>
+      <FittedText variant={variant}>{formatMoney(valuation.valueCents, currency)}</FittedText>
+      <GainLabel totals={valuation} currency={currency} figure={figure} />
+      {hasUnpricedAmounts && (
+        <ThemedText variant="label" color="warning">
+          {t('prices.someMissing')}
+        </ThemedText>
+      )}
+    </>
+  );
+}
