@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { GroupedList } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { ListRow } from '@/components/ui/list-row';
+import { usePlanTextContext } from '@/components/use-plan-text-context';
+import { getLaterDate, type IsoDate } from '@/domain/iso-date';
+import type { AmountChange, Plan } from '@/domain/plan';
+import { changeAmount } from '@/domain/plan-edits';
+import { findNextPurchase, findNextScheduledDate, getUnpausedAmountOn } from '@/domain/schedule';
+import { describeAmountChange } from '@/lib/plan-text';
+import { useLayout } from '@/theme/layout';
+
+import { EffectiveDateSheet } from './effective-date-sheet';
+
+type AmountChangesProps = {
+  plan: Plan;
+  currency: string;
+  onChange: (amountChanges: AmountChange[]) => void;
+};
+
+export function AmountChangeList({ plan, currency, onChange }: AmountChangesProps): ReactNode {
+  const context = usePlanTextContext(currency);
+  const { t, formatShortMoney } = context.i18n;
+  const { isStacked } = useLayout();
+  if (plan.amountChanges.length === 0) return null;
+  return (
+    <Field label={t('planEditor.amountChanges')}>
+      <GroupedList>
+        <ListRow
+          title={t('planEditor.firstAmount', {
+            amount: formatShortMoney(plan.amountCents, currency),
+          })}
+        />
+        {plan.amountChanges.map((change) => {
+          const description = describeAmountChange(change, context);
+          const removeButton = (
+            <Button
+              label={t('planEditor.remove')}
+              spokenLabel={t('planEditor.removeChange', { change: description })}
+              variant="quiet"
+              isCompact
+              onPress={() => onChange(plan.amountChanges.filter((entry) => entry !== change))}
+            />
+          );
+          return (
+            <ListRow
+              key={change.effectiveDate}
+              title={description}
+              trailing={!isStacked && removeButton}
+            >
+              {isStacked && removeButton}
+            </ListRow>
+          );
+        })}
+      </GroupedList>
+    </Field>
+  );
+}
+
+export function PauseButton({ plan, currency, onChange }: AmountChangesProps): ReactNode {
+  const { today, i18n } = usePlanTextContext(currency);
+  const [isAsking, setIsAsking] = useState(false);
+  const lastChange = plan.amountChanges.at(-1);
+  const openPause = lastChange?.amountCents === 0 ? lastChange : undefined;
+  const nextDate = openPause
+    ? findNextScheduledDate(plan, today)
+    : findNextPurchase(plan, today)?.date;
+
+  function buildPlans(date: IsoDate): Plan[] {
+    if (!openPause) return [changeAmount(plan, date, 0)];
+    // Resuming on or before the first day of the pause removes the pause.
+    const resumeDate = getLaterDate(date, openPause.effectiveDate);
+    return [changeAmount(plan, resumeDate, getUnpausedAmountOn(plan, resumeDate))];
+  }
+
+  function applyPlans(plans: Plan[]): void {
+    onChange(plans.flatMap(({ amountChanges }) => amountChanges));
+    setIsAsking(false);
+  }
+
+  return (
+    <>
+      <Button
+        label={i18n.t(openPause ? 'planEditor.resume' : 'planEditor.pause')}
+        icon={openPause ? 'play-outline' : 'pause'}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <EffectiveDateSheet
+          explanation={i18n.t(openPause ? 'timing.resume' : 'timing.pause')}
+          plan={plan}
+          currency={currency}
+          nextDate={nextDate}
+          buildPlans={buildPlans}
+          onConfirm={applyPlans}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

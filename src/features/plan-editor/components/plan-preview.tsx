@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { usePlanTextContext } from '@/components/use-plan-text-context';
+import type { Plan } from '@/domain/plan';
+import { computeValuation } from '@/domain/valuation';
+import { describeFirstPurchase, describeNextPurchase } from '@/lib/plan-text';
+import { useIsRefreshing, useMarketData } from '@/store/store-hooks';
+
+export function PlanPreview({ plans, currency }: { plans: Plan[]; currency: string }): ReactNode {
+  const context = usePlanTextContext(currency);
+  const { t, formatMoney } = context.i18n;
+  const marketData = useMarketData();
+  const isRefreshing = useIsRefreshing();
+  const { purchases, unpricedAmounts, pendingCount, paidInCents, valueCents } = computeValuation({
+    plans,
+    currency,
+    marketData,
+    today: context.today,
+  });
+
+  if (unpricedAmounts.length > 0) {
+    return (
+      <Notice
+        title={t(isRefreshing ? 'prices.loading' : 'prices.unavailable')}
+        message={t('planEditor.previewUnpriced')}
+      />
+    );
+  }
+  if (purchases.length === 0) {
+    return (
+      <Notice
+        title={t('empty.noPurchasesTitle')}
+        message={describeFirstPurchase(plans, pendingCount, context)}
+      />
+    );
+  }
+  const result = t('planEditor.previewResult', {
+    paidIn: formatMoney(paidInCents, currency),
+    value: formatMoney(valueCents, currency),
+  });
+  return (
+    <Notice
+      title={t('planEditor.previewCount', { count: purchases.length })}
+      message={result}
+      detail={describeNextPurchase(plans, context)}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+
+import type { PriceHistory } from '@/domain/market-data';
+import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security-identifiers';
+import { useServices } from '@/services/services-context';
+import { useSession, useStores } from '@/store/store-hooks';
+
+import { preselectListing } from '../listing-choice';
+import type { Fund } from '../plan-draft';
+
+type LookupState =
+  | { status: 'idle' }
+  | { status: 'searching' | 'not_found' | 'unreachable'; query: string }
+  | { status: 'found'; query: string; listings: PriceHistory[] };
+
+export type FundLookup = {
+  text: string;
+  state: LookupState;
+  changeText: (text: string) => void;
+  /** Does nothing when the text has been looked up already, unless that lookup failed. */
+  searchFund: () => void;
+  selectListing: (listing: PriceHistory, query: string) => void;
+  selectKnownFund: (fund: Fund) => void;
+};
+
+/** A lookup costs up to six requests, so it waits for the user or for a complete ISIN. */
+export function useFundLookup(
+  initialFund: Fund | null,
+  currency: string,
+  onFundChange: (fund: Fund | null) => void,
+): FundLookup {
+  const { priceSource } = useServices();
+  const { marketStore } = useStores();
+  const isOnline = useSession((session) => session.isOnline);
+  const [text, setText] = useState(initialFund?.symbol ?? '');
+  const [state, setState] = useState<LookupState>({ status: 'idle' });
+  const activeQuery = useRef(text);
+
+  function selectListing(listing: PriceHistory, query: string): void {
+    const { symbol, name } = listing.security;
+    void marketStore.getState().cacheLookupResult(listing);
+    if (symbol === initialFund?.symbol) onFundChange(initialFund);
+    else onFundChange({ symbol, isin: getIdentifierKind(query) === 'isin' ? query : null, name });
+  }
+
+  async function lookUp(query: string): Promise<void> {
+    if (query === '' || query === activeQuery.current) return;
+    if (!isOnline) return setState({ status: 'unreachable', query });
+    activeQuery.current = query;
+    setState({ status: 'searching', query });
+
+    const listings = await priceSource.lookupSecurities(query).catch(() => null);
+    if (activeQuery.current !== query) return;
+    if (!listings) {
+      activeQuery.current = '';
+      return setState({ status: 'unreachable', query });
+    }
+    const listing = preselectListing(listings, query, currency);
+    setState(listing ? { status: 'found', query, listings } : { status: 'not_found', query });
+    if (listing) selectListing(listing, query);
+  }
+
+  function resetLookup(fund: Fund | null): void {
+    activeQuery.current = fund?.symbol ?? '';
+    setState({ status: 'idle' });
+    onFundChange(fund);
+  }
+
+  return {
+    text,
+    state,
+    changeText: (newText) => {
+      setText(newText);
+      const query = normalizeSecurityQuery(newText);
+      if (query === normalizeSecurityQuery(text)) return;
+      resetLookup(null);
+      if (getIdentifierKind(query) === 'isin') void lookUp(query);
+    },
+    searchFund: () => void lookUp(normalizeSecurityQuery(text)),
+    selectListing,
+    selectKnownFund: (fund) => {
+      setText(fund.symbol);
+      resetLookup(fund);
+    },
+  };
+}

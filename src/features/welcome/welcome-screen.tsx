@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Brand } from '@/components/brand';
+import { StorageNotices } from '@/components/storage-notices';
+import { Button } from '@/components/ui/button';
+import { Column, Row, Spacer } from '@/components/ui/flex';
+import { Icon } from '@/components/ui/icon';
+import { Page } from '@/components/ui/page';
+import { Paragraph } from '@/components/ui/paragraph';
+import { ThemedText } from '@/components/ui/themed-text';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { routes } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+
+import { WelcomeIllustration } from './components/welcome-illustration';
+
+export function WelcomeScreen({ onStartDemo }: { onStartDemo: () => void }): ReactNode {
+  const { t } = useI18n();
+  const { openRoute } = useNavigator();
+  return (
+    <Page header={<Brand />}>
+      <StorageNotices />
+      <WelcomeIllustration />
+      <ThemedText role="heading" variant="hero" maxScale={1.3} isCentered>
+        {t('welcome.title')}
+      </ThemedText>
+      <Paragraph isCentered>{t('welcome.subtitle')}</Paragraph>
+      <Spacer />
+      <Column gap="md">
+        <Button
+          label={t('scan.title')}
+          icon="qrcode-scan"
+          variant="primary"
+          onPress={() => openRoute(routes.scan)}
+        />
+        <Button
+          label={t('welcome.setUp')}
+          icon="account-heart-outline"
+          onPress={() => openRoute(routes.newPortfolio)}
+        />
+        <Button
+          label={t('welcome.tryDemo')}
+          icon="play-circle-outline"
+          variant="tonal"
+          onPress={onStartDemo}
+        />
+      </Column>
+      <Row gap="xs" justify="center">
+        <Icon name="shield-check-outline" color="onSurfaceVariant" size={20} />
+        <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
+          {t('welcome.promise')}
+        </ThemedText>
+      </Row>
+    </Page>
+  );
+}
