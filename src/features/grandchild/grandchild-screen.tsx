@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import { Avatar } from '@/components/avatar';
+import { BackButton } from '@/components/header-buttons';
+import { NotFoundScreen } from '@/components/not-found-screen';
+import { PlanRow } from '@/components/plan-row';
+import { PriceFooter } from '@/components/price-footer';
+import { SavingsFigures } from '@/components/savings-figures/savings-figures';
+import { GroupedList } from '@/components/ui/card';
+import { Column, Row, Spacer } from '@/components/ui/flex';
+import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { Page } from '@/components/ui/page';
+import { Paragraph } from '@/components/ui/paragraph';
+import type { Grandchild, Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { usePriceStatus } from '@/store/use-price-status';
+import { useValuation } from '@/store/valuation-hooks';
+
+function GrandchildDetail({
+  portfolio,
+  grandchild,
+}: {
+  portfolio: Portfolio;
+  grandchild: Grandchild;
+}): ReactNode {
+  const { t, formatDate } = useI18n();
+  const priceStatus = usePriceStatus([portfolio]);
+  const [firstPurchase] = useValuation(portfolio, grandchild).purchases;
+  return (
+    <Page header={<BackButton />}>
+      <Row gap="sm">
+        <Avatar
+          name={grandchild.name}
+          sortOrder={portfolio.grandchildren.indexOf(grandchild)}
+          size={64}
+        />
+        <Column isFlexible>
+          <PageTitle>{grandchild.name}</PageTitle>
+          {firstPurchase && (
+            <Paragraph>
+              {t('grandchild.savingSince', {
+                month: formatDate(firstPurchase.priceDate, 'monthYear'),
+              })}
+            </Paragraph>
+          )}
+        </Column>
+      </Row>
+      <SavingsFigures portfolio={portfolio} grandchild={grandchild} priceStatus={priceStatus} />
+      {grandchild.plans.length > 0 && (
+        <>
+          <SectionHeading>{t('grandchild.plans')}</SectionHeading>
+          <GroupedList>
+            {grandchild.plans.map((plan) => (
+              <PlanRow key={plan.id} portfolio={portfolio} plan={plan} shownDate="nextPurchase" />
+            ))}
+          </GroupedList>
+        </>
+      )}
+      <Spacer />
+      <PriceFooter priceStatus={priceStatus} />
+    </Page>
+  );
+}
+
+export function GrandchildScreen({
+  portfolio,
+  grandchildId,
+}: {
+  portfolio: Portfolio;
+  grandchildId: string;
+}): ReactNode {
+  const grandchild = portfolio.grandchildren.find(({ id }) => id === grandchildId);
+  return grandchild ? (
+    <GrandchildDetail portfolio={portfolio} grandchild={grandchild} />
+  ) : (
+    <NotFoundScreen />
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GainLabel } from '@/components/gain-label';
+import { Badge } from '@/components/ui/badge';
+import { FittedText } from '@/components/ui/fitted-text';
+import { Column, WrappingRow } from '@/components/ui/flex';
+import { ListRow } from '@/components/ui/list-row';
+import { ThemedText } from '@/components/ui/themed-text';
+import { getSecurityName, type Portfolio } from '@/domain/portfolio';
+import type { Holding, UnpricedAmount } from '@/domain/valuation';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+
+function Detail({ children }: { children: string }): ReactNode {
+  return (
+    <ThemedText variant="label" color="onSurfaceVariant">
+      {children}
+    </ThemedText>
+  );
+}
+
+type HoldingRowProps = {
+  portfolio: Portfolio;
+  holding: Holding;
+  totalValueCents: number;
+  isStale: boolean;
+};
+
+export function HoldingRow({
+  portfolio,
+  holding,
+  totalValueCents,
+  isStale,
+}: HoldingRowProps): ReactNode {
+  const { t, formatDate, formatMoney, formatShare, formatUnits } = useI18n();
+  const { colors } = useTheme();
+  const { currency } = portfolio;
+  const share = totalValueCents === 0 ? 0 : holding.valueCents / totalValueCents;
+  return (
+    <ListRow title={getSecurityName(portfolio, holding.symbol)}>
+      <Column gap="sm" style={styles.body}>
+        <WrappingRow gap="sm" justify="space-between">
+          <FittedText variant="heading">{formatMoney(holding.valueCents, currency)}</FittedText>
+          <GainLabel totals={holding} currency={currency} figure="amount" />
+        </WrappingRow>
+        <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
+          <View
+            style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors.accent }]}
+          />
+        </View>
+        <WrappingRow gap="sm" justify="space-between">
+          <Detail>{t('holdings.units', { units: formatUnits(holding.units) })}</Detail>
+          <Detail>{t('holdings.share', { share: formatShare(share) })}</Detail>
+        </WrappingRow>
+        {holding.reinvestedUnits > 0 && (
+          <Detail>
+            {t('holdings.reinvested', { units: formatUnits(holding.reinvestedUnits) })}
+          </Detail>
+        )}
+        {holding.paidOutCents > 0 && (
+          <Column>
+            <ThemedText variant="labelStrong">
+              {t('holdings.paidOut', { amount: formatMoney(holding.paidOutCents, currency) })}
+            </ThemedText>
+            <Detail>{t('holdings.paidOutDetail')}</Detail>
+          </Column>
+        )}
+        {isStale && (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t('prices.noneSince', { date: formatDate(holding.latestCloseDate) })}
+          />
+        )}
+      </Column>
+    </ListRow>
+  );
+}
+
+type UnpricedRowProps = {
+  portfolio: Portfolio;
+  unpricedAmount: UnpricedAmount;
+  isLoading: boolean;
+};
+
+export function UnpricedRow({ portfolio, unpricedAmount, isLoading }: UnpricedRowProps): ReactNode {
+  const { t, formatShortMoney } = useI18n();
+  return (
+    <ListRow title={getSecurityName(portfolio, unpricedAmount.symbol)}>
+      <Column gap="sm" style={styles.body}>
+        <Badge
+          tone="warning"
+          icon="alert-outline"
+          label={t(isLoading ? 'prices.loading' : 'prices.unavailable')}
+        />
+        <Detail>
+          {t('holdings.leftOut', {
+            amount: formatShortMoney(unpricedAmount.amountCents, portfolio.currency),
+          })}
+        </Detail>
+      </Column>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { marginTop: spacing.xs },
+  bar: { height: 8, borderRadius: radii.round },
+});

@@ -1,0 +1,39 @@
+import type { Purchase } from '@/domain/purchases';
+import type { Holding, UnpricedAmount, Valuation } from '@/domain/valuation';
+
+const RECENT_PURCHASE_COUNT = 20;
+
+type RowContent =
+  | { type: 'holding'; holding: Holding }
+  | { type: 'unpriced'; unpricedAmount: UnpricedAmount }
+  | { type: 'purchase'; purchase: Purchase };
+
+export type GroupPosition = { isFirst: boolean; isLast: boolean };
+
+export type HoldingsItem = (RowContent & GroupPosition) | { type: 'purchasesHeading' };
+
+function buildGroup(rows: RowContent[]): HoldingsItem[] {
+  return rows.map((row, index) => ({
+    ...row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+}
+
+export function listHoldingsItems({
+  holdings,
+  unpricedAmounts,
+  purchases,
+}: Valuation): HoldingsItem[] {
+  const securityItems = buildGroup([
+    ...holdings.map((holding): RowContent => ({ type: 'holding', holding })),
+    ...unpricedAmounts.map((unpricedAmount): RowContent => ({ type: 'unpriced', unpricedAmount })),
+  ]);
+  if (purchases.length === 0) return securityItems;
+  const recentPurchases = purchases.slice(-RECENT_PURCHASE_COUNT).reverse();
+  return [
+    ...securityItems,
+    { type: 'purchasesHeading' },
+    ...buildGroup(recentPurchases.map((purchase) => ({ type: 'purchase', purchase }))),
+  ];
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton } from '@/components/header-buttons';
+import { PriceFooter } from '@/components/price-footer';
+import { NoPurchasesCard } from '@/components/savings-figures/no-purchases-card';
+import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { PageFrame, useColumnPadding } from '@/components/ui/page';
+import { listPlans, type Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { usePriceStatus } from '@/store/use-price-status';
+import { useValuation } from '@/store/valuation-hooks';
+import { spacing } from '@/theme/metrics';
+
+import { GroupSegment } from './components/group-segment';
+import { PurchaseRow } from './components/purchase-row';
+import { HoldingRow, UnpricedRow } from './components/security-rows';
+import { listHoldingsItems, type HoldingsItem } from './holdings-items';
+
+export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t } = useI18n();
+  const valuation = useValuation(portfolio);
+  const priceStatus = usePriceStatus([portfolio]);
+  const padding = useColumnPadding();
+
+  function renderItem({ item }: { item: HoldingsItem }): ReactElement {
+    if (item.type === 'purchasesHeading') {
+      return (
+        <View style={styles.heading}>
+          <SectionHeading>{t('holdings.recentPurchases')}</SectionHeading>
+        </View>
+      );
+    }
+    return (
+      <GroupSegment isFirst={item.isFirst} isLast={item.isLast}>
+        {item.type === 'holding' && (
+          <HoldingRow
+            portfolio={portfolio}
+            holding={item.holding}
+            totalValueCents={valuation.valueCents}
+            isStale={priceStatus.staleSymbols.includes(item.holding.symbol)}
+          />
+        )}
+        {item.type === 'unpriced' && (
+          <UnpricedRow
+            portfolio={portfolio}
+            unpricedAmount={item.unpricedAmount}
+            isLoading={priceStatus.isRefreshing}
+          />
+        )}
+        {item.type === 'purchase' && <PurchaseRow portfolio={portfolio} purchase={item.purchase} />}
+      </GroupSegment>
+    );
+  }
+
+  return (
+    <PageFrame header={<BackButton />}>
+      <FlashList
+        data={listHoldingsItems(valuation)}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        contentContainerStyle={padding}
+        ListHeaderComponent={<PageTitle>{t('holdings.title')}</PageTitle>}
+        ListHeaderComponentStyle={styles.title}
+        ListEmptyComponent={
+          <NoPurchasesCard
+            portfolio={portfolio}
+            plans={listPlans(portfolio.grandchildren)}
+            pendingCount={valuation.pendingCount}
+          />
+        }
+        ListFooterComponent={<PriceFooter priceStatus={priceStatus} />}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  heading: { paddingVertical: spacing.lg },
+  footer: { paddingTop: spacing.xxl },
+});

@@ -1,0 +1,144 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/avatar';
+import { GroupedList, useCardStyle } from '@/components/ui/card';
+import { Column, Row, WrappingRow } from '@/components/ui/flex';
+import { SectionHeading } from '@/components/ui/heading';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { ThemedText } from '@/components/ui/themed-text';
+import { Touchable } from '@/components/ui/touchable';
+import { ValueWithGain } from '@/components/value-with-gain';
+import type { Grandchild, Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { getGrandchildRoute } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+import { useValuation } from '@/store/valuation-hooks';
+import { useLayout } from '@/theme/layout';
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+import { estimateTextWidth } from '@/theme/typography';
+
+const MIN_CARD_WIDTH = 200;
+/** What a row needs besides the name: padding, avatar and chevron, then the figures. */
+const ROW_FIXED_WIDTH = 132;
+const ROW_FIGURES_WIDTH = 164;
+
+type EntryLayout = 'card' | 'row' | 'stackedRow';
+
+type GrandchildEntryProps = {
+  portfolio: Portfolio;
+  grandchild: Grandchild;
+  sortOrder: number;
+  layout: EntryLayout;
+};
+
+function GrandchildEntry({
+  portfolio,
+  grandchild,
+  sortOrder,
+  layout,
+}: GrandchildEntryProps): ReactNode {
+  const { openRoute } = useNavigator();
+  const { fontScale } = useTheme();
+  const cardStyle = useCardStyle();
+  const valuation = useValuation(portfolio, grandchild);
+  const openDetail = (): void => openRoute(getGrandchildRoute(portfolio.id, grandchild.id));
+  const avatar = <Avatar name={grandchild.name} sortOrder={sortOrder} />;
+  const name = (
+    <ThemedText variant="bodyStrong" style={styles.name}>
+      {grandchild.name}
+    </ThemedText>
+  );
+  const figures = (
+    <ValueWithGain
+      valuation={valuation}
+      currency={portfolio.currency}
+      variant="heading"
+      figure="percentage"
+    />
+  );
+
+  if (layout === 'card') {
+    return (
+      <Touchable
+        onPress={openDetail}
+        style={[cardStyle, styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+      >
+        <Row gap="sm">
+          {avatar}
+          {name}
+          <Icon name="chevron-right" color="onSurfaceVariant" />
+        </Row>
+        <Column>{figures}</Column>
+      </Touchable>
+    );
+  }
+  return (
+    <ListRow leading={avatar} onPress={openDetail}>
+      {layout === 'row' ? (
+        <WrappingRow>
+          {name}
+          <Column align="flex-end">{figures}</Column>
+        </WrappingRow>
+      ) : (
+        <>
+          {name}
+          {figures}
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+/** One layout for all entries, chosen by the longest name. */
+function useEntryLayout(grandchildren: Grandchild[]): EntryLayout {
+  const { contentWidth } = useLayout();
+  const { fontScale } = useTheme();
+  if (contentWidth >= 2 * MIN_CARD_WIDTH * fontScale + spacing.md) return 'card';
+  const nameWidth = Math.max(
+    ...grandchildren.map(({ name }) => estimateTextWidth(name, 'bodyStrong')),
+  );
+  return ROW_FIXED_WIDTH + (nameWidth + ROW_FIGURES_WIDTH) * fontScale <= contentWidth
+    ? 'row'
+    : 'stackedRow';
+}
+
+export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t } = useI18n();
+  const layout = useEntryLayout(portfolio.grandchildren);
+  if (portfolio.grandchildren.length === 0) return null;
+  const entries = portfolio.grandchildren.map((grandchild, index) => (
+    <GrandchildEntry
+      key={grandchild.id}
+      portfolio={portfolio}
+      grandchild={grandchild}
+      sortOrder={index}
+      layout={layout}
+    />
+  ));
+  return (
+    <>
+      <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
+      {layout === 'card' ? (
+        <WrappingRow gap="md" align="stretch" style={styles.cards}>
+          {entries}
+        </WrappingRow>
+      ) : (
+        <GroupedList>{entries}</GroupedList>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { rowGap: spacing.md },
+  card: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
+  name: { flexGrow: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+
+import { PriceFooter } from '@/components/price-footer';
+import { SavingsFigures } from '@/components/savings-figures/savings-figures';
+import { StorageNotices } from '@/components/storage-notices';
+import { Button } from '@/components/ui/button';
+import { GroupedList } from '@/components/ui/card';
+import { Spacer } from '@/components/ui/flex';
+import { PageTitle } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { UnsharedChangesNotice } from '@/components/unshared-changes-notice';
+import { getEditAccess } from '@/domain/edit-access';
+import { listPlans, type Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { getHoldingsRoute, getPortfolioEditorRoute } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+import { useLockState } from '@/store/store-hooks';
+import { usePriceStatus } from '@/store/use-price-status';
+import { useLayout } from '@/theme/layout';
+
+import { GrandchildList } from './components/grandchild-list';
+import { OverviewHeader } from './components/overview-header';
+
+export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t, formatDate } = useI18n();
+  const { openRoute } = useNavigator();
+  const { isInSplitView } = useLayout();
+  const priceStatus = usePriceStatus([portfolio]);
+  const { id, origin, lastShare } = portfolio;
+  const access = getEditAccess(origin, useLockState());
+  const openEditor = (): void => openRoute(getPortfolioEditorRoute(id));
+  const sentNote =
+    origin === 'imported' && lastShare
+      ? t('overview.sentOn', { date: formatDate(lastShare.date) })
+      : undefined;
+
+  return (
+    <Page
+      header={
+        <OverviewHeader portfolio={portfolio} canEdit={access === 'granted'} onEdit={openEditor} />
+      }
+    >
+      {!isInSplitView && <PageTitle>{portfolio.name}</PageTitle>}
+      <StorageNotices />
+      <SavingsFigures portfolio={portfolio} priceStatus={priceStatus} />
+      {access === 'granted' && <UnsharedChangesNotice portfolio={portfolio} />}
+      <GrandchildList portfolio={portfolio} />
+      {listPlans(portfolio.grandchildren).length > 0 && (
+        <GroupedList>
+          <ListRow
+            leading={<IconTile icon="chart-donut" />}
+            title={t('holdings.title')}
+            details={[t('overview.holdingsDetail')]}
+            onPress={() => openRoute(getHoldingsRoute(id))}
+          />
+        </GroupedList>
+      )}
+      <Spacer />
+      <PriceFooter priceStatus={priceStatus} note={sentNote} />
+      {access === 'needs_pin' && (
+        <Button
+          label={t('common.edit')}
+          icon="lock-outline"
+          variant="plain"
+          isCompact
+          onPress={openEditor}
+        />
+      )}
+    </Page>
+  );
+}
