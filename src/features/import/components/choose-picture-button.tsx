@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useServices } from '@/services/services-context';
+
+import { UnreadableNotice } from './unreadable-notice';
+import { useLinkOpener } from '../hooks/use-link-opener';
+
+export function ChoosePictureButton(): ReactNode {
+  const { t } = useI18n();
+  const { scanner } = useServices();
+  const { openLink, errorMessage } = useLinkOpener('picture');
+
+  async function choosePicture(): Promise<void> {
+    // A picture that cannot be decoded needs the same next step as one without a code.
+    const codeTexts = await scanner.scanPicture().catch(() => []);
+    if (codeTexts) openLink(codeTexts.join('\n'));
+  }
+
+  return (
+    <>
+      <Button label={t('scan.choosePicture')} icon="image-outline" onPress={choosePicture} />
+      <UnreadableNotice message={errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { CameraPermission } from '@/services/app-services';
+import { useServices } from '@/services/services-context';
+
+type CameraStatus = CameraPermission | 'checking' | 'unavailable';
+
+type Camera = {
+  status: CameraStatus;
+  requestPermission: () => Promise<void>;
+  reportUnavailable: () => void;
+};
+
+export function useCameraStatus(): Camera {
+  const { scanner } = useServices();
+  const [permission, setPermission] = useState<CameraPermission | 'checking'>('checking');
+  const [isUnavailable, setIsUnavailable] = useState(false);
+
+  useEffect(() => {
+    const readPermission = (): void =>
+      void scanner.getPermission().then(setPermission, () => setIsUnavailable(true));
+    readPermission();
+    // The user may have granted the permission in the system settings meanwhile.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') readPermission();
+    });
+    return () => subscription.remove();
+  }, [scanner]);
+
+  const reportUnavailable = (): void => setIsUnavailable(true);
+  return {
+    status: isUnavailable ? 'unavailable' : permission,
+    requestPermission: () => scanner.requestPermission().then(setPermission, reportUnavailable),
+    reportUnavailable,
+  };
+}
