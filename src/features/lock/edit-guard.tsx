@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton, SettingsButton } from '@/components/header-buttons';
+import { PinPrompt } from '@/components/pin/pin-prompt';
+import { PortfolioRoute } from '@/components/portfolio-route';
+import { StatusPage } from '@/components/status-page';
+import { CoveredContext } from '@/components/ui/covered-context';
+import { getEditAccess } from '@/domain/edit-access';
+import type { Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useLockState, useStores } from '@/store/store-hooks';
+
+/**
+ * Mounts `children` only once editing is allowed. When edit mode then times out, they are hidden
+ * instead of unmounted, so that unsaved input is still there after the PIN.
+ */
+export function EditGuard({
+  origin,
+  children,
+}: {
+  origin: Portfolio['origin'];
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useI18n();
+  const { sessionStore } = useStores();
+  const access = getEditAccess(origin, useLockState());
+  const isGranted = access === 'granted';
+  const [wasGranted, setWasGranted] = useState(isGranted);
+  if (isGranted && !wasGranted) setWasGranted(true);
+
+  return (
+    <>
+      {wasGranted && (
+        <View style={isGranted ? styles.visible : styles.hidden}>
+          <CoveredContext value={!isGranted}>{children}</CoveredContext>
+        </View>
+      )}
+      {access === 'needs_pin' && (
+        <PinPrompt onVerified={() => sessionStore.setState({ isEditMode: true })} />
+      )}
+      {access === 'read_only' && (
+        <StatusPage
+          header={
+            <>
+              <BackButton />
+              <SettingsButton />
+            </>
+          }
+          icon="eye-outline"
+          title={t('lock.readOnlyTitle')}
+          message={t('lock.readOnlyMessage')}
+        />
+      )}
+    </>
+  );
+}
+
+/** A PortfolioRoute behind the EditGuard. */
+export function EditRoute({
+  children,
+}: {
+  children: (portfolio: Portfolio) => ReactNode;
+}): ReactNode {
+  return (
+    <PortfolioRoute>
+      {(portfolio) => (
+        <EditGuard key={portfolio.id} origin={portfolio.origin}>
+          {children(portfolio)}
+        </EditGuard>
+      )}
+    </PortfolioRoute>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { BackButton } from '@/components/header-buttons';
+import { Button } from '@/components/ui/button';
+import { GroupedList } from '@/components/ui/card';
+import { ErrorMessage } from '@/components/ui/error-message';
+import { PageTitle } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { Paragraph } from '@/components/ui/paragraph';
+import { useBackupExport } from '@/components/use-backup-export';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+const STEP_NUMBERS = [1, 2, 3] as const;
+
+export function ForgotPinScreen(): ReactNode {
+  const { t } = useI18n();
+  const { canExport, exportBackup, errorMessage } = useBackupExport();
+  return (
+    <Page header={<BackButton />}>
+      <PageTitle>{t('pin.forgot')}</PageTitle>
+      <Paragraph>{t('forgotPin.intro')}</Paragraph>
+      <GroupedList>
+        {STEP_NUMBERS.map((stepNumber) => (
+          <ListRow
+            key={stepNumber}
+            leading={<IconTile icon={`numeric-${stepNumber}-circle`} />}
+            title={t(`forgotPin.step${stepNumber}`)}
+            details={[t(`forgotPin.step${stepNumber}Detail`)]}
+          />
+        ))}
+      </GroupedList>
+      <ErrorMessage message={errorMessage} />
+      {canExport && (
+        <Button
+          label={t('backup.save')}
+          icon="tray-arrow-up"
+          variant="primary"
+          onPress={exportBackup}
+        />
+      )}
+    </Page>
+  );
+}

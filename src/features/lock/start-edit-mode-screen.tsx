@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { useStores } from '@/store/store-hooks';
+
+import { PinProtectedAction } from './components/pin-protected-action';
+
+export function StartEditModeScreen(): ReactNode {
+  const { sessionStore } = useStores();
+  return <PinProtectedAction action={() => sessionStore.setState({ isEditMode: true })} />;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { GroupedList } from '@/components/ui/card';
+import { SectionHeading } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { isLocked } from '@/domain/edit-access';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { routes } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+import { useLockState, useStores } from '@/store/store-hooks';
+
+export function FamilySection(): ReactNode {
+  const { t } = useI18n();
+  const { openRoute } = useNavigator();
+  const { sessionStore } = useStores();
+  const lockState = useLockState();
+  const { isLockOn, isEditMode } = lockState;
+  const editModeOffDetail = t(isLockOn ? 'settings.asksForPin' : 'settings.editModeOffDetail');
+
+  function toggleEditMode(): void {
+    if (isLocked(lockState)) openRoute(routes.startEditMode);
+    else sessionStore.setState({ isEditMode: !isEditMode });
+  }
+
+  return (
+    <>
+      <SectionHeading>{t('settings.family')}</SectionHeading>
+      <GroupedList>
+        <SwitchRow
+          leading={<IconTile icon="pencil-outline" />}
+          title={t('settings.editMode')}
+          detail={isEditMode ? t('settings.editModeOnDetail') : editModeOffDetail}
+          isOn={isEditMode}
+          onToggle={toggleEditMode}
+        />
+        <SwitchRow
+          leading={<IconTile icon="lock-outline" />}
+          title={t('settings.editLock')}
+          detail={t(isLockOn ? 'settings.lockOn' : 'settings.lockOff')}
+          isOn={isLockOn}
+          onToggle={() => openRoute(isLockOn ? routes.turnOffLock : routes.setPin)}
+        />
+        {isLockOn && (
+          <ListRow
+            leading={<IconTile icon="dialpad" />}
+            title={t('settings.changePin')}
+            onPress={() => openRoute(routes.setPin)}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="qrcode-scan" />}
+          title={t('scan.title')}
+          onPress={() => openRoute(routes.scan)}
+        />
+      </GroupedList>
+    </>
+  );
+}
