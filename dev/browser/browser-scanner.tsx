@@ -1,0 +1,41 @@
+import type { CameraPermission, ScannerService, ViewfinderProps } from '@/services/app-services';
+import jsQR from 'jsqr';
+import { useEffect, type ReactNode } from 'react';
+
+
+import { readCameraMode } from '../dev-options';
+import { chooseFile } from './browser-files';
+
+/** Shows no picture and reads no code. */
+function Viewfinder({ onUnavailable }: ViewfinderProps): ReactNode {
+  useEffect(() => {
+    if (readCameraMode() === 'missing') onUnavailable();
+  }, [onUnavailable]);
+  return null;
+}
+
+async function scanPicture(): Promise<string[] | null> {
+  const file = await chooseFile('image/*');
+  if (!file) return null;
+  const bitmap = await createImageBitmap(file);
+  const { width, height } = bitmap;
+  const context = new OffscreenCanvas(width, height).getContext('2d')!;
+  context.drawImage(bitmap, 0, 0);
+  const code = jsQR(context.getImageData(0, 0, width, height).data, width, height);
+  return code ? [code.data] : [];
+}
+
+export function createBrowserScanner(): ScannerService {
+  let permission: CameraPermission = readCameraMode() === 'denied' ? 'denied' : 'undetermined';
+  return {
+    getPermission: () => Promise.resolve(permission),
+    requestPermission: () => {
+      permission = 'granted';
+      return Promise.resolve(permission);
+    },
+    openSystemSettings: () =>
+      Promise.resolve(window.alert('A phone opens its system settings here.')),
+    scanPicture,
+    Viewfinder,
+  };
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditRoute } from '@/features/lock/edit-guard';
+import { PlanEditorScreen, type PlanEditorParams } from '@/features/plan-editor/plan-editor-screen';
+
+export default function PlanEditorRoute(): ReactNode {
+  const params = useLocalSearchParams<PlanEditorParams>();
+  return (
+    <EditRoute>
+      {(portfolio) => <PlanEditorScreen portfolio={portfolio} params={params} />}
+    </EditRoute>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { EditRoute } from '@/features/lock/edit-guard';
+import { ShareScreen } from '@/features/share/share-screen';
+
+export default function ShareRoute(): ReactNode {
+  return <EditRoute>{(portfolio) => <ShareScreen portfolio={portfolio} />}</EditRoute>;
+}

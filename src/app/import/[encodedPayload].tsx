@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ImportScreen } from '@/features/import/import-screen';
+
+export default function ImportRoute(): ReactNode {
+  const { encodedPayload } = useLocalSearchParams<{ encodedPayload: string }>();
+  return <ImportScreen key={encodedPayload} encodedPayload={encodedPayload} />;
+}

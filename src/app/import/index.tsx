@@ -1,0 +1,1 @@
+export { UnreadableCodeScreen as default } from '@/features/import/unreadable-code-screen';

@@ -1,0 +1,1 @@
+export { StartEditModeScreen as default } from '@/features/lock/start-edit-mode-screen';

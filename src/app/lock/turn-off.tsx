@@ -1,0 +1,1 @@
+export { TurnOffLockScreen as default } from '@/features/lock/turn-off-lock-screen';

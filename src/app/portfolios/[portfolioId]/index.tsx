@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { PortfolioRoute } from '@/components/portfolio-route';
+import { OverviewScreen } from '@/features/overview/overview-screen';
+
+export default function OverviewRoute(): ReactNode {
+  return (
+    <PortfolioRoute>
+      {(portfolio) => <OverviewScreen key={portfolio.id} portfolio={portfolio} />}
+    </PortfolioRoute>
+  );
+}

@@ -1,0 +1,1 @@
+export { PortfolioListScreen as default } from '@/features/portfolio-list/portfolio-list-screen';

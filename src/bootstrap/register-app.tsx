@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import type { AppServices } from '@/services/app-services';
+
+import { AppProviders } from './app-providers';
+
+const routeModules = require.context('../app', true, /\.tsx$/);
+
+export function registerApp(services: AppServices): void {
+  void preventAutoHideAsync();
+
+  function App(): ReactNode {
+    return (
+      <AppProviders services={services}>
+        <ExpoRoot context={routeModules} />
+      </AppProviders>
+    );
+  }
+
+  registerRootComponent(App);
+}
