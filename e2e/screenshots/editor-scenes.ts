@@ -1,0 +1,61 @@
+import { family, longNamesAndLargeAmounts } from '../support/portfolios';
+
+function openEditor(app) {
+  return app.open('/edit/family', { portfolios: [family] });
+}
+
+function openPlan(app, query) {
+  return app.open('/edit/family/plan', { portfolios: [family], query });
+}
+
+function pressInEditor(key) {
+  return async (app) => {
+    await openEditor(app);
+    await app.press(key);
+  };
+}
+
+function searchInNewPlan(text, prices = 'normal') {
+  return async (app) => {
+    await openPlan(app, { grandchildId: 'noah', prices });
+    await app.searchFund(text);
+  };
+}
+
+function changeAmountAndPress(key) {
+  return async (app) => {
+    await openPlan(app, { planId: 'noah-plan' });
+    await app.fill('planEditor.amount', '80');
+    await app.press(key);
+  };
+}
+
+export const editorScenes = {
+  'editor-new': (app) => app.open('/edit/new'),
+  editor: openEditor,
+  'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
+  'editor-currency': pressInEditor('editor.currency'),
+  'editor-change-grandchild': pressInEditor('editor.change'),
+  'editor-delete': pressInEditor('editor.deletePortfolio'),
+  'plan-new': (app) => openPlan(app, { grandchildId: 'noah' }),
+  'plan-searching': searchInNewPlan('EUNL', 'slow'),
+  'plan-several-listings': searchInNewPlan('IE00BK5BQT80'),
+  'plan-not-found': searchInNewPlan('A2PKXG'),
+  'plan-unreachable': searchInNewPlan('EUNL', 'refusing'),
+  'plan-filled': async (app) => {
+    await searchInNewPlan('VTI')(app);
+    await app.fill('planEditor.amount', '50');
+    await app.pickDate('planEditor.startDate', '2024-01-01');
+    await app.press('planEditor.moreOptions');
+  },
+  'plan-invalid': async (app) => {
+    await searchInNewPlan('VWCE.DE')(app);
+    await app.fill('planEditor.amount', '0');
+    await app.pickDate('planEditor.startDate', '2018-01-01');
+    await app.press('planEditor.save');
+  },
+  'plan-stored': (app) => openPlan(app, { planId: 'plan' }),
+  'plan-day-of-month': changeAmountAndPress('planEditor.dayOfMonth'),
+  'plan-from-when': changeAmountAndPress('planEditor.save'),
+  'plan-discard': changeAmountAndPress('common.cancel'),
+};

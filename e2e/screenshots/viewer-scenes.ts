@@ -1,0 +1,60 @@
+import { buildOneOffPlan, buildPlan, buildPortfolio } from '../../test/support/builders';
+import { family, longNamesAndLargeAmounts, nanaRose, receivedFamily } from '../support/portfolios';
+
+const received = { portfolios: [receivedFamily] };
+const extreme = { portfolios: [longNamesAndLargeAmounts] };
+const partlyPriced = {
+  portfolios: [buildPortfolio({ plans: [buildPlan(), buildOneOffPlan({ symbol: 'UNKNOWN.DE' })] })],
+};
+
+function openWithPlans(plans) {
+  return (app) => app.open('/', { portfolios: [buildPortfolio({ plans })] });
+}
+
+async function openDemo(app) {
+  await app.open();
+  await app.press('welcome.tryDemo');
+}
+
+export const viewerScenes = {
+  welcome: (app) => app.open(),
+  'portfolio-list': (app) => app.open('/', { portfolios: [family, nanaRose] }),
+  overview: (app) => app.open('/', received),
+  'overview-touched-chart': async (app) => {
+    await app.open('/', received);
+    await app.choose('rangeName.6M');
+    await app.page.getByRole('img').last().click();
+  },
+  'overview-locked': (app) => app.open('/', { portfolios: [family], isLockOn: true }),
+  'overview-unshared-changes': (app) => app.open('/', { portfolios: [{ ...family, revision: 8 }] }),
+  'overview-no-plans': openWithPlans([]),
+  'overview-future-plans': openWithPlans([buildPlan({ startDate: '2027-03-01' })]),
+  'overview-zero-gain': openWithPlans([buildOneOffPlan({ startDate: '2027-01-08' })]),
+  'overview-loading': (app) => app.open('/', { ...received, query: { prices: 'slow' } }),
+  'overview-offline-without-prices': (app) =>
+    app.open('/', { ...received, query: { prices: 'offline' } }),
+  'overview-provider-error': (app) => app.open('/', { ...received, query: { prices: 'refusing' } }),
+  'overview-some-prices-missing': (app) => app.open('/', partlyPriced),
+  'overview-storage-fault': (app) =>
+    app.open('/', { ...received, entries: { 'portfolio:broken': '{' } }),
+  'overview-extreme': (app) => app.open('/', extreme),
+  grandchild: (app) => app.open('/portfolios/family/grandchildren/emma', received),
+  'grandchild-loss-offline': async (app) => {
+    await app.open('/', received);
+    await app.getText(app.t('summary.currentValue')).waitFor();
+    await app.open('/portfolios/family/grandchildren/lina', { query: { prices: 'offline' } });
+  },
+  'grandchild-extreme': (app) => app.open('/portfolios/family/grandchildren/emma', extreme),
+  'holdings-some-prices-missing': (app) => app.open('/portfolios/family/holdings', partlyPriced),
+  'holdings-extreme': (app) => app.open('/portfolios/family/holdings', extreme),
+  demo: openDemo,
+  'demo-grandchild': async (app) => {
+    await openDemo(app);
+    await app.pressText('Noah');
+  },
+  'demo-holdings': async (app) => {
+    await openDemo(app);
+    await app.press('holdings.title');
+  },
+  'not-found': (app) => app.open('/unknown'),
+};

@@ -1,0 +1,53 @@
+import { createTranslator } from '@/lib/i18n/translator';
+
+import { buildStorageEntries } from '../../test/support/stored-records';
+
+/** Operates the browser preview by translation keys, so that one script serves both languages. */
+export function createAppDriver(page, { locale, fontScale = 1 }) {
+  const t = createTranslator(locale.startsWith('de') ? 'de' : 'en');
+  const getControl = (role, name) => page.getByRole(role, { name }).last();
+
+  const app = {
+    page,
+    t,
+    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
+    press: (key, values?) => getControl('button', t(key, values)).click(),
+    pressText: (text) => app.getText(text).click(),
+    choose: (key) => getControl('radio', t(key)).click(),
+    fill: (key, text) => getControl('textbox', t(key)).fill(text),
+
+    /** `query` takes the dev entry's options. `entries` are raw storage entries. */
+    async open(path = '/', { query = {}, entries = {}, ...device } = {}) {
+      await page.goto('/metadata.json');
+      await page.evaluate(
+        (items) => items.forEach(([key, value]) => localStorage.setItem(`dev:${key}`, value)),
+        Object.entries({ ...buildStorageEntries(device), ...entries }),
+      );
+      await page.goto(`${path}?${new URLSearchParams({ fontScale: `${fontScale}`, ...query })}`);
+      await page.getByRole('heading').first().waitFor();
+    },
+
+    async pickDate(key, date) {
+      await getControl('button', `${t(key)}:`).click();
+      await page.locator('input[type=date]').fill(date);
+      await app.pressText(t('common.ok'));
+    },
+
+    async searchFund(query) {
+      await app.fill('lookup.label', query);
+      await app.press('lookup.search');
+    },
+
+    async enterPin(digits) {
+      for (const digit of digits)
+        await page.getByRole('button', { name: digit, exact: true }).click();
+    },
+
+    async chooseFile(key, file) {
+      const fileChooser = page.waitForEvent('filechooser');
+      await app.press(key);
+      await (await fileChooser).setFiles(file);
+    },
+  };
+  return app;
+}

@@ -1,0 +1,35 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createAppDriver } from './app-driver';
+
+const NOW = '2027-01-09T12:00:00';
+
+export const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+
+  /** Each call gives a device with its own storage. A console error or an outside request fails the test. */
+  launchDevice: async ({ browser, baseURL, locale, fontScale }, provide) => {
+    const problems = [];
+    const contexts = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      await page.clock.setSystemTime(NOW);
+      page.on('pageerror', (error) => problems.push(error.message));
+      page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+      await page.route(
+        (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
+        (route) => {
+          problems.push(`request to ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      return createAppDriver(page, { locale, fontScale });
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+
+  app: async ({ launchDevice }, provide) => provide(await launchDevice()),
+});

@@ -1,0 +1,87 @@
+import {
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+} from '../../test/support/builders';
+
+const securityNames = {
+  'VWCE.DE': 'Vanguard FTSE All-World UCITS ETF USD Accumulation',
+  SPY: 'SPDR S&P 500 ETF Trust',
+  'IQQH.DE': 'iShares Global Clean Energy Transition UCITS ETF',
+};
+
+const emma = buildGrandchild('Emma', [
+  buildPlan({
+    amountCents: 5000,
+    dayOfMonth: 1,
+    startDate: '2021-03-01',
+    amountChanges: [{ effectiveDate: '2025-03-01', amountCents: 7500 }],
+  }),
+  buildOneOffPlan({ amountCents: 67_500, startDate: '2024-09-09', note: 'First day of school' }),
+]);
+const noah = buildGrandchild('Noah', [
+  buildPlan({ id: 'noah-plan', symbol: 'SPY', amountCents: 5000, startDate: '2022-01-01' }),
+]);
+const lina = buildGrandchild('Lina', [
+  buildPlan({ id: 'lina-plan', symbol: 'IQQH.DE', amountCents: 5000, startDate: '2026-01-01' }),
+]);
+
+export const family = buildPortfolio({
+  revision: 7,
+  lastShare: { date: '2027-01-02', revision: 7 },
+  securityNames,
+  grandchildren: [emma, noah, lina],
+});
+
+export const receivedFamily = { ...family, origin: 'imported' };
+
+export const updatedFamily = {
+  ...family,
+  revision: 9,
+  grandchildren: [
+    { ...emma, plans: [emma.plans[0]] },
+    {
+      ...noah,
+      plans: [
+        { ...noah.plans[0], amountChanges: [{ effectiveDate: '2027-01-15', amountCents: 6000 }] },
+      ],
+    },
+    {
+      ...lina,
+      plans: [...lina.plans, buildOneOffPlan({ startDate: '2026-12-24', note: 'Christmas' })],
+    },
+  ],
+};
+
+export const nanaRose = buildPortfolio({
+  id: 'nana',
+  shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802',
+  name: 'Nana Rose',
+  currency: 'GBP',
+  origin: 'imported',
+  lastShare: { date: '2026-12-01', revision: 1 },
+  securityNames,
+  grandchildren: [lina, buildGrandchild('Oscar')],
+});
+
+export const longNamesAndLargeAmounts = buildPortfolio({
+  name: 'Urgroßeltern Müller-Lüdenscheidt & Söhne',
+  currency: 'CHF',
+  securityNames,
+  grandchildren: [
+    {
+      id: 'emma',
+      name: 'Maximiliane-Friederike Theresa',
+      plans: [
+        buildPlan({
+          symbol: 'SPY',
+          amountCents: 612_345,
+          startDate: '2009-01-01',
+          note: 'Zur bestandenen Schwimmprüfung in Husum!',
+        }),
+      ],
+    },
+    lina,
+  ],
+});

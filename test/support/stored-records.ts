@@ -1,0 +1,28 @@
+import { createHash } from 'node:crypto';
+
+export const TEST_PIN = '1234';
+
+export function hashSha256(text) {
+  return createHash('sha256').update(text).digest('hex');
+}
+
+export function serializeRecord(data, version = 1) {
+  return JSON.stringify({ version, data });
+}
+
+/** Returns the storage entries of a device that has `portfolios`, and TEST_PIN if `isLockOn`. */
+export function buildStorageEntries({ portfolios = [], isLockOn = false }) {
+  const entries = Object.fromEntries(
+    portfolios.map((portfolio) => [`portfolio:${portfolio.id}`, serializeRecord(portfolio)]),
+  );
+  if (isLockOn) {
+    const pin = { salt: 'salt', hash: hashSha256(`salt:${TEST_PIN}`) };
+    entries.settings = serializeRecord({
+      theme: 'system',
+      pin,
+      failedPinCount: 0,
+      lockedUntil: null,
+    });
+  }
+  return entries;
+}
