@@ -50,8 +50,8 @@ export const editorScenes = {
   },
   'plan-invalid': async (app) => {
     await searchInNewPlan('VWCE.DE')(app);
-    await app.fill('planEditor.amount', '0');
     await app.pickDate('planEditor.startDate', '2018-01-01');
+    await app.fill('planEditor.amount', '0');
     await app.press('planEditor.save');
   },
   'plan-stored': (app) => openPlan(app, { planId: 'plan' }),

@@ -23,7 +23,7 @@ export const viewerScenes = {
   'overview-touched-chart': async (app) => {
     await app.open('/', received);
     await app.choose('rangeName.6M');
-    await app.page.getByRole('img').last().click();
+    await app.page.locator('[role=img]').click();
   },
   'overview-locked': (app) => app.open('/', { portfolios: [family], isLockOn: true }),
   'overview-unshared-changes': (app) => app.open('/', { portfolios: [{ ...family, revision: 8 }] }),

@@ -4,10 +4,13 @@ import type { Totals } from '@/domain/valuation';
 import { describeGain } from '@/lib/gain-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { tones } from '@/theme/colors';
+import { useTheme } from '@/theme/theme-context';
 
 import { FittedText } from './ui/fitted-text';
 import { WrappingRow } from './ui/flex';
 import { ThemedText } from './ui/themed-text';
+
+const WORD_SPACING = 5;
 
 export type GainLabelProps = {
   totals: Totals;
@@ -18,10 +21,17 @@ export type GainLabelProps = {
 /** Arrow, sign, word and colour: each alone tells a gain from a loss. */
 export function GainLabel({ totals, currency, figure }: GainLabelProps): ReactNode {
   const i18n = useI18n();
+  const { fontScale } = useTheme();
   const gain = describeGain(totals, currency, i18n);
   const color = tones[gain.direction].content;
   return (
-    <WrappingRow accessible role="group" aria-label={gain.sentence} gap="xs" align="baseline">
+    <WrappingRow
+      accessible
+      role="group"
+      aria-label={gain.sentence}
+      align="baseline"
+      style={{ columnGap: WORD_SPACING * fontScale, rowGap: 0 }}
+    >
       <FittedText
         variant="labelStrong"
         color={color}

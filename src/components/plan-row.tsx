@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { IsoDate } from '@/domain/iso-date';
 import type { Plan } from '@/domain/plan';
-import { getSecurityName, type Portfolio } from '@/domain/portfolio';
+import { getShortSecurityName, type Portfolio } from '@/domain/portfolio';
 import { getAmountOn, hasEnded } from '@/domain/schedule';
 import {
   describeAmount,
@@ -51,7 +51,7 @@ export function PlanRow({ portfolio, plan, shownDate, onPress }: PlanRowProps): 
       }
       details={[
         plan.note,
-        getSecurityName(portfolio, plan.symbol),
+        getShortSecurityName(portfolio, plan.symbol),
         showsStart ? describeStart(plan, context) : describeNextPurchase([plan], context),
         ...listStatusLines(plan, context),
       ]}

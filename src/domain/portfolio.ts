@@ -96,8 +96,15 @@ export type Portfolio = Omit<z.infer<typeof portfolioSchema>, 'origin'> & {
   origin: 'own' | 'imported' | 'demo';
 };
 
-export function getSecurityName(portfolio: Portfolio, symbol: string): string {
-  return portfolio.securityNames[symbol] ?? symbol;
+type SecurityNames = Pick<Portfolio, 'securityNames'>;
+
+export function getSecurityName({ securityNames }: SecurityNames, symbol: string): string {
+  return securityNames[symbol] ?? symbol;
+}
+
+/** Drops the legal form and the share class: "… UCITS ETF USD (Acc)" becomes "… ETF". */
+export function getShortSecurityName(names: SecurityNames, symbol: string): string {
+  return getSecurityName(names, symbol).replace(/ UCITS ETF\b.*/, ' ETF');
 }
 
 export type PlanLocation = { plan: Plan; grandchild: Grandchild; grandchildIndex: number };

@@ -87,7 +87,11 @@ export function createFormatters(locale: string): Formatters {
       getSign(ratio) + formatNumber(Math.abs(ratio), 1, { style: 'percent' }),
     formatShare: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
     formatUnits: (units) => formatNumber(units, 4),
-    formatDate: (date, style = 'long') => getDateFormat(style).format(new Date(date)),
+    // A no-break space keeps a leading day on the line of its month.
+    formatDate: (date, style = 'long') =>
+      getDateFormat(style)
+        .format(new Date(date))
+        .replace(/^(\d+\.?) /, '$1\u00A0'),
     getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),
   };
 }

@@ -6,7 +6,7 @@ import { sizes, spacing } from './metrics';
 import { useTheme } from './theme-context';
 
 /** Below this content width, divided by the font scale, side-by-side parts stack. */
-const MIN_ROW_WIDTH = 300;
+const MIN_ROW_WIDTH = 290;
 /** Below this content width, two header buttons fit side by side only with reduced padding. */
 const MIN_PADDED_WIDTH = 340;
 

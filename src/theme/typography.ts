@@ -55,7 +55,9 @@ export function scaleTypography(
 function estimateCharacterWidth(character: string): number {
   if (/[\s.,'’]/.test(character)) return 0.32;
   if (character === '1') return 0.48;
-  if (character === '%') return 1.02;
+  if (/[%▲▼▬MW]/.test(character)) return 1.05;
+  if (/[mw]/.test(character)) return 0.9;
+  if (/[fijlrt]/.test(character)) return 0.4;
   if (/[a-z]/.test(character)) return 0.58;
   return /[A-Z]/.test(character) ? 0.75 : 0.68;
 }

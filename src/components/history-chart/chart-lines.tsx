@@ -35,7 +35,9 @@ function ChartLinesView({ geometry }: { geometry: ChartGeometry }): ReactNode {
         maxValue={axis.maxCents - axis.minCents}
         initialSpacing={0}
         endSpacing={MARKER_RADIUS}
-        spacing={0}
+        // The library closes the filled area at spacing × (pointCount − 1).
+        spacing={plot.width / (drawnPoints.length - 1)}
+        zIndex1={1}
         areaChart1
         areaGradientId={gradientId}
         areaGradientComponent={() => (

@@ -14,7 +14,9 @@ import type { HistoryPoint } from '@/domain/value-history';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { Localization } from '@/lib/i18n/localization';
 import { useToday } from '@/store/store-hooks';
+import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
 
 import { ChartLegend } from './chart-legend';
 import { ChartPlot } from './chart-plot';
@@ -22,6 +24,8 @@ import { ChartTooltip } from './chart-tooltip';
 import { Card } from '../ui/card';
 import { SegmentedControl } from '../ui/segmented-control';
 import { ThemedText } from '../ui/themed-text';
+
+const MIN_RANGE_ROW_WIDTH = 210;
 
 function describeRange(
   summary: RangeSummary,
@@ -54,6 +58,7 @@ export function HistoryChart({
 }): ReactNode {
   const i18n = useI18n();
   const today = useToday();
+  const fitsInOneRow = useLayout().cardContentWidth / useTheme().fontScale >= MIN_RANGE_ROW_WIDTH;
   const [range, setRange] = useState<HistoryRange>('All');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const summary = useMemo(() => summarizeRange(history, range, today), [history, range, today]);
@@ -92,6 +97,7 @@ export function HistoryChart({
           label: i18n.t(`rangeLabel.${value}`),
           spokenLabel: i18n.t(`rangeName.${value}`),
         }))}
+        columnCount={fitsInOneRow ? undefined : 2}
         value={range}
         onChange={selectRange}
       />

@@ -62,7 +62,7 @@ export function SummaryCard({ totals, currency }: { totals: Totals; currency: st
     estimateTextWidth(t('summary.paidIn'), 'label'),
   );
   const metricsWidth = (paidInWidth + estimateTextWidth(gainFigure, 'heading')) * fontScale;
-  const isSideBySide = metricsWidth + 2 * spacing.md <= cardContentWidth;
+  const isSideBySide = metricsWidth + spacing.md <= cardContentWidth;
   const Metrics = isSideBySide ? Row : Column;
 
   return (

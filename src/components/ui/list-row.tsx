@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme-context';
 
 import { Column } from './flex';
 import { Icon } from './icon';
 import { ThemedText } from './themed-text';
 import { Touchable, type PressHandler } from './touchable';
 
-/** From this font scale on, the decorative leading tile gives its width to the text. */
-const MAX_LEADING_FONT_SCALE = 1.5;
-
 type ListRowProps = {
   title?: ReactNode;
   /** One line each. Empty entries are skipped. */
   details?: (string | null | undefined | false)[];
+  /** Decorative. A stacked layout gives its width to the text. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
@@ -32,10 +30,10 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactNode {
-  const { fontScale } = useTheme();
+  const { isStacked } = useLayout();
   const content = (
     <>
-      {fontScale < MAX_LEADING_FONT_SCALE && leading}
+      {!isStacked && leading}
       <Column isFlexible>
         {title !== undefined && <ThemedText variant="bodyStrong">{title}</ThemedText>}
         {children}

@@ -12,8 +12,8 @@ import { ThemedText } from './themed-text';
 type NoticeProps = {
   title?: string;
   message: string;
-  /** A further line below the message. */
-  detail?: string;
+  /** Further lines below the message. Empty entries are skipped. */
+  details?: (string | undefined)[];
   tone?: Tone;
   icon?: IconName;
   /** Buttons for the next step. */
@@ -23,7 +23,7 @@ type NoticeProps = {
 export function Notice({
   title,
   message,
-  detail,
+  details = [],
   tone = 'accent',
   icon,
   children,
@@ -44,11 +44,11 @@ export function Notice({
           <ThemedText variant="label" color={content}>
             {message}
           </ThemedText>
-          {detail !== undefined && (
-            <ThemedText variant="label" color={content}>
+          {details.filter(Boolean).map((detail, index) => (
+            <ThemedText key={index} variant="label" color={content} style={styles.detail}>
               {detail}
             </ThemedText>
-          )}
+          ))}
         </Column>
       </Row>
       {children}
@@ -57,5 +57,6 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
+  detail: { marginTop: spacing.xs },
   notice: { padding: spacing.lg, borderRadius: radii.button },
 });

@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
-import { ThemedText } from './themed-text';
+import { ThemedText, type ThemedTextProps } from './themed-text';
 
 /** Explanatory text, indented like the heading above it. */
-export function Paragraph(props: { children: string; isCentered?: boolean }): ReactNode {
+export function Paragraph(
+  props: Pick<ThemedTextProps, 'children' | 'isCentered' | 'variant'>,
+): ReactNode {
   return <ThemedText color="onSurfaceVariant" style={styles.paragraph} {...props} />;
 }
 

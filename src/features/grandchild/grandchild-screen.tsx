@@ -37,7 +37,7 @@ function GrandchildDetail({
         <Column isFlexible>
           <PageTitle>{grandchild.name}</PageTitle>
           {firstPurchase && (
-            <Paragraph>
+            <Paragraph variant="label">
               {t('grandchild.savingSince', {
                 month: formatDate(firstPurchase.priceDate, 'monthYear'),
               })}

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui/icon';
 import type { AmountChange, Plan } from '@/domain/plan';
+import { getShortSecurityName } from '@/domain/portfolio';
 import type { PortfolioChange } from '@/domain/portfolio-changes';
 import {
   describeAmount,
@@ -60,7 +61,7 @@ export function describeChange(
   const describePlan = (plan: Plan): Line[] => [
     describeAmount(plan, context),
     plan.note,
-    securityNames[plan.symbol],
+    getShortSecurityName({ securityNames }, plan.symbol),
     describeStart(plan, context),
   ];
 
@@ -109,7 +110,7 @@ export function describeChange(
         title: t(`planChanged.${change.plan.kind}`, { name: change.grandchildName }),
         details: [
           ...listPlanDifferences(change.previousPlan, change.plan, context),
-          securityNames[change.plan.symbol],
+          getShortSecurityName({ securityNames }, change.plan.symbol),
         ],
       };
   }

@@ -5,7 +5,7 @@ import { FittedText } from '@/components/ui/fitted-text';
 import { WrappingRow } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { ThemedText } from '@/components/ui/themed-text';
-import { findPlan, getSecurityName, type Portfolio } from '@/domain/portfolio';
+import { findPlan, getShortSecurityName, type Portfolio } from '@/domain/portfolio';
 import type { Purchase } from '@/domain/purchases';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -25,7 +25,7 @@ export function PurchaseRow({
       leading={<Avatar name={grandchild.name} sortOrder={grandchildIndex} size={44} />}
       details={[
         plan.note,
-        getSecurityName(portfolio, purchase.symbol),
+        getShortSecurityName(portfolio, purchase.symbol),
         t('holdings.unitsFor', { units: formatUnits(purchase.units), name: grandchild.name }),
       ]}
     >

@@ -15,17 +15,9 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { getGrandchildRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 import { useValuation } from '@/store/valuation-hooks';
-import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme-context';
-import { estimateTextWidth } from '@/theme/typography';
 
-const MIN_CARD_WIDTH = 200;
-/** What a row needs besides the name: padding, avatar and chevron, then the figures. */
-const ROW_FIXED_WIDTH = 132;
-const ROW_FIGURES_WIDTH = 164;
-
-type EntryLayout = 'card' | 'row' | 'stackedRow';
+import { useEntryLayout, type EntryLayout } from '../hooks/use-entry-layout';
 
 type GrandchildEntryProps = {
   portfolio: Portfolio;
@@ -41,7 +33,6 @@ function GrandchildEntry({
   layout,
 }: GrandchildEntryProps): ReactNode {
   const { openRoute } = useNavigator();
-  const { fontScale } = useTheme();
   const cardStyle = useCardStyle();
   const valuation = useValuation(portfolio, grandchild);
   const openDetail = (): void => openRoute(getGrandchildRoute(portfolio.id, grandchild.id));
@@ -60,11 +51,11 @@ function GrandchildEntry({
     />
   );
 
-  if (layout === 'card') {
+  if (layout.type === 'card') {
     return (
       <Touchable
         onPress={openDetail}
-        style={[cardStyle, styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+        style={[cardStyle, styles.card, { flexBasis: layout.cardWidth }]}
       >
         <Row gap="sm">
           {avatar}
@@ -77,11 +68,11 @@ function GrandchildEntry({
   }
   return (
     <ListRow leading={avatar} onPress={openDetail}>
-      {layout === 'row' ? (
-        <WrappingRow>
+      {layout.type === 'row' ? (
+        <Row>
           {name}
           <Column align="flex-end">{figures}</Column>
-        </WrappingRow>
+        </Row>
       ) : (
         <>
           {name}
@@ -92,22 +83,9 @@ function GrandchildEntry({
   );
 }
 
-/** One layout for all entries, chosen by the longest name. */
-function useEntryLayout(grandchildren: Grandchild[]): EntryLayout {
-  const { contentWidth } = useLayout();
-  const { fontScale } = useTheme();
-  if (contentWidth >= 2 * MIN_CARD_WIDTH * fontScale + spacing.md) return 'card';
-  const nameWidth = Math.max(
-    ...grandchildren.map(({ name }) => estimateTextWidth(name, 'bodyStrong')),
-  );
-  return ROW_FIXED_WIDTH + (nameWidth + ROW_FIGURES_WIDTH) * fontScale <= contentWidth
-    ? 'row'
-    : 'stackedRow';
-}
-
 export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useI18n();
-  const layout = useEntryLayout(portfolio.grandchildren);
+  const layout = useEntryLayout(portfolio);
   if (portfolio.grandchildren.length === 0) return null;
   const entries = portfolio.grandchildren.map((grandchild, index) => (
     <GrandchildEntry
@@ -121,7 +99,7 @@ export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNo
   return (
     <>
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
-      {layout === 'card' ? (
+      {layout.type === 'card' ? (
         <WrappingRow gap="md" align="stretch" style={styles.cards}>
           {entries}
         </WrappingRow>

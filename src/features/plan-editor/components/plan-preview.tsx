@@ -43,7 +43,7 @@ export function PlanPreview({ plans, currency }: { plans: Plan[]; currency: stri
     <Notice
       title={t('planEditor.previewCount', { count: purchases.length })}
       message={result}
-      detail={describeNextPurchase(plans, context)}
+      details={[describeNextPurchase(plans, context)]}
     />
   );
 }

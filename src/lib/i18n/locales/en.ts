@@ -11,7 +11,7 @@ export const en = {
     tryAgain: 'Try again',
   },
   welcome: {
-    title: 'Watch their savings grow',
+    title: 'Watch their savings\u00A0grow',
     subtitle: 'See what you have put aside for your grandchildren.',
     setUp: 'Set up for my parents',
     tryDemo: 'Try the demo',
@@ -23,7 +23,7 @@ export const en = {
     exit: 'Exit demo',
     exitShort: 'Exit',
     worldFund: 'World Equity ETF (sample)',
-    foreignFund: 'Large Companies ETF (sample)',
+    foreignFund: 'Top 500 ETF (sample)',
     waterFund: 'Clean Water ETF (sample)',
     schoolNote: 'First day of school',
     birthdayNote: 'Birthday',
@@ -48,7 +48,7 @@ export const en = {
   gainWord: {
     gain: 'gain',
     loss: 'loss',
-    neutral: 'unchanged',
+    neutral: 'gain',
   },
   gainSentence: {
     gain: 'A gain of %{amount}, which is %{percentage}',
@@ -87,7 +87,7 @@ export const en = {
   },
   empty: {
     noPlansTitle: 'No savings plans yet',
-    noPlansEditor: 'Add a grandchild and a plan to see what the savings are worth.',
+    noPlansEditor: 'Set up a plan to see what the savings are worth.',
     noPlansViewer: 'The value appears here once your family has added a plan.',
     setUpPlan: 'Set up a plan',
     noPurchasesTitle: 'No purchases yet',
@@ -103,8 +103,9 @@ export const en = {
     waitingOffline: 'The value appears as soon as this device is online.',
     waitingFailed: 'The prices could not be loaded. Your savings plans are safe.',
     unavailable: 'Price unavailable',
-    someMissing: 'Some prices missing',
-    leftOut: '%{amount} paid into %{name} is left out of the totals for now.',
+    someMissing: 'Prices missing',
+    leftOut: 'Left out of the totals for now:',
+    amountIn: '%{amount} in %{name}',
     noneSince: 'No prices since %{date}',
     lastValueKept: '%{name} counts at its last known value.',
     disclaimer:

@@ -1,0 +1,42 @@
+import type { Portfolio } from '@/domain/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useValuation } from '@/store/valuation-hooks';
+import { useLayout } from '@/theme/layout';
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+import { estimateTextWidth } from '@/theme/typography';
+
+const MIN_CARD_WIDTH = 216;
+const CARD_PADDING = 2 * (spacing.lg + 1);
+/** Padding, avatar and chevron. */
+const ROW_FIXED_WIDTH = 132;
+const ARROW_AND_PERCENTAGE_WIDTH = 112;
+
+export type EntryLayout = { type: 'card'; cardWidth: number } | { type: 'row' | 'stackedRow' };
+
+/** Chooses one layout for all grandchildren. The portfolio's value bounds the width of theirs. */
+export function useEntryLayout(portfolio: Portfolio): EntryLayout {
+  const { t, formatMoney } = useI18n();
+  const { contentWidth, isStacked } = useLayout();
+  const { fontScale } = useTheme();
+  const totalValue = formatMoney(useValuation(portfolio).valueCents, portfolio.currency);
+
+  const valueWidth = estimateTextWidth(totalValue, 'heading') * fontScale;
+  const cardWidth = Math.min(
+    Math.max(MIN_CARD_WIDTH * fontScale, valueWidth + CARD_PADDING),
+    contentWidth,
+  );
+  const rowWidth = contentWidth - ROW_FIXED_WIDTH;
+  const fitsTwoCards = 2 * cardWidth + spacing.md <= contentWidth;
+  if (fitsTwoCards || isStacked || valueWidth > rowWidth) return { type: 'card', cardWidth };
+
+  const nameWidths = portfolio.grandchildren.map(
+    ({ name }) => estimateTextWidth(name, 'bodyStrong') * fontScale,
+  );
+  const gainWidth =
+    (ARROW_AND_PERCENTAGE_WIDTH + estimateTextWidth(t('gainWord.gain'), 'label')) * fontScale;
+  return {
+    type:
+      Math.max(...nameWidths) + Math.max(valueWidth, gainWidth) <= rowWidth ? 'row' : 'stackedRow',
+  };
+}
