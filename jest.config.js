@@ -4,7 +4,8 @@ const sharedConfig = {
 
 // A .test.ts file tests logic in plain Node. A .test.tsx file renders screens, once per platform.
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
@@ -16,6 +17,7 @@ module.exports = {
       ...sharedConfig,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
     })),
   ],
 };

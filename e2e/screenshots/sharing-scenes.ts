@@ -1,21 +1,12 @@
 import { deflateSync } from 'node:zlib';
 
 import { serializeBackup } from '@/domain/backup';
-import { buildShareLink } from '@/domain/share-link';
 
-import { buildPlan, buildPortfolio } from '../../test/support/builders';
-import { hashSha256 } from '../../test/support/stored-records';
+import { buildImportPath, buildOversizedPortfolio } from '../../test/support/builders';
 import { family, nanaRose, receivedFamily, updatedFamily } from '../support/portfolios';
 
-const tooLargeForQrCode = buildPortfolio({
-  plans: Array.from({ length: 100 }, (_, index) =>
-    buildPlan({ id: `${index}`, note: hashSha256(`${index}`).slice(0, 40) }),
-  ),
-});
-
 function openImport(incoming, portfolios, sharedAt = '2027-01-09') {
-  return (app) =>
-    app.open(buildShareLink(incoming, sharedAt).replace('lindling:/', ''), { portfolios });
+  return (app) => app.open(buildImportPath(incoming, sharedAt), { portfolios });
 }
 
 function turnOnCamera(camera) {
@@ -38,7 +29,8 @@ function restoreFile(bytes) {
 
 export const sharingScenes = {
   share: (app) => app.open('/edit/family/share', { portfolios: [family] }),
-  'share-link-only': (app) => app.open('/edit/family/share', { portfolios: [tooLargeForQrCode] }),
+  'share-link-only': (app) =>
+    app.open('/edit/family/share', { portfolios: [buildOversizedPortfolio()] }),
   'scan-explanation': (app) => app.open('/scan'),
   'scan-viewfinder': turnOnCamera('working'),
   'scan-denied': (app) => app.open('/scan', { query: { camera: 'denied' } }),

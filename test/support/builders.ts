@@ -1,6 +1,9 @@
 import type { MarketData, PriceHistory } from '@/domain/market-data';
 import type { Plan } from '@/domain/plan';
 import type { Grandchild, Portfolio } from '@/domain/portfolio';
+import { buildShareLink } from '@/domain/share-link';
+
+import { hashSha256 } from './stored-records';
 
 const SECURITY_NAMES = {
   'VWCE.DE': 'World ETF',
@@ -91,4 +94,17 @@ export function buildMarketData(...securities): MarketData {
       );
   }
   return marketData;
+}
+
+/** Its notes do not compress, so its link is too long for a QR code. */
+export function buildOversizedPortfolio(): Portfolio {
+  const plans = Array.from({ length: 100 }, (_, index) =>
+    buildPlan({ id: `${index}`, note: hashSha256(`${index}`).slice(0, 40) }),
+  );
+  return buildPortfolio({ plans });
+}
+
+/** Returns the route that the share link of `portfolio` opens. */
+export function buildImportPath(portfolio: Portfolio, sharedAt = '2026-06-10'): string {
+  return buildShareLink(portfolio, sharedAt).replace('lindling:/', '');
 }

@@ -1,0 +1,207 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterPin,
+  launchApp,
+  openUrl,
+  press,
+  setAppState,
+  typeText,
+} from '../support/app-driver';
+import { buildImportPath, buildPortfolio } from '../support/builders';
+import { hashSha256, TEST_PIN } from '../support/stored-records';
+import { createDevice, readStoredPortfolios } from '../support/test-device';
+
+const WRONG_PIN = '0000';
+
+function launchLocked(url = '/edit/family', portfolio = buildPortfolio()) {
+  return launchApp(createDevice({ portfolios: [portfolio], isLockOn: true }), { url });
+}
+
+async function returnFromBackgroundAfter(minuteCount) {
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + minuteCount * 60_000);
+  await setAppState('active');
+}
+
+function readStoredPin(device) {
+  return JSON.parse(device.storage.entries.get('settings')).data.pin;
+}
+
+describe('the PIN prompt', () => {
+  it('waits 60 seconds after five wrong tries, then opens the editor for the right PIN', async () => {
+    await launchLocked('/');
+    await press('Edit');
+    await enterPin(WRONG_PIN.repeat(5));
+    await enterPin(TEST_PIN);
+    expect(screen.getByText(/Wait 60 seconds/)).toBeOnTheScreen();
+
+    await advanceTime(60_000);
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByText('Edit portfolio')).toBeOnTheScreen();
+  });
+
+  it('shows the tries that are left', async () => {
+    await launchLocked();
+
+    await enterPin(WRONG_PIN);
+
+    expect(screen.getByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  });
+
+  it('offers a backup to someone who forgot the PIN', async () => {
+    const device = await launchLocked();
+    await press('Forgot the PIN?');
+
+    await press('Save a backup');
+
+    expect(device.shareSheet.shareFile).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('while locked', () => {
+  it.each([
+    '/edit/new',
+    '/edit/family',
+    '/edit/family/plan?planId=plan',
+    '/edit/family/share',
+    '/lock/set-pin',
+    '/lock/turn-off',
+  ])('%s mounts nothing but the PIN prompt', async (url) => {
+    await launchLocked(url);
+
+    expect(
+      screen
+        .getAllByRole('heading', { includeHiddenElements: true })
+        .map(({ props }) => props.children),
+    ).toEqual(['Enter the PIN']);
+  });
+
+  it('the list has no "New portfolio"', async () => {
+    await launchLocked('/portfolios');
+
+    expect(screen.getByText('Scan a code')).toBeOnTheScreen();
+    expect(screen.queryByText('New portfolio')).toBeNull();
+  });
+
+  it('a link replaces an own portfolio only after the PIN', async () => {
+    const device = await launchLocked(buildImportPath(buildPortfolio({ name: 'Oma' })));
+    await press('Replace');
+    expect(readStoredPortfolios(device)).toEqual([buildPortfolio()]);
+
+    await enterPin(TEST_PIN);
+
+    expect(readStoredPortfolios(device)).toMatchObject([{ name: 'Oma', origin: 'own' }]);
+  });
+
+  it('a link updates a received portfolio without the PIN', async () => {
+    const device = await launchLocked(
+      buildImportPath(buildPortfolio({ name: 'Oma' })),
+      buildPortfolio({ origin: 'imported' }),
+    );
+
+    await press('Update');
+
+    expect(readStoredPortfolios(device)).toMatchObject([{ name: 'Oma' }]);
+  });
+});
+
+describe('edit mode', () => {
+  it.each([
+    [4, 'Edit portfolio'],
+    [5, 'Enter the PIN'],
+  ])('after %i minutes in the background shows "%s"', async (minuteCount, expectedTitle) => {
+    await launchLocked();
+    await enterPin(TEST_PIN);
+
+    await returnFromBackgroundAfter(minuteCount);
+
+    expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedTitle);
+  });
+
+  it('closes an open delete confirmation when it times out', async () => {
+    await launchLocked();
+    await enterPin(TEST_PIN);
+    await press('Delete portfolio');
+
+    await returnFromBackgroundAfter(5);
+
+    expect(screen.queryByText('Delete', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('keeps unsaved input across a timeout', async () => {
+    await launchLocked('/edit/family/plan?grandchildId=emma');
+    await enterPin(TEST_PIN);
+    await typeText('Amount', '75');
+    await returnFromBackgroundAfter(5);
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('75');
+  });
+
+  it('is needed for a received portfolio even when the lock is off', async () => {
+    await launchApp(createDevice({ portfolios: [buildPortfolio({ origin: 'imported' })] }), {
+      url: '/edit/family',
+    });
+    expect(screen.getByText('For viewing only')).toBeOnTheScreen();
+
+    await press('Settings');
+    await press('Edit mode');
+    await press('Back');
+
+    expect(screen.getByText('Edit portfolio')).toBeOnTheScreen();
+  });
+
+  it('starts from Settings after the PIN', async () => {
+    await launchLocked('/settings');
+    await press('Edit mode');
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByLabelText('Edit mode')).toBeChecked();
+  });
+});
+
+describe('Settings', () => {
+  it('stores a confirmed PIN only as a salted hash', async () => {
+    const device = await launchApp(createDevice(), { url: '/settings' });
+    await press('Edit lock');
+
+    await enterPin('2468' + '2468');
+
+    const { salt } = readStoredPin(device);
+    expect(readStoredPin(device)).toEqual({ salt, hash: hashSha256(`${salt}:2468`) });
+  });
+
+  it('starts again when the confirmation differs', async () => {
+    const device = await launchApp(createDevice(), { url: '/lock/set-pin' });
+
+    await enterPin('2468' + '2469');
+
+    expect(screen.getByText('The two PINs differ. Start again.')).toBeOnTheScreen();
+    expect(device.storage.setItem).not.toHaveBeenCalled();
+  });
+
+  it('changes the PIN after the current one', async () => {
+    await launchLocked('/settings');
+    await press('Change PIN');
+    await enterPin(TEST_PIN + '2468' + '2468');
+
+    await openUrl('/edit/family');
+    await enterPin('2468');
+
+    expect(screen.getByText('Edit portfolio')).toBeOnTheScreen();
+  });
+
+  it('turns the lock off after the PIN', async () => {
+    const device = await launchLocked('/settings');
+    await press('Edit lock');
+
+    await enterPin(TEST_PIN);
+
+    expect(readStoredPin(device)).toBeNull();
+  });
+});

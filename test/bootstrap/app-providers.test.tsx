@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, press } from '../support/app-driver';
+import { buildPortfolio } from '../support/builders';
+import { serializeRecord } from '../support/stored-records';
+import { createDevice } from '../support/test-device';
+
+const portfolios = [buildPortfolio()];
+
+it('shows no screen until the stored data has loaded', async () => {
+  const device = createDevice({ portfolios });
+  device.storage.getAllKeys.mockReturnValue(new Promise(() => {}));
+
+  await launchApp(device);
+
+  expect(screen.toJSON()).toBeNull();
+});
+
+it('starts in the stored theme', async () => {
+  const device = await launchApp(createDevice({ portfolios }), { url: '/settings' });
+  await press('Dark');
+
+  await launchApp(device);
+
+  expect(screen.getByText('Grandma & Grandpa')).toHaveStyle({ color: '#FAFAFA' });
+});
+
+describe('a failed read', () => {
+  async function launchWithFailedRead() {
+    const device = createDevice({ portfolios });
+    device.storage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
+    return launchApp(device);
+  }
+
+  it('is reported and writes nothing', async () => {
+    const device = await launchWithFailedRead();
+
+    expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
+    expect(device.storage.setItem).not.toHaveBeenCalled();
+  });
+
+  it('can be retried', async () => {
+    await launchWithFailedRead();
+
+    await press('Try again');
+
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['a corrupt portfolio', { 'portfolio:other': '{"vers' }, /A saved portfolio could not be opened/],
+  [
+    'a portfolio from a newer version',
+    { 'portfolio:other': serializeRecord({}, 2) },
+    /saved by a newer version/,
+  ],
+  ['a corrupt series', { 'series:price:VWCE.DE': '[' }, /Some saved prices could not be read/],
+  ['corrupt settings', { settings: 'null' }, /back at their defaults/],
+])('reports %s and opens the readable portfolio', async (_name, entries, expectedNotice) => {
+  await launchApp(createDevice({ portfolios, entries }));
+
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import { PriceSourceError } from '@/market-data/price-source';
+
+import { buildMarketData } from './builders';
+
+/** On 10 June 2026, buildPlan() has bought 2 + 1.25 + 1 units, worth €510. */
+function buildTestMarket() {
+  return buildMarketData(
+    {
+      symbol: 'VWCE.DE',
+      closes: {
+        '2019-07-25': 30,
+        '2026-03-13': 40,
+        '2026-03-16': 50,
+        '2026-04-15': 80,
+        '2026-05-15': 100,
+        '2026-06-09': 120,
+      },
+    },
+    { symbol: 'IQQH.DE', closes: { '2026-03-16': 10, '2026-06-09': 8 } },
+    {
+      symbol: 'SPY',
+      currency: 'USD',
+      closes: { '2026-03-16': 250, '2026-04-15': 200, '2026-06-09': 300 },
+      distributions: { '2026-04-15': 10 },
+      rates: { '2026-03-16': 0.8, '2026-06-09': 0.9 },
+    },
+  );
+}
+
+const SYMBOLS_BY_ISIN = { IE00BK5BQT80: ['SPY', 'VWCE.DE'] };
+
+/** Tests may change `market`, and set `beforeAnswer` to delay or reject every request. */
+export function createTestPriceSource() {
+  async function answerRequest(request, getAnswer) {
+    priceSource.requests.push(request);
+    await priceSource.beforeAnswer();
+    const answer = getAnswer(priceSource.market);
+    if (!answer) throw new PriceSourceError('not_found', `no series for ${request}`);
+    return JSON.parse(JSON.stringify(answer));
+  }
+
+  const priceSource = {
+    market: buildTestMarket(),
+    requests: [],
+    beforeAnswer: async () => {},
+    lookupSecurities: (query) =>
+      answerRequest(`lookup ${query}`, ({ priceHistories }) =>
+        (SYMBOLS_BY_ISIN[query] ?? [query]).flatMap((symbol) => priceHistories[symbol] ?? []),
+      ),
+    fetchPriceHistory: jest.fn((symbol) =>
+      answerRequest(symbol, ({ priceHistories }) => priceHistories[symbol]),
+    ),
+    fetchFxHistory: (pair) => answerRequest(pair, ({ fxHistories }) => fxHistories[pair]),
+  };
+  return priceSource;
+}
+
+export async function answerNormally() {}
+
+export async function refuseRequest() {
+  throw new PriceSourceError('http_error', 'status=429', 429);
+}
+
+export function neverAnswer() {
+  return new Promise(() => {});
+}
