@@ -29,7 +29,7 @@ const CURRENCY_MARKS: Record<PortfolioCurrency, string[]> = {
 
 const CURRENCY_MARK_PATTERN = /^[a-z€$£łč]+\.?|[a-z€$£łč]+\.?$/;
 /** "50,-" and "50.–" mean no cents. */
-const NO_CENTS_PATTERN = /[.,][-–—]*$/;
+const NO_CENTS_PATTERN = /([.,])[-–—]*$/;
 /** Digits, optionally grouped in threes by one separator, then up to two decimals. */
 const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:([.,])(\d{1,2}))?$/;
 
@@ -65,7 +65,10 @@ export function parseAmountInput(
     return { ok: false, error: isCurrency ? 'amount_other_currency' : 'amount_invalid' };
   }
 
-  const numberText = text.replace(CURRENCY_MARK_PATTERN, '').trim().replace(NO_CENTS_PATTERN, '');
+  const numberText = text
+    .replace(CURRENCY_MARK_PATTERN, '')
+    .trim()
+    .replace(NO_CENTS_PATTERN, (_match, separator: string) => `${separator}00`);
   const cents = parseCents(numberText, decimalSeparator);
   if (cents.ok && !amountCentsSchema.safeParse(cents.value).success) {
     return { ok: false, error: 'amount_out_of_range' };

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, Modal } from 'react-native';
 
 import { AppProviders } from '@/bootstrap/app-providers';
 
@@ -66,13 +66,14 @@ export function setAppState(appState) {
   return runAndSettle(() => [...appStateListeners].forEach((listener) => listener(appState)));
 }
 
-/** Finds a control by its accessibility label, or else by its text. An open sheet comes last. */
+/** Finds a control by its accessibility label, or else by its text. An open sheet blocks the rest. */
 function getControl(name) {
+  const scope = within(
+    screen.UNSAFE_queryAllByType(Modal).find(({ props }) => props.visible) ?? screen.UNSAFE_root,
+  );
   return (
-    screen
-      .queryAllByLabelText(name)
-      .filter(({ props }) => props.onClick)
-      .at(-1) ?? screen.getAllByText(name).at(-1)
+    scope.queryAllByLabelText(name).find(({ props }) => props.onClick) ??
+    scope.getAllByText(name).at(-1)
   );
 }
 

@@ -108,3 +108,21 @@ export function buildOversizedPortfolio(): Portfolio {
 export function buildImportPath(portfolio: Portfolio, sharedAt = '2026-06-10'): string {
   return buildShareLink(portfolio, sharedAt).replace('lindling:/', '');
 }
+
+/** `amountsByDate` maps effective dates to cents. */
+export function buildAmountChanges(amountsByDate): Plan['amountChanges'] {
+  return Object.entries(amountsByDate).map(([effectiveDate, amountCents]) => ({
+    effectiveDate,
+    amountCents,
+  }));
+}
+
+/** Values `plans` in euros on 10 June 2026. `securities` are the arguments of buildMarketData. */
+export function buildValuationInput(plans: Plan[], ...securities) {
+  return {
+    plans,
+    currency: 'EUR',
+    marketData: buildMarketData(...securities),
+    today: '2026-06-10',
+  };
+}

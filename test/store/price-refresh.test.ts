@@ -1,0 +1,146 @@
+import { upsertPlan } from '@/domain/portfolio-edits';
+
+import { buildOneOffPlan, buildPlan, buildPortfolio, buildPriceHistory } from '../support/builders';
+import { loadStores } from '../support/load-stores';
+import { createDevice, setToday } from '../support/test-device';
+import { refuseRequest } from '../support/test-market';
+
+const twoSecurities = [buildPlan(), buildOneOffPlan({ symbol: 'SPY' })];
+
+function createDeviceWith(plans = [buildPlan()], options) {
+  return createDevice({ portfolios: [buildPortfolio({ plans })], ...options });
+}
+
+function serveCloses(device, closes) {
+  device.priceSource.market.priceHistories['VWCE.DE'] = buildPriceHistory({ closes });
+}
+
+function listCachedCloses({ marketStore }) {
+  return marketStore
+    .getState()
+    .marketData.priceHistories['VWCE.DE'].points.map(({ close }) => close);
+}
+
+async function addPlan({ portfolioStore }, plan) {
+  await portfolioStore
+    .getState()
+    .editPortfolio(buildPortfolio(), (portfolio) => upsertPlan(portfolio, 'emma', plan));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+describe('requests', () => {
+  it('are sent once per symbol and pair', async () => {
+    const device = createDeviceWith([...twoSecurities, buildPlan({ id: 'second', symbol: 'SPY' })]);
+
+    await loadStores(device);
+
+    expect(device.priceSource.requests).toEqual(['VWCE.DE', 'SPY', 'USDEUR']);
+  });
+
+  it('are not sent while offline', async () => {
+    const device = createDeviceWith(twoSecurities, { isOnline: false });
+
+    await loadStores(device);
+
+    expect(device.priceSource.requests).toEqual([]);
+  });
+
+  it('count for the day when they fail', async () => {
+    const device = createDeviceWith();
+    device.priceSource.beforeAnswer = refuseRequest;
+    await loadStores(device);
+
+    await loadStores(device);
+
+    expect(device.priceSource.requests).toEqual(['VWCE.DE']);
+  });
+
+  it('stop at the first 429', async () => {
+    const device = createDeviceWith(twoSecurities);
+    device.priceSource.beforeAnswer = refuseRequest;
+
+    await loadStores(device);
+
+    expect(device.priceSource.requests).toEqual(['VWCE.DE']);
+  });
+
+  it('go on after an unknown symbol', async () => {
+    const device = createDeviceWith([buildOneOffPlan({ symbol: 'UNKNOWN' }), buildPlan()]);
+
+    await loadStores(device);
+
+    expect(device.priceSource.requests).toEqual(['UNKNOWN', 'VWCE.DE']);
+  });
+
+  it.each([
+    ['2026-03-10', '2016-05-27'],
+    ['2010-02-01', '2010-01-18'],
+  ])('for a plan from %s start on %s', async (startDate, expectedFrom) => {
+    const device = createDeviceWith([buildPlan({ startDate })]);
+
+    await loadStores(device);
+
+    expect(device.priceSource.fetchPriceHistory).toHaveBeenCalledWith(
+      'VWCE.DE',
+      expectedFrom,
+      '2026-06-10',
+    );
+  });
+
+  it.each([
+    ['a new symbol', { symbol: 'IQQH.DE' }, ['VWCE.DE', 'IQQH.DE']],
+    ['an earlier start', { startDate: '2010-02-01' }, ['VWCE.DE', 'VWCE.DE']],
+    ['a start that is covered', { startDate: '2020-02-01' }, ['VWCE.DE']],
+  ])('follow a plan with %s', async (_name, fields, expectedRequests) => {
+    const device = createDeviceWith();
+
+    await addPlan(await loadStores(device), buildOneOffPlan(fields));
+
+    expect(device.priceSource.requests).toEqual(expectedRequests);
+  });
+});
+
+it('publishes the market data once for a refresh of several series', async () => {
+  const { sessionStore, marketStore, refreshStore } = await loadStores(
+    createDeviceWith(twoSecurities, { isOnline: false }),
+  );
+  const listener = jest.fn();
+  marketStore.subscribe(listener);
+  sessionStore.setState({ isOnline: true });
+
+  await refreshStore.getState().refreshPrices();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+describe('a cached history', () => {
+  it.each([
+    ['is replaced as a whole after a split', { '2026-03-16': 5, '2026-06-10': 13 }, [5, 13]],
+    [
+      'is kept when the answer starts after the plan',
+      { '2026-05-15': 100, '2026-06-10': 130 },
+      [50, 120],
+    ],
+    ['is kept when the answer ends earlier', { '2026-03-16': 50, '2026-04-15': 80 }, [50, 120]],
+  ])('%s', async (_name, answerCloses, expectedCloses) => {
+    const device = createDeviceWith();
+    serveCloses(device, { '2026-03-16': 50, '2026-06-09': 120 });
+    await loadStores(device);
+    setToday('2026-06-11');
+    serveCloses(device, answerCloses);
+
+    expect(listCachedCloses(await loadStores(device))).toEqual(expectedCloses);
+  });
+
+  it('is not shortened by a lookup', async () => {
+    const device = createDeviceWith([buildPlan({ startDate: '2010-02-01' })]);
+    serveCloses(device, { '2010-02-01': 10, '2026-06-09': 120 });
+    const stores = await loadStores(device);
+
+    await stores.marketStore
+      .getState()
+      .cacheLookupResult(buildPriceHistory({ closes: { '2016-05-27': 30, '2026-06-09': 120 } }));
+
+    expect(listCachedCloses(stores)).toEqual([10, 120]);
+  });
+});

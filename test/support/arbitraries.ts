@@ -1,0 +1,97 @@
+import * as fc from 'fast-check';
+
+import { PORTFOLIO_CURRENCIES } from '@/domain/currency';
+import { INTERVALS_IN_MONTHS } from '@/domain/plan';
+import { normalizeText } from '@/domain/text';
+
+import {
+  buildAmountChanges,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+  buildValuationInput,
+} from './builders';
+
+export function assertProperty(...propertyArguments) {
+  fc.assert(fc.property(...propertyArguments), { seed: 20_270_109, numRuns: 150 });
+}
+
+const date = fc
+  .date({ min: new Date('2024-01-01'), max: new Date('2026-08-01'), noInvalidDate: true })
+  .map((value) => value.toISOString().slice(0, 10));
+
+function createSeriesArbitrary(value, maxKeys) {
+  return fc
+    .dictionary(date, value, { maxKeys, size: 'max' })
+    .map((valuesByDate) => Object.fromEntries(Object.entries(valuesByDate).sort()));
+}
+
+function createTextArbitrary(maxLength) {
+  return fc
+    .string({ unit: 'grapheme', minLength: 1 })
+    .map(normalizeText)
+    .filter((text) => text !== '' && text.length <= maxLength);
+}
+
+function createHundredthsArbitrary(min, max) {
+  return fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
+}
+
+const amountCents = fc.integer({ min: 100, max: 10_000_000 });
+
+const commonPlanFields = {
+  id: fc.uuid(),
+  symbol: fc.constantFrom('VWCE.DE', 'SPY'),
+  isin: fc.constantFrom(null, 'IE00BK5BQT80'),
+  amountCents,
+  startDate: date,
+  note: fc.option(createTextArbitrary(40)),
+  reinvestsDistributions: fc.boolean(),
+};
+
+export const recurringPlanArbitrary = fc
+  .record({
+    ...commonPlanFields,
+    dayOfMonth: fc.integer({ min: 1, max: 28 }),
+    endDate: fc.option(date, { freq: 2 }),
+    intervalMonths: fc.constantFrom(...INTERVALS_IN_MONTHS),
+    amountChanges: createSeriesArbitrary(fc.oneof(amountCents, fc.constant(0)), 4).map(
+      buildAmountChanges,
+    ),
+  })
+  .filter(({ startDate, endDate }) => endDate === null || endDate >= startDate)
+  .map(buildPlan);
+
+const plans = fc.array(
+  fc.oneof(recurringPlanArbitrary, fc.record(commonPlanFields).map(buildOneOffPlan)),
+  { maxLength: 6 },
+);
+
+export const portfolioArbitrary = fc
+  .record({
+    shareId: fc.uuid(),
+    name: createTextArbitrary(40),
+    currency: fc.constantFrom(...PORTFOLIO_CURRENCIES),
+    revision: fc.integer({ min: 1 }),
+    grandchildren: fc.uniqueArray(
+      fc.record({ id: fc.uuid(), name: createTextArbitrary(30), plans }),
+      { maxLength: 4, selector: ({ name }) => name.toLowerCase() },
+    ),
+  })
+  .map(buildPortfolio);
+
+const prices = {
+  closes: createSeriesArbitrary(createHundredthsArbitrary(1, 2000), 40),
+  distributions: createSeriesArbitrary(createHundredthsArbitrary(0.01, 1), 5),
+};
+
+/** Plans on a EUR and a USD security whose series have gaps and different trading days. */
+export const valuationInputArbitrary = fc
+  .tuple(
+    plans,
+    fc.record(prices),
+    fc.record({ ...prices, rates: createSeriesArbitrary(createHundredthsArbitrary(0.5, 2), 40) }),
+  )
+  .map(([planList, eurSecurity, usdSecurity]) =>
+    buildValuationInput(planList, eurSecurity, { ...usdSecurity, symbol: 'SPY', currency: 'USD' }),
+  );

@@ -1,0 +1,12 @@
+import { loadAppStores } from '@/store/app-stores';
+
+import { setToday, TODAY } from './test-device';
+
+beforeEach(() => setToday(TODAY));
+
+/** Starts the app on `device` without screens, and waits for its first refresh. */
+export async function loadStores(device) {
+  const stores = await loadAppStores(device);
+  await jest.advanceTimersByTimeAsync(0);
+  return stores;
+}
