@@ -1,4 +1,3 @@
-
 import { registerApp } from '@/bootstrap/register-app';
 import { createDeviceServices } from '@/services/device/device-services';
 import { Platform } from 'react-native';

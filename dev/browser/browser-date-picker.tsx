@@ -1,4 +1,3 @@
-
 import { isoDateSchema } from '@/domain/iso-date';
 import type { DatePickerProps } from '@/services/app-services';
 import { useTheme } from '@/theme/theme-context';

@@ -2,7 +2,6 @@ import type { CameraPermission, ScannerService, ViewfinderProps } from '@/servic
 import jsQR from 'jsqr';
 import { useEffect, type ReactNode } from 'react';
 
-
 import { readCameraMode } from '../dev-options';
 import { chooseFile } from './browser-files';
 

@@ -5,7 +5,8 @@ import { buildStorageEntries } from '../../test/support/stored-records';
 /** Operates the browser preview by translation keys, so that one script serves both languages. */
 export function createAppDriver(page, { locale, fontScale = 1 }) {
   const t = createTranslator(locale.startsWith('de') ? 'de' : 'en');
-  const getControl = (role, name) => page.getByRole(role, { name }).last();
+  const getControl = (role, namePrefix) =>
+    page.getByRole(role, { name: new RegExp(`^${namePrefix.replace(/[.?()]/g, '\\$&')}`) }).last();
 
   const app = {
     page,

@@ -1,7 +1,7 @@
 import { findGrandchildByName, type Portfolio } from './portfolio';
 import { listPortfolioChanges, type PortfolioChange } from './portfolio-changes';
 
-export type ImportAction = 'import' | 'up_to_date' | 'replace_own' | 'update' | 'replace_newer';
+type ImportAction = 'import' | 'up_to_date' | 'replace_own' | 'update' | 'replace_newer';
 
 /** What importing one portfolio from a share link or a backup would do. */
 export type ImportPreview = {

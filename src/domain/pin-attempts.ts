@@ -1,6 +1,6 @@
 export const PIN_LENGTH = 4;
 export const MAX_PIN_ATTEMPTS = 5;
-export const PIN_LOCKOUT_MS = 60_000;
+const PIN_LOCKOUT_MS = 60_000;
 
 export type PinAttempts = {
   failedPinCount: number;

@@ -15,7 +15,7 @@ export type CryptoService = {
   hashSha256: (text: string) => Promise<string>;
 };
 
-export type NetworkService = {
+type NetworkService = {
   checkIsOnline(): Promise<boolean>;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (isOnline: boolean) => void): () => void;

@@ -21,7 +21,7 @@ import {
 } from './series-requirements';
 import type { SessionStore } from './session-store';
 
-export type MarketState = {
+type MarketState = {
   cache: SeriesCache;
   /** Changes identity only when prices change, so that a failed request recomputes nothing. */
   marketData: MarketData;

@@ -20,11 +20,11 @@ import type { SessionStore } from './session-store';
 const KEY_PREFIX = 'portfolio:';
 
 export type SaveError = PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'write_failed';
-export type SaveResult = Result<Portfolio, SaveError>;
+type SaveResult = Result<Portfolio, SaveError>;
 export type PortfolioEdit = (portfolio: Portfolio) => Portfolio;
 
 /** Every action writes first and changes the state second, so the screens show only what is stored. */
-export type PortfolioState = {
+type PortfolioState = {
   /** Sorted by name. */
   portfolios: Portfolio[];
   /** False while a stored portfolio is unreadable, so that its securities are unknown. */

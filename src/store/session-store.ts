@@ -5,7 +5,7 @@ import { toIsoDate, type IsoDate } from '@/domain/iso-date';
 import type { MarketData } from '@/domain/market-data';
 import type { Portfolio } from '@/domain/portfolio';
 
-export type Demo = { portfolio: Portfolio; marketData: MarketData };
+type Demo = { portfolio: Portfolio; marketData: MarketData };
 
 export type StorageFault =
   | 'portfolio_unreadable'

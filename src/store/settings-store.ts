@@ -22,7 +22,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export type SettingsState = {
+type SettingsState = {
   settings: Settings;
   /** Rejects when the read fails, so that a temporary fault cannot turn the lock off. */
   loadSettings: () => Promise<void>;

@@ -59,6 +59,8 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
       <FlashList
         data={listHoldingsItems(valuation)}
         renderItem={renderItem}
+        // The list has no control, so a hardware keyboard needs the list itself to take the focus.
+        tabIndex={0}
         getItemType={(item) => item.type}
         contentContainerStyle={padding}
         ListHeaderComponent={<PageTitle>{t('holdings.title')}</PageTitle>}

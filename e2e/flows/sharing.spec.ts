@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+
+import { test } from '../support/fixtures';
+import { family } from '../support/portfolios';
+import { expectAccessibleLayout } from '../support/screen-checks';
+
+const PAID_IN_LABEL = 'Paid in: €8,400.00';
+
+async function openShareScreen(parent) {
+  await parent.open('/', { portfolios: [family] });
+  await expect(parent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
+  await parent.press('common.edit');
+  await parent.press('share.title');
+  await parent.page.getByLabel('QR code of this portfolio').locator('path').waitFor();
+}
+
+test('imports a read-only copy from a screenshot of the QR code', async ({
+  app: parent,
+  launchDevice,
+}) => {
+  await openShareScreen(parent);
+  await expectAccessibleLayout(parent.page);
+  const { data, width, height } = PNG.sync.read(await parent.page.screenshot());
+  const link = jsQR(new Uint8ClampedArray(data), width, height).data;
+
+  const grandparent = await launchDevice();
+  await grandparent.open();
+  await grandparent.press('scan.title');
+  await expectAccessibleLayout(grandparent.page);
+  await grandparent.fill('scan.pasteLink', link);
+  await expectAccessibleLayout(grandparent.page);
+  await grandparent.press('importAction.import');
+
+  await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
+  await expect(grandparent.page.getByRole('button', { name: 'Edit' })).toHaveCount(0);
+});
+
+test('imports from the picture that the parent sent', async ({ app: parent, launchDevice }) => {
+  await openShareScreen(parent);
+  const download = parent.page.waitForEvent('download');
+  await parent.press('share.picture');
+
+  const grandparent = await launchDevice();
+  await grandparent.open('/scan');
+  await grandparent.chooseFile('scan.choosePicture', await (await download).path());
+  await grandparent.press('importAction.import');
+
+  await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
+});
