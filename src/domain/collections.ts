@@ -2,6 +2,14 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Like flatMap, which copies element by element and is several times slower on long lists. */
+export function concatBy<Item, Entry>(
+  items: readonly Item[],
+  getEntries: (item: Item) => Entry[],
+): Entry[] {
+  return ([] as Entry[]).concat(...items.map(getEntries));
+}
+
 export function listUnique<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, type IsoDate } from './iso-date';
+import { countDaysBetween, type IsoDate } from './iso-date';
 import type { Plan } from './plan';
 import { findFxRate, findPointOnOrAfter, type Quotes } from './quotes';
 import { listScheduledPurchases } from './schedule';
@@ -33,7 +33,7 @@ export function roundUnits(units: number): number {
 
 export function isTooEarlyToPrice(date: IsoDate, firstCloseDate: IsoDate): boolean {
   return (
-    date < firstCloseDate && date < addCalendarDays(firstCloseDate, -FIRST_CLOSE_TOLERANCE_DAYS)
+    date < firstCloseDate && countDaysBetween(date, firstCloseDate) > FIRST_CLOSE_TOLERANCE_DAYS
   );
 }
 

@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { concatBy, sumBy } from './collections';
 import { compareDates, type IsoDate } from './iso-date';
 import type { MarketData } from './market-data';
 import { computePayouts, type Lot } from './payouts';
@@ -77,7 +77,7 @@ function buildHolding(symbol: string, positions: Position[], latestCloseDate: Is
     reinvestedUnits: roundUnits(sumBy(positions, (position) => position.reinvestedUnits)),
     paidOutCents: sumBy(positions, (position) => position.paidOutCents),
     latestCloseDate,
-    lots: positions.flatMap((position) => position.lots),
+    lots: concatBy(positions, (position) => position.lots),
   };
 }
 
@@ -108,9 +108,9 @@ export function computeValuation({
 
   return {
     ...sumTotals(allPositions),
-    purchases: allPositions
-      .flatMap((position) => position.purchases)
-      .sort((left, right) => compareDates(left.priceDate, right.priceDate)),
+    purchases: concatBy(allPositions, (position) => position.purchases).sort((left, right) =>
+      compareDates(left.priceDate, right.priceDate),
+    ),
     holdings: holdings.sort((left, right) => right.valueCents - left.valueCents),
     unpricedAmounts,
     pendingCount: sumBy(allPositions, (position) => position.pendingCount),

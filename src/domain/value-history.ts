@@ -1,4 +1,5 @@
 import type { IsoDate } from './iso-date';
+import { MIN_DATE } from './limits';
 import { countPointsUntil, selectQuotes, type Quotes } from './quotes';
 import type { Valuation, ValuationInput } from './valuation';
 
@@ -16,16 +17,25 @@ function listTradingDates(allQuotes: Quotes[], firstDate: IsoDate, today: IsoDat
   return [...dates].sort();
 }
 
-/** For each of `dates`, returns the latest of `points` on or before it, in one pass over both. */
-function alignPoints<Point extends { date: IsoDate }>(
-  points: Point[],
+/** Adds one holding's value on each of `dates` to `values`, in a single pass over its series. */
+function addHoldingValues(
+  values: Float64Array,
   dates: IsoDate[],
-): (Point | undefined)[] {
-  let pointCount = 0;
-  return dates.map((date) => {
-    while (pointCount < points.length && points[pointCount]!.date <= date) pointCount += 1;
-    return pointCount === 0 ? undefined : points[pointCount - 1];
-  });
+  { points, fxPoints }: Quotes,
+  addedUnits: Map<IsoDate, number>,
+): void {
+  const rates = fxPoints ?? [{ date: MIN_DATE, rate: 1 }];
+  let pointIndex = 0;
+  let rateIndex = 0;
+  // Zero before the first close and the first rate, because no purchase is priced without both.
+  let units = 0;
+  for (let dateIndex = 0; dateIndex < dates.length; dateIndex += 1) {
+    const date = dates[dateIndex]!;
+    while (pointIndex + 1 < points.length && points[pointIndex + 1]!.date <= date) pointIndex += 1;
+    while (rateIndex + 1 < rates.length && rates[rateIndex + 1]!.date <= date) rateIndex += 1;
+    units += addedUnits.get(date) ?? 0;
+    values[dateIndex]! += units * points[pointIndex]!.close * rates[rateIndex]!.rate;
+  }
 }
 
 function sumByPriceDate<Item extends { priceDate: IsoDate }>(
@@ -56,15 +66,7 @@ export function computeValueHistory(input: ValuationInput, valuation: Valuation)
 
   const values = new Float64Array(dates.length);
   for (const { quotes, addedUnits } of holdings) {
-    const pricePoints = alignPoints(quotes.points, dates);
-    const fxPoints = quotes.fxPoints && alignPoints(quotes.fxPoints, dates);
-    let units = 0;
-    for (let index = 0; index < dates.length; index += 1) {
-      units += addedUnits.get(dates[index]!) ?? 0;
-      // From the first purchase on, a close and a rate exist: the purchase was priced with them.
-      if (units === 0) continue;
-      values[index]! += units * pricePoints[index]!.close * (fxPoints ? fxPoints[index]!.rate : 1);
-    }
+    addHoldingValues(values, dates, quotes, addedUnits);
   }
 
   const deposits = sumByPriceDate(valuation.purchases, (purchase) => purchase.amountCents);

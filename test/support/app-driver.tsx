@@ -8,6 +8,8 @@ import { AppProviders } from '@/bootstrap/app-providers';
 
 import { createDevice, setToday, TODAY } from './test-device';
 
+const FRAME_MS = 16;
+
 const appStateListeners = new Set();
 let runningApp;
 
@@ -21,7 +23,7 @@ beforeEach(() => {
 });
 
 /** Runs `action`, then lets promises, effects and due timers finish. */
-export async function runAndSettle(action, elapsedMs = 0) {
+export async function runAndSettle(action, elapsedMs = FRAME_MS) {
   await act(async () => void action());
   await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
 }
@@ -50,7 +52,7 @@ export async function launchApp(
     wrapper: ({ children }) => <AppProviders services={device}>{children}</AppProviders>,
   });
   runningApp = { view, device };
-  await advanceTime(0);
+  await advanceTime(FRAME_MS);
   return device;
 }
 
@@ -86,7 +88,7 @@ export async function pressTwice(name) {
   const control = getControl(name);
   fireEvent.press(control);
   fireEvent.press(control);
-  await advanceTime(0);
+  await advanceTime(FRAME_MS);
 }
 
 function getTextInput(label) {

@@ -12,6 +12,7 @@ import { UnsharedChangesNotice } from '@/components/unshared-changes-notice';
 import type { Portfolio } from '@/domain/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getShareRoute } from '@/lib/routes';
+import { useHasPainted } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/store-hooks';
 
@@ -29,6 +30,8 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
   const { id, name, grandchildren } = portfolio;
   const isStored = portfolio.revision > 0;
   const hasGrandchildren = grandchildren.length > 0;
+  // The other cards start below the first screenful, so a large family does not delay the tap.
+  const renderedGrandchildren = useHasPainted() ? grandchildren : grandchildren.slice(0, 2);
 
   async function deletePortfolio(): Promise<boolean> {
     const isDeleted = await portfolioStore.getState().deletePortfolio(id);
@@ -62,7 +65,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       <UnsharedChangesNotice portfolio={portfolio} />
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
       {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
-      {grandchildren.map((grandchild, index) => (
+      {renderedGrandchildren.map((grandchild, index) => (
         <GrandchildCard
           key={grandchild.id}
           portfolio={portfolio}

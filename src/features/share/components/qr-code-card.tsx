@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { Svg } from 'react-native-svg';
 
 import { Card } from '@/components/ui/card';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useHasPainted } from '@/lib/use-has-painted';
 import { fixedColors } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
@@ -22,7 +23,7 @@ export function QrCodeCard({ link, onSvgRef, children }: QrCodeCardProps): React
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const size = Math.floor(Math.min(maxWidth, maxHeight, MAX_CODE_SIZE));
   // Encoding takes longer than a frame, so the screen appears first and the code follows.
-  const drawnLink = useDeferredValue(link, '');
+  const hasPainted = useHasPainted();
 
   return (
     <Card style={styles.card}>
@@ -32,10 +33,10 @@ export function QrCodeCard({ link, onSvgRef, children }: QrCodeCardProps): React
         aria-label={t('share.codeLabel')}
         style={[styles.code, { width: size, height: size }]}
       >
-        {drawnLink !== '' && (
+        {hasPainted && (
           // A screen has no smudges, so the lowest error correction is enough and gives the largest modules.
           <QRCode
-            value={drawnLink}
+            value={link}
             size={size}
             quietZone={size * QUIET_ZONE_RATIO}
             ecl="L"
