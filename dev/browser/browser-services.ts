@@ -21,5 +21,8 @@ export function createBrowserServices(): Partial<AppServices> {
       );
     },
     getFontScale: readFontScale,
+    setDialogTheme: (theme) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
   };
 }

@@ -40,6 +40,11 @@ export function AppearanceProvider({
     [languageCode, regionCode, currencyCode],
   );
 
+  const { setDialogTheme } = useServices();
+  useEffect(() => {
+    setDialogTheme(themePreference);
+  }, [setDialogTheme, themePreference]);
+
   useEffect(() => {
     void setBackgroundColorAsync(palettes[colorScheme].background);
   }, [colorScheme]);

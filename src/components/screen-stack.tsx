@@ -25,6 +25,8 @@ export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // iOS would treat a drag on the chart as the back gesture. The edge swipe remains.
+        fullScreenGestureEnabled: false,
         animation,
         contentStyle: { backgroundColor: colors.background },
       }}

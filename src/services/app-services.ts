@@ -77,4 +77,6 @@ export type AppServices = {
   pickFile: () => Promise<PickedFile | null>;
   readClipboard: () => Promise<string>;
   getFontScale: () => number;
+  /** Makes system dialogs, such as the date picker, follow the app's theme. */
+  setDialogTheme: (theme: 'system' | 'light' | 'dark') => void;
 };

@@ -48,8 +48,8 @@ export function createRefreshStore(
     marketStore.getState().cache[getSeriesKey(id)];
 
   function listDueRequirements(results: SeriesCache, options: RefreshOptions): SeriesRequirement[] {
-    const { today, isOnline, demo } = sessionStore.getState();
-    if (!isOnline || demo) return [];
+    const { today, isOnline, isInBackground, demo } = sessionStore.getState();
+    if (!isOnline || isInBackground || demo) return [];
     const usages = listSecurityUsages(portfolioStore.getState().portfolios);
     if (options.draftUsage) usages.push(options.draftUsage);
 
@@ -75,13 +75,21 @@ export function createRefreshStore(
         const completedCount = Object.keys(results).length;
         set({ progress: { completedCount, totalCount: completedCount + dueRequirements.length } });
 
-        const { today } = sessionStore.getState();
+        const { today, backgroundedAt } = sessionStore.getState();
         const download = await downloadSeries(
           priceSource,
           requirement,
           getCachedSeries(requirement),
           today,
         );
+        // The system breaks a request when it suspends the app. That must not use up the day.
+        if (
+          download.series.errorCode &&
+          sessionStore.getState().backgroundedAt !== backgroundedAt
+        ) {
+          dueRequirements = listDueRequirements(results, options);
+          continue;
+        }
         await persistSeries(download.series);
         results[getSeriesKey(requirement)] = download.series;
         isRateLimited = download.isRateLimited;

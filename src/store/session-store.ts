@@ -19,6 +19,9 @@ export type StorageFault =
 export type SessionState = {
   today: IsoDate;
   isOnline: boolean;
+  isInBackground: boolean;
+  /** When the app last entered the background, in milliseconds since the epoch. */
+  backgroundedAt: number;
   isEditMode: boolean;
   demo: Demo | null;
   storageFaults: StorageFault[];
@@ -32,6 +35,8 @@ export function createSessionStore(): SessionStore {
   return createStore<SessionState>((set, get) => ({
     today: toIsoDate(new Date()),
     isOnline: true,
+    isInBackground: false,
+    backgroundedAt: 0,
     isEditMode: false,
     demo: null,
     storageFaults: [],

@@ -1,34 +1,46 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { useStore } from 'zustand';
 
 import { toIsoDate } from '@/domain/iso-date';
 import { useServices } from '@/services/services-context';
 
+import type { SessionStore } from './session-store';
 import { useStores } from './store-hooks';
 
 const EDIT_MODE_TIMEOUT_MS = 5 * 60_000;
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
-/** Refreshes on return to the foreground, on reconnect and after midnight. */
-function useDailyRefresh(): void {
+function recordAppState(sessionStore: SessionStore, appState: AppStateStatus): void {
+  const { isInBackground, backgroundedAt, isEditMode } = sessionStore.getState();
+  if (appState === 'background' && !isInBackground) {
+    sessionStore.setState({ isInBackground: true, backgroundedAt: Date.now() });
+  }
+  if (appState === 'active' && isInBackground) {
+    const hasTimedOut = Math.abs(Date.now() - backgroundedAt) >= EDIT_MODE_TIMEOUT_MS;
+    sessionStore.setState({ isInBackground: false, isEditMode: isEditMode && !hasTimedOut });
+  }
+}
+
+/** Keeps the session current, and refreshes in the foreground, on reconnect and after midnight. */
+function useDeviceEvents(): void {
   const { network } = useServices();
   const { sessionStore, refreshStore } = useStores();
 
   useEffect(() => {
-    function refreshFor(isOnline: boolean): void {
+    function refreshSession(isOnline: boolean): void {
       sessionStore.setState({ isOnline, today: toIsoDate(new Date()) });
-      // The system suspends requests in the background, and a failed one would count for the day.
-      if (AppState.currentState !== 'background') void refreshStore.getState().refreshPrices();
+      void refreshStore.getState().refreshPrices();
     }
 
-    const unsubscribeFromNetwork = network.subscribe(refreshFor);
+    const unsubscribeFromNetwork = network.subscribe(refreshSession);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void network.checkIsOnline().then(refreshFor);
+      recordAppState(sessionStore, appState);
+      if (appState === 'active') void network.checkIsOnline().then(refreshSession);
     });
     const dateCheck = setInterval(() => {
       const { today, isOnline } = sessionStore.getState();
-      if (today !== toIsoDate(new Date())) refreshFor(isOnline);
+      if (today !== toIsoDate(new Date())) refreshSession(isOnline);
     }, DATE_CHECK_INTERVAL_MS);
 
     return () => {
@@ -37,23 +49,6 @@ function useDailyRefresh(): void {
       clearInterval(dateCheck);
     };
   }, [network, sessionStore, refreshStore]);
-}
-
-function useEditModeTimeout(): void {
-  const { sessionStore } = useStores();
-
-  useEffect(() => {
-    let backgroundedAt: number | null = null;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') backgroundedAt ??= Date.now();
-      if (appState !== 'active' || backgroundedAt === null) return;
-      if (Math.abs(Date.now() - backgroundedAt) >= EDIT_MODE_TIMEOUT_MS) {
-        sessionStore.setState({ isEditMode: false });
-      }
-      backgroundedAt = null;
-    });
-    return () => subscription.remove();
-  }, [sessionStore]);
 }
 
 function useLockoutCountdown(): void {
@@ -69,7 +64,6 @@ function useLockoutCountdown(): void {
 
 /** Connects the stores to the clock, the network and the app state. Mount it once. */
 export function useAppLifecycle(): void {
-  useDailyRefresh();
-  useEditModeTimeout();
+  useDeviceEvents();
   useLockoutCountdown();
 }

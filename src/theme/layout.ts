@@ -9,6 +9,7 @@ import { useTheme } from './theme-context';
 const MIN_ROW_WIDTH = 290;
 /** Below this content width, two header buttons fit side by side only with reduced padding. */
 const MIN_PADDED_WIDTH = 340;
+const MIN_PINNED_FOOTER_HEIGHT = 500;
 
 /** Set by the two-column layout. Null means that the screen has the whole window. */
 export const PaneWidthContext = createContext<number | null>(null);
@@ -22,6 +23,8 @@ export type Layout = {
   cardContentWidth: number;
   isStacked: boolean;
   isNarrow: boolean;
+  /** A phone in landscape, where buttons pinned above the keyboard would hide the field. */
+  isShort: boolean;
 };
 
 export function useLayout(): Layout {
@@ -38,5 +41,6 @@ export function useLayout(): Layout {
     cardContentWidth: contentWidth - 2 * (spacing.xl + 1),
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
     isNarrow: contentWidth < MIN_PADDED_WIDTH,
+    isShort: window.height < MIN_PINNED_FOOTER_HEIGHT,
   };
 }

@@ -46,6 +46,20 @@ describe('the daily refresh', () => {
     expect(device.priceSource.requests).toEqual(['VWCE.DE']);
   });
 
+  it('repeats a request that failed while the app was in the background', async () => {
+    const device = createDevice({ portfolios: [buildPortfolio()] });
+    device.priceSource.beforeAnswer = () =>
+      new Promise((_resolve, reject) => setTimeout(reject, 1000));
+    await launchApp(device);
+    await setAppState('background');
+    await advanceTime(1000);
+    device.priceSource.beforeAnswer = answerNormally;
+
+    await setAppState('active');
+
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
+  });
+
   it('runs when the device reconnects', async () => {
     const device = await launchApp(
       createDevice({ portfolios: [buildPortfolio()], isOnline: false }),

@@ -59,6 +59,7 @@ export function createDevice({
     datePicker: { presentation: 'dialog', Picker: () => null },
     pickFile: jest.fn(async () => null),
     readClipboard: jest.fn(async () => ''),
+    setDialogTheme: jest.fn(),
     getFontScale: () => fontScale,
   };
 }

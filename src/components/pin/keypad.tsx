@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
   keypad: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   key: {
     flex: 1,
+    // Yoga distributes free space on top of the minimum, so the blank cell needs the same one.
+    minWidth: sizes.minTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

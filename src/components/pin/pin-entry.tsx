@@ -7,6 +7,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
+import { useAnnouncement } from '../ui/use-announcement';
 import { Keypad } from './keypad';
 import { Column, Spacer } from '../ui/flex';
 import { PageTitle } from '../ui/heading';
@@ -31,6 +32,8 @@ export function PinEntry({
   const { colors } = useTheme();
   const input = useRef<OtpInputRef>(null);
   const [pin, setPin] = useState('');
+  const progressText = t('pin.progress', { entered: pin.length, total: PIN_LENGTH });
+  useAnnouncement(pin === '' ? title : progressText);
 
   async function submitPin(completePin: string): Promise<void> {
     await onComplete(completePin);
@@ -46,12 +49,7 @@ export function PinEntry({
       <Column gap="md" align="center">
         <IconTile icon="lock-outline" />
         <PageTitle isCentered>{title}</PageTitle>
-        <View
-          accessible
-          role="group"
-          aria-label={t('pin.progress', { entered: pin.length, total: PIN_LENGTH })}
-          style={styles.dots}
-        >
+        <View accessible role="group" aria-label={progressText} style={styles.dots}>
           <View accessibilityElementsHidden importantForAccessibility="no-hide-descendants">
             <OtpInput
               ref={input}

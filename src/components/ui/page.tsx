@@ -58,6 +58,7 @@ type PageProps = PageFrameProps & {
 
 export function Page({ header, footer, scrollRef, children }: PageProps): ReactNode {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   const padding = useColumnPadding();
   return (
     <PageFrame header={header}>
@@ -67,8 +68,9 @@ export function Page({ header, footer, scrollRef, children }: PageProps): ReactN
         contentContainerStyle={[styles.content, padding]}
       >
         {children}
+        {isShort && footer}
       </ScrollView>
-      {footer ? (
+      {footer && !isShort ? (
         <Column gap="md" style={[styles.footer, padding, { borderColor: colors.outlineVariant }]}>
           {footer}
         </Column>

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useLayout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
@@ -41,6 +42,13 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
   const isDialog = useWindowDimensions().width > sizes.maxSheetWidth;
   const isCovered = use(CoveredContext);
   const isScreenFocused = useIsFocused();
+  const { isShort } = useLayout();
+  const buttons = (
+    <Column gap="sm">
+      {actions}
+      <Button label={closeLabel ?? t('common.cancel')} variant="quiet" onPress={onClose} />
+    </Column>
+  );
 
   return (
     <Modal
@@ -78,11 +86,9 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <PageTitle>{title}</PageTitle>
             {children}
+            {isShort && buttons}
           </ScrollView>
-          <Column gap="sm" style={styles.actions}>
-            {actions}
-            <Button label={closeLabel ?? t('common.cancel')} variant="quiet" onPress={onClose} />
-          </Column>
+          {!isShort && <View style={styles.actions}>{buttons}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/theme-context';
 
 import { PortfolioList } from './components/portfolio-list';
 
-const MIN_LIST_WIDTH = 320;
+const MIN_LIST_WIDTH = 350;
 const MAX_LIST_WIDTH = 390;
 
 function SelectedPortfolioList(): ReactNode {

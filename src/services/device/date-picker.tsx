@@ -29,7 +29,7 @@ function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): React
   return null;
 }
 
-/** Wheels reach a date years ago faster than the calendar does, and fit a 320-point screen. */
+/** Wheels reach a date years ago faster than the calendar does. */
 function IosDateWheels({ label, value, onChange }: DatePickerProps): ReactNode {
   const { colorScheme } = useTheme();
   return (
@@ -38,6 +38,7 @@ function IosDateWheels({ label, value, onChange }: DatePickerProps): ReactNode {
       accessibilityLabel={label}
       mode="date"
       display="spinner"
+      style={{ alignSelf: 'center', maxWidth: '100%' }}
       themeVariant={colorScheme}
       value={toLocalDate(value)}
       onValueChange={(_event, date) => onChange(toIsoDate(date))}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync } from 'expo-clipboard';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { PixelRatio } from 'react-native';
+import { Appearance, PixelRatio } from 'react-native';
 
 import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
 
@@ -36,6 +36,8 @@ export function createDeviceServices(): AppServices {
     datePicker: deviceDatePicker,
     pickFile: pickDeviceFile,
     readClipboard: getStringAsync,
+    setDialogTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     getFontScale: () => PixelRatio.getFontScale(),
   };
 }

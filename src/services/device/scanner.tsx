@@ -1,10 +1,10 @@
-import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
+import { Camera, CameraView, scanFromURLAsync, type PermissionResponse } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ScannerService, ViewfinderProps } from '../app-services';
+import type { CameraPermission, ScannerService, ViewfinderProps } from '../app-services';
 
 function Viewfinder({ onScan, onUnavailable }: ViewfinderProps): ReactNode {
   return (
@@ -17,9 +17,16 @@ function Viewfinder({ onScan, onUnavailable }: ViewfinderProps): ReactNode {
   );
 }
 
+/** Android reports an expired "Only this time" as denied, although it would ask again. */
+function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export const deviceScanner: ScannerService = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getPermission: () => Camera.getCameraPermissionsAsync().then(toCameraPermission),
+  requestPermission: () =>
+    Camera.requestCameraPermissionsAsync().then(({ granted }) => (granted ? 'granted' : 'denied')),
   openSystemSettings: openSettings,
 
   async scanPicture() {

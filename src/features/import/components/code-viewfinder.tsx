@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 440,
+    maxHeight: 440,
     aspectRatio: 1,
     borderRadius: radii.sheet,
     overflow: 'hidden',

@@ -18,8 +18,11 @@ export function useCameraStatus(): Camera {
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   useEffect(() => {
+    // Closing Android's permission dialog also makes the app active, which must not hide a refusal.
+    const applyPermission = (latest: CameraPermission): void =>
+      setPermission((shown) => (shown === 'denied' && latest === 'undetermined' ? shown : latest));
     const readPermission = (): void =>
-      void scanner.getPermission().then(setPermission, () => setIsUnavailable(true));
+      void scanner.getPermission().then(applyPermission, () => setIsUnavailable(true));
     readPermission();
     // The user may have granted the permission in the system settings meanwhile.
     const subscription = AppState.addEventListener('change', (appState) => {
