@@ -17,6 +17,10 @@ function getMonthIndex(date: IsoDate): number {
   return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
 }
 
+export function setDayOfMonth(date: IsoDate, dayOfMonth: number): IsoDate {
+  return buildDate(getMonthIndex(date), dayOfMonth);
+}
+
 /** Lists the dates of `plan` up to and including `untilDate`, paused ones too. */
 function listScheduledDates(plan: Plan, untilDate: IsoDate): IsoDate[] {
   const { dayOfMonth, startDate } = plan;

@@ -1,3 +1,4 @@
+import { findCurrentAmountStep, findPauseOn } from '@/domain/amount-changes';
 import type { IsoDate } from '@/domain/iso-date';
 import type { AmountChange, Plan } from '@/domain/plan';
 import {
@@ -19,25 +20,16 @@ export function describeAmount(plan: Plan, { currency, today, i18n }: PlanTextCo
   });
 }
 
-/** "since March 2025, before that €25". A pause is not a change of the amount. */
+/** "since March 2025, before that €25" */
 export function describePreviousAmount(
   plan: Plan,
   { currency, today, i18n }: PlanTextContext,
 ): string | undefined {
-  const currentAmountDate = getCurrentAmountDate(plan, today);
-  let previousCents = plan.amountCents;
-  let lastChange: AmountChange | undefined;
-  for (const change of plan.amountChanges) {
-    if (change.effectiveDate > currentAmountDate) break;
-    const currentCents = lastChange?.amountCents ?? plan.amountCents;
-    if (change.amountCents === 0 || change.amountCents === currentCents) continue;
-    previousCents = currentCents;
-    lastChange = change;
-  }
-  if (!lastChange) return undefined;
-  return i18n.t(lastChange.effectiveDate > today ? 'plan.amountFrom' : 'plan.amountSince', {
-    month: i18n.formatDate(lastChange.effectiveDate, 'monthYear'),
-    amount: i18n.formatShortMoney(previousCents, currency),
+  const step = findCurrentAmountStep(plan, today);
+  if (!step) return undefined;
+  return i18n.t(step.effectiveDate > today ? 'plan.amountFrom' : 'plan.amountSince', {
+    month: i18n.formatDate(step.effectiveDate, 'monthYear'),
+    amount: i18n.formatShortMoney(step.previousAmountCents, currency),
   });
 }
 
@@ -98,15 +90,15 @@ export function listStatusLines(plan: Plan, context: PlanTextContext): (string |
   if (hasEnded(plan, today)) return [describeEnd(plan, context)];
 
   const currentAmountDate = getCurrentAmountDate(plan, today);
-  const activeChange = plan.amountChanges.filter((change) => change.effectiveDate <= today).at(-1);
+  const pause = findPauseOn(plan, today);
   const upcomingChange = plan.amountChanges.find(
     ({ effectiveDate, amountCents }) =>
       effectiveDate > (amountCents === 0 ? today : currentAmountDate),
   );
   return [
-    activeChange?.amountCents === 0
+    pause
       ? i18n.t('plan.pausedSince', {
-          month: i18n.formatDate(activeChange.effectiveDate, 'monthYear'),
+          month: i18n.formatDate(pause.effectiveDate, 'monthYear'),
         })
       : undefined,
     upcomingChange && describeAmountChange(upcomingChange, context),

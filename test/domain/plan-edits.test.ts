@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { changeAmount } from '@/domain/amount-changes';
 import { planSchema } from '@/domain/plan';
 import {
   applyPlanEdit,
-  changeAmount,
   copyPlan,
   correctPlan,
   findNextEffectiveDate,
@@ -17,11 +17,11 @@ import { buildAmountChanges, buildPlan } from '../support/builders';
 const today = '2026-06-10';
 
 function buildEdit(storedPlan, editedFields, newAmountCents = null) {
-  return { storedPlan, editedPlan: { ...storedPlan, ...editedFields }, newAmountCents };
+  return { storedPlan, editedPlan: { ...storedPlan, ...editedFields }, newAmountCents, today };
 }
 
-function applyFromNextPurchase(edit, date = today) {
-  return applyPlanEdit(edit, findNextEffectiveDate(edit, date), 'successor');
+function applyFromNextPurchase(edit) {
+  return applyPlanEdit(edit, findNextEffectiveDate(edit), 'successor');
 }
 
 function listPurchases(plans, untilDate) {
@@ -80,7 +80,7 @@ it.each([
     dayOfMonth,
   });
 
-  const plans = applyFromNextPurchase(edit, '2026-06-20');
+  const plans = applyFromNextPurchase({ ...edit, today: '2026-06-20' });
 
   expect(listPurchases(plans, '2026-07-31').map(({ date }) => date)).toEqual(expectedDates);
 });
@@ -110,9 +110,7 @@ describe('any edit from the next purchase', () => {
         changesAmount ? other.amountCents : null,
       ),
     )
-    .filter(
-      (edit) => needsEffectiveDate(edit, today) && findNextEffectiveDate(edit, today) !== undefined,
-    );
+    .filter((edit) => needsEffectiveDate(edit) && findNextEffectiveDate(edit) !== undefined);
 
   it('leaves past purchases as they were', () => {
     assertProperty(editArbitrary, (edit) => {
@@ -134,4 +132,63 @@ it('drops a past end date from a copy', () => {
     startDate: today,
     endDate: null,
   });
+});
+
+it.each([
+  [
+    'keeps the month of a yearly plan whose fund changes',
+    { intervalMonths: 12 },
+    { symbol: 'SPY' },
+    ['2026-03-15', '2027-03-15'],
+  ],
+  [
+    'keeps the month of a yearly plan whose new day has passed',
+    { startDate: '2025-06-15', intervalMonths: 12 },
+    { dayOfMonth: 5 },
+    ['2025-06-15', '2026-06-15', '2027-06-05'],
+  ],
+  [
+    'does not pay the current month again',
+    { startDate: '2026-06-01', dayOfMonth: 1, endDate: '2026-07-31' },
+    { dayOfMonth: 15 },
+    ['2026-06-01', '2026-07-15'],
+  ],
+  [
+    'starts a new interval at once',
+    { intervalMonths: 12 },
+    { intervalMonths: 6 },
+    ['2026-03-15', '2026-06-15', '2026-12-15', '2027-06-15'],
+  ],
+])('a change from today %s', (_name, storedFields, editedFields, expectedDates) => {
+  const plans = applyPlanEdit(buildEdit(buildPlan(storedFields), editedFields), today, 'successor');
+
+  expect(listPurchases(plans, '2027-06-30').map(({ date }) => date)).toEqual(expectedDates);
+});
+
+it('applies a pending raise to a purchase that moves to an earlier day', () => {
+  const edit = buildEdit(
+    buildPlan({ amountChanges: buildAmountChanges({ '2026-07-15': 15_000 }) }),
+    { dayOfMonth: 1 },
+  );
+
+  const [, successor] = applyFromNextPurchase({ ...edit, today: '2026-06-20' });
+
+  expect(successor).toMatchObject({ startDate: '2026-07-01', amountCents: 15_000 });
+});
+
+it('adds no purchases for the gap when an ended plan restarts', () => {
+  const edit = buildEdit(buildPlan({ endDate: '2026-03-31' }), { endDate: null });
+
+  expect(listPurchases(applyFromNextPurchase(edit), '2026-06-30').map(({ date }) => date)).toEqual([
+    '2026-03-15',
+    '2026-06-15',
+  ]);
+});
+
+it('keeps the past when a new amount comes with a later start date', () => {
+  const edit = buildEdit(buildPlan(), { startDate: '2026-07-01' }, 15_000);
+
+  expect(applyFromNextPurchase(edit)).toEqual([
+    buildPlan({ amountChanges: buildAmountChanges({ '2026-07-15': 15_000 }) }),
+  ]);
 });

@@ -5,13 +5,11 @@ import type { IsoDate } from '@/domain/iso-date';
 import { copyPlan } from '@/domain/plan-edits';
 import { findPlan, type Portfolio } from '@/domain/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import type { PlanEditorParams } from '@/lib/routes';
 import { useToday } from '@/store/store-hooks';
 
 import { PlanEditorForm, type PlanEditorFormProps } from './components/plan-editor-form';
 import { createDraftFromPlan, createEmptyDraft } from './plan-draft';
-
-/** Either planId, or grandchildId with an optional copyOfPlanId. */
-export type PlanEditorParams = { planId?: string; grandchildId?: string; copyOfPlanId?: string };
 
 function resolveParams(
   portfolio: Portfolio,

@@ -80,10 +80,11 @@ function compareWithStoredPlan(
   );
   const edit: PlanEdit = {
     storedPlan,
+    today,
     editedPlan: { ...plan, amountCents: storedPlan.amountCents },
     newAmountCents: plan.amountCents === displayedCents ? null : plan.amountCents,
   };
-  return { plan: correctPlan(edit), undatedEdit: needsEffectiveDate(edit, today) ? edit : null };
+  return { plan: correctPlan(edit), undatedEdit: needsEffectiveDate(edit) ? edit : null };
 }
 
 export function validatePlanDraft(

@@ -1,7 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, press, searchFund, typeText } from '../../support/app-driver';
-import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
+import {
+  launchApp,
+  openUrl,
+  pickDate,
+  press,
+  searchFund,
+  typeText,
+} from '../../support/app-driver';
+import {
+  buildGrandchild,
+  buildImportPath,
+  buildPlan,
+  buildPortfolio,
+} from '../../support/builders';
 import { createDevice, readStoredPlans, readStoredPortfolios } from '../../support/test-device';
 
 const raise = { effectiveDate: '2026-05-01', amountCents: 15_000 };
@@ -114,8 +126,8 @@ describe('a new fund', () => {
     await press('Confirm');
 
     expect(readStoredPlans(device)).toMatchObject([
-      { symbol: 'VWCE.DE', startDate: '2020-01-01', endDate: '2026-06-10' },
-      { symbol: 'SPY', startDate: '2026-06-11', endDate: null },
+      { symbol: 'VWCE.DE', startDate: '2020-01-01', endDate: '2026-06-14' },
+      { symbol: 'SPY', startDate: '2026-06-15', endDate: null },
     ]);
   });
 
@@ -149,4 +161,47 @@ it('deletes the plan after a confirmation', async () => {
   await press('Delete');
 
   expect(readStoredPlans(device)).toEqual([]);
+});
+
+it('corrects the current amount and leaves the first one', async () => {
+  const device = await openStoredPlan({ amountChanges: [raise] });
+  await typeText('Amount', '160');
+  await press('Save plan');
+  await press('Since 1 May 2026');
+
+  await press('Confirm');
+
+  expect(readStoredPlans(device)).toEqual([
+    buildPlan({ amountChanges: [{ ...raise, amountCents: 16_000 }] }),
+  ]);
+});
+
+it('offers to resume a pause that a later raise would end', async () => {
+  await openStoredPlan({
+    amountChanges: [
+      { ...raise, amountCents: 0 },
+      { ...raise, effectiveDate: '2027-01-01' },
+    ],
+  });
+
+  expect(screen.getByText('Resume plan')).toBeOnTheScreen();
+});
+
+it('cannot turn a plan with purchases into a one-off', async () => {
+  await openStoredPlan();
+
+  expect(screen.queryByText('One-off')).toBeNull();
+});
+
+it('does not duplicate a plan that an import replaced during the edit', async () => {
+  const device = await openStoredPlan();
+  await pickDate('End date', '2030-01-01');
+  await openUrl(buildImportPath(buildPortfolio()));
+  await press('Replace');
+  await press('Keep editing');
+
+  await press('Save plan');
+
+  expect(screen.getByText(/This change cannot be saved/)).toBeOnTheScreen();
+  expect(readStoredPlans(device)).toHaveLength(1);
 });

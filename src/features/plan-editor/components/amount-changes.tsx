@@ -5,10 +5,11 @@ import { GroupedList } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
 import { usePlanTextContext } from '@/components/use-plan-text-context';
+import { changeAmount, findPauseOn } from '@/domain/amount-changes';
 import { getLaterDate, type IsoDate } from '@/domain/iso-date';
+import { MAX_DATE } from '@/domain/limits';
 import type { AmountChange, Plan } from '@/domain/plan';
-import { changeAmount } from '@/domain/plan-edits';
-import { findNextPurchase, findNextScheduledDate, getUnpausedAmountOn } from '@/domain/schedule';
+import { findNextScheduledDate, getUnpausedAmountOn } from '@/domain/schedule';
 import { describeAmountChange } from '@/lib/plan-text';
 import { useLayout } from '@/theme/layout';
 
@@ -62,11 +63,9 @@ export function AmountChangeList({ plan, currency, onChange }: AmountChangesProp
 export function PauseButton({ plan, currency, onChange }: AmountChangesProps): ReactNode {
   const { today, i18n } = usePlanTextContext(currency);
   const [isAsking, setIsAsking] = useState(false);
-  const lastChange = plan.amountChanges.at(-1);
-  const openPause = lastChange?.amountCents === 0 ? lastChange : undefined;
-  const nextDate = openPause
-    ? findNextScheduledDate(plan, today)
-    : findNextPurchase(plan, today)?.date;
+  const nextDate = findNextScheduledDate(plan, today);
+  // The pause that stops the next purchase, or else a later one without an end.
+  const openPause = findPauseOn(plan, nextDate ?? today) ?? findPauseOn(plan, MAX_DATE);
 
   function buildPlans(date: IsoDate): Plan[] {
     if (!openPause) return [changeAmount(plan, date, 0)];

@@ -1,24 +1,57 @@
 import type { ReactNode } from 'react';
 
+import { findCurrentAmountStep } from '@/domain/amount-changes';
 import type { Plan } from '@/domain/plan';
 import {
   applyPlanEdit,
   findNextEffectiveDate,
+  getCorrectionDate,
   needsSuccessorPlan,
+  restartsPlan,
   type PlanEdit,
 } from '@/domain/plan-edits';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import type { Localization } from '@/lib/i18n/localization';
 import type { TranslationKey } from '@/lib/i18n/translation-types';
-import { useToday } from '@/store/store-hooks';
 
-import { EffectiveDateSheet } from './effective-date-sheet';
+import { EffectiveDateSheet, type Correction } from './effective-date-sheet';
 import type { PlanForm } from '../hooks/use-plan-form';
 
 function chooseExplanation(edit: PlanEdit): TranslationKey {
   const lastChange = edit.editedPlan.amountChanges.at(-1);
+  if (restartsPlan(edit)) return 'timing.restart';
   if (needsSuccessorPlan(edit)) return 'timing.successor';
   if (!lastChange) return 'timing.amount';
   return lastChange.amountCents === 0 ? 'timing.amountWhilePaused' : 'timing.amountWithChanges';
+}
+
+/** After a raise, a mistake can be in the current amount or in the first one. */
+function listCorrections(
+  edit: PlanEdit,
+  currency: string,
+  { t, formatDate, formatShortMoney }: Localization,
+): Correction[] {
+  const { editedPlan, newAmountCents, today } = edit;
+  const fromStart = {
+    date: getCorrectionDate(edit),
+    label: t('timing.start'),
+    detail: t('timing.startDetail'),
+  };
+  const step = findCurrentAmountStep(editedPlan, today);
+  if (newAmountCents === null || !step) return [fromStart];
+
+  const firstAmount = {
+    ...fromStart,
+    detail: t('timing.firstAmountDetail', {
+      amount: formatShortMoney(editedPlan.amountCents, currency),
+    }),
+  };
+  const currentAmount = {
+    date: step.effectiveDate,
+    label: t('timing.since', { date: formatDate(step.effectiveDate) }),
+    detail: t('timing.currentAmountDetail'),
+  };
+  return step.effectiveDate > today ? [firstAmount] : [currentAmount, firstAmount];
 }
 
 type EditTimingSheetProps = {
@@ -30,15 +63,14 @@ type EditTimingSheetProps = {
 };
 
 export function EditTimingSheet({ edit, form, ...sheetProps }: EditTimingSheetProps): ReactNode {
-  const { t } = useI18n();
-  const today = useToday();
+  const i18n = useI18n();
   return (
     <EffectiveDateSheet
       {...sheetProps}
-      explanation={t(chooseExplanation(edit))}
+      explanation={i18n.t(chooseExplanation(edit))}
       plan={edit.editedPlan}
-      nextDate={findNextEffectiveDate(edit, today)}
-      allowsCorrection
+      nextDate={findNextEffectiveDate(edit)}
+      corrections={listCorrections(edit, sheetProps.currency, i18n)}
       buildPlans={(date) => applyPlanEdit(edit, date, form.newPlanId)}
       findErrorMessage={(plans) => form.getStartDateMessage(plans.at(-1)!)}
     />

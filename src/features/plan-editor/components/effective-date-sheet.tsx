@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ChoiceList, type ChoiceListProps } from '@/components/ui/choice-list';
+import { ChoiceList } from '@/components/ui/choice-list';
 import { DateField } from '@/components/ui/date-field';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { Paragraph } from '@/components/ui/paragraph';
@@ -13,7 +13,9 @@ import { useToday } from '@/store/store-hooks';
 
 import { PlanPreview } from './plan-preview';
 
-type Timing = 'nextPurchase' | 'chosenDate' | 'start';
+const CHOSEN_DATE = 'chosenDate';
+
+export type Correction = { date: IsoDate; label: string; detail: string };
 
 type EffectiveDateSheetProps = {
   explanation: string;
@@ -21,8 +23,8 @@ type EffectiveDateSheetProps = {
   currency: string;
   /** Undefined for a plan that has ended. */
   nextDate: IsoDate | undefined;
-  /** Offers "From the start", which passes the plan's start date. */
-  allowsCorrection?: boolean;
+  /** Past dates that are offered for correcting a mistake. */
+  corrections?: Correction[];
   buildPlans: (effectiveDate: IsoDate) => Plan[];
   findErrorMessage?: (plans: Plan[]) => string | undefined;
   onConfirm: (plans: Plan[]) => void | Promise<void>;
@@ -35,7 +37,7 @@ export function EffectiveDateSheet({
   plan,
   currency,
   nextDate,
-  allowsCorrection,
+  corrections = [],
   buildPlans,
   findErrorMessage,
   onConfirm,
@@ -43,19 +45,15 @@ export function EffectiveDateSheet({
 }: EffectiveDateSheetProps): ReactNode {
   const { t } = useI18n();
   const today = useToday();
-  const [timing, setTiming] = useState<Timing>(nextDate ? 'nextPurchase' : 'chosenDate');
+  const [timing, setTiming] = useState(nextDate ?? CHOSEN_DATE);
   const [chosenDate, setChosenDate] = useState(nextDate ? today : (plan.endDate ?? today));
 
-  const options: ChoiceListProps<Timing>['options'] = [
-    { value: 'chosenDate', label: t('timing.chosenDate') },
+  const options = [
+    ...(nextDate ? [{ value: nextDate, label: t('timing.nextPurchase') }] : []),
+    { value: CHOSEN_DATE, label: t('timing.chosenDate') },
+    ...corrections.map(({ date, label, detail }) => ({ value: date, label, details: [detail] })),
   ];
-  if (nextDate) options.unshift({ value: 'nextPurchase', label: t('timing.nextPurchase') });
-  if (allowsCorrection)
-    options.push({ value: 'start', label: t('timing.start'), details: [t('timing.startDetail')] });
-
-  const effectiveDate = { nextPurchase: nextDate ?? chosenDate, chosenDate, start: plan.startDate }[
-    timing
-  ];
+  const effectiveDate = timing === CHOSEN_DATE ? chosenDate : timing;
   const plans = buildPlans(effectiveDate);
   const isAfterEnd = plan.endDate !== null && effectiveDate > plan.endDate;
   const errorMessage = isAfterEnd ? t('timing.afterEnd') : findErrorMessage?.(plans);
@@ -79,7 +77,7 @@ export function EffectiveDateSheet({
     >
       <Paragraph>{explanation}</Paragraph>
       <ChoiceList label={t('timing.title')} options={options} value={timing} onChange={setTiming} />
-      {timing === 'chosenDate' && (
+      {timing === CHOSEN_DATE && (
         <DateField label={t('planEditor.date')} value={chosenDate} onChange={setChosenDate} />
       )}
       {!errorMessage && <PlanPreview plans={plans} currency={currency} />}

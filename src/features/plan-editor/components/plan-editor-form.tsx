@@ -10,9 +10,8 @@ import { Column } from '@/components/ui/flex';
 import { PageTitle } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import type { IsoDate } from '@/domain/iso-date';
 import type { Plan } from '@/domain/plan';
-import { applyPlanEdit, findNextEffectiveDate } from '@/domain/plan-edits';
+import { applyPlanEdit, countPastPurchases, findNextEffectiveDate } from '@/domain/plan-edits';
 import type { Portfolio } from '@/domain/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useToday } from '@/store/store-hooks';
@@ -30,12 +29,8 @@ import { ScheduleFields } from './schedule-fields';
 import { StoredPlanActions } from './stored-plan-actions';
 
 /** The preview assumes the default answer to "From when?". */
-function listPreviewPlans(
-  { plan, undatedEdit }: ValidatedDraft,
-  today: IsoDate,
-  successorId: string,
-): Plan[] {
-  const nextDate = undatedEdit && findNextEffectiveDate(undatedEdit, today);
+function listPreviewPlans({ plan, undatedEdit }: ValidatedDraft, successorId: string): Plan[] {
+  const nextDate = undatedEdit && findNextEffectiveDate(undatedEdit);
   return nextDate ? applyPlanEdit(undatedEdit, nextDate, successorId) : [plan];
 }
 
@@ -56,7 +51,11 @@ export function PlanEditorForm({
   const form = usePlanForm(portfolio, initialDraft, storedPlan);
   const { draft, validated, updateDraft } = form;
   const lookup = useFundLookup(initialDraft.fund, currency, (fund) => updateDraft({ fund }));
-  const { savePlans, deletePlan, isFinished, errorMessage } = usePlanStorage(portfolio, draft);
+  const { savePlans, deletePlan, isFinished, errorMessage } = usePlanStorage(
+    portfolio,
+    draft,
+    storedPlan,
+  );
   const [isAskingForDate, setIsAskingForDate] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const scheduleOffset = useRef(0);
@@ -107,14 +106,15 @@ export function PlanEditorForm({
           scheduleOffset.current = nativeEvent.layout.y;
         }}
       >
-        <ScheduleFields form={form} currency={currency} />
+        <ScheduleFields
+          form={form}
+          canChangeKind={!storedPlan || countPastPurchases(storedPlan, today) === 0}
+          currency={currency}
+        />
         <MoreOptions form={form} />
       </Column>
       {validated && (
-        <PlanPreview
-          plans={listPreviewPlans(validated, today, form.newPlanId)}
-          currency={currency}
-        />
+        <PlanPreview plans={listPreviewPlans(validated, form.newPlanId)} currency={currency} />
       )}
       {storedPlan && (
         <StoredPlanActions

@@ -19,13 +19,14 @@ const DAY_OPTIONS = Array.from({ length: MAX_DAY_OF_MONTH }, (_, index) => ({
   label: `${index + 1}`,
 }));
 
-export function ScheduleFields({
-  form,
-  currency,
-}: {
+type ScheduleFieldsProps = {
   form: PlanForm;
   currency: string;
-}): ReactNode {
+  /** False once a plan has purchases, because another kind would replace all of them. */
+  canChangeKind: boolean;
+};
+
+export function ScheduleFields({ form, currency, canChangeKind }: ScheduleFieldsProps): ReactNode {
   const { t, getCurrencySymbol } = useI18n();
   const { isStacked } = useLayout();
   const today = useToday();
@@ -35,15 +36,17 @@ export function ScheduleFields({
 
   return (
     <>
-      <SegmentedControl
-        label={t('planEditor.kind')}
-        options={PLAN_KINDS.map((value) => ({
-          value,
-          label: t(value === 'oneoff' ? 'planEditor.oneOff' : `interval.${draft.intervalMonths}`),
-        }))}
-        value={draft.kind}
-        onChange={(kind) => updateDraft({ kind })}
-      />
+      {canChangeKind && (
+        <SegmentedControl
+          label={t('planEditor.kind')}
+          options={PLAN_KINDS.map((value) => ({
+            value,
+            label: t(value === 'oneoff' ? 'planEditor.oneOff' : `interval.${draft.intervalMonths}`),
+          }))}
+          value={draft.kind}
+          onChange={(kind) => updateDraft({ kind })}
+        />
+      )}
       <AmountAndDay gap="md" align="stretch">
         <Column isFlexible={!isStacked}>
           <TextField

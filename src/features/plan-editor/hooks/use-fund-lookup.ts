@@ -43,7 +43,7 @@ export function useFundLookup(
     else onFundChange({ symbol, isin: getIdentifierKind(query) === 'isin' ? query : null, name });
   }
 
-  async function lookUp(query: string): Promise<void> {
+  async function runLookup(query: string): Promise<void> {
     if (query === '' || query === activeQuery.current) return;
     if (!isOnline) return setState({ status: 'unreachable', query });
     activeQuery.current = query;
@@ -74,9 +74,9 @@ export function useFundLookup(
       const query = normalizeSecurityQuery(newText);
       if (query === normalizeSecurityQuery(text)) return;
       resetLookup(null);
-      if (getIdentifierKind(query) === 'isin') void lookUp(query);
+      if (getIdentifierKind(query) === 'isin') void runLookup(query);
     },
-    searchFund: () => void lookUp(normalizeSecurityQuery(text)),
+    searchFund: () => void runLookup(normalizeSecurityQuery(text)),
     selectListing,
     selectKnownFund: (fund) => {
       setText(fund.symbol);

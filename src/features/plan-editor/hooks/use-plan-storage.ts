@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { usePortfolioEdit } from '@/components/use-portfolio-edit';
 import type { Plan } from '@/domain/plan';
-import type { Portfolio } from '@/domain/portfolio';
+import { findPlan, type Portfolio } from '@/domain/portfolio';
 import { removePlan, setSecurityName, upsertPlan } from '@/domain/portfolio-edits';
 import { useNavigator } from '@/lib/use-navigator';
 import type { PortfolioEdit } from '@/store/portfolio-store';
@@ -20,6 +20,7 @@ type PlanStorage = {
 export function usePlanStorage(
   portfolio: Portfolio,
   { grandchildId, fund }: PlanDraft,
+  storedPlan: Plan | undefined,
 ): PlanStorage {
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
   const [isFinished, setIsFinished] = useState(false);
@@ -39,6 +40,9 @@ export function usePlanStorage(
   return {
     savePlans: (plans) =>
       saveAndClose((current) => {
+        // An import can replace the portfolio while this editor is open beneath it.
+        const hasGrandchild = current.grandchildren.some(({ id }) => id === grandchildId);
+        if (!hasGrandchild || (storedPlan && !findPlan(current, storedPlan.id))) return null;
         const withPlans = plans.reduce(
           (edited, plan) => upsertPlan(edited, grandchildId, plan),
           current,
