@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { Button } from './ui/button';
-import { CoveredContext } from './ui/covered-context';
+import { HiddenScreenContext } from './ui/hidden-screen-context';
 import { Paragraph } from './ui/paragraph';
 import { Sheet } from './ui/sheet';
 
@@ -15,10 +15,10 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   const { t } = useI18n();
   const navigation = useNavigation();
   const router = useRouter();
-  const isCovered = use(CoveredContext);
+  const isScreenHidden = use(HiddenScreenContext);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput && !isCovered, ({ data }) => {
+  usePreventRemove(hasUnsavedInput && !isScreenHidden, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
     // An import that a deep link opened on top is clearing the history: show the question instead.

@@ -9,13 +9,18 @@ import { Notice } from './ui/notice';
 
 export function StorageNotices(): ReactNode {
   const { t } = useI18n();
-  const { sessionStore, settingsStore } = useStores();
+  const { portfolioStore, sessionStore, settingsStore } = useStores();
   const faults = useSession((session) => session.storageFaults);
 
   function acknowledgeFault(fault: StorageFault): void {
     sessionStore.getState().dismissFault(fault);
-    // Storing the defaults keeps the notice from returning at every launch.
-    if (fault === 'settings_unreadable') void settingsStore.getState().updateSettings({});
+    if (fault !== 'portfolio_unreadable' && fault !== 'settings_unreadable') return;
+    // These two do not resolve by themselves. This write keeps them from returning at every launch.
+    const acknowledgedKeys = portfolioStore
+      .getState()
+      .unreadableRecords.filter(({ error }) => error === 'unreadable')
+      .map(({ key }) => key);
+    void settingsStore.getState().updateSettings({ acknowledgedKeys });
   }
 
   return faults.map((fault) => (

@@ -28,9 +28,14 @@ export function previewImport(incoming: Portfolio, storedPortfolios: Portfolio[]
 
 /** Returns the record to store. Incoming ids are never used, so no other record can be overwritten. */
 export function buildImportedPortfolio(
-  { incoming, stored }: ImportPreview,
+  { action, incoming, stored }: ImportPreview,
   createId: () => string,
 ): Portfolio {
+  if (stored && action === 'up_to_date') {
+    // Without the higher revision, a link that is older than this one would pass as an update.
+    const { revision, lastShare } = incoming;
+    return revision > stored.revision ? { ...stored, revision, lastShare } : stored;
+  }
   const imported: Portfolio = {
     ...incoming,
     id: stored?.id ?? createId(),

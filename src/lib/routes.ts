@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
-type PlanEditorParams = { planId: string } | { grandchildId: string; copyOfPlanId?: string };
+/** Either planId, or grandchildId with an optional copyOfPlanId. */
+export type PlanEditorParams = { planId?: string; grandchildId?: string; copyOfPlanId?: string };
 
 export const routes = {
   start: '/',

@@ -33,9 +33,17 @@ export function useNavigator(): Navigator {
       runIfFocused(() =>
         navigation.canGoBack() ? navigation.goBack() : router.replace(routes.start),
       ),
-    resetToStart: () => navigation.dispatch(CommonActions.reset({ routes: [{ name: 'index' }] })),
+    resetToStart: () => {
+      // The state must be complete: the start route redirects before a partial one is filled in.
+      const startRoute = { name: 'index', key: `index-${Date.now()}` };
+      navigation.dispatch((state) =>
+        CommonActions.reset({ ...state, index: 0, routes: [startRoute] }),
+      );
+    },
     resetToPortfolio: (portfolioId) => {
-      const state = { routes: [{ name: '[portfolioId]/index', params: { portfolioId } }] };
+      const state = {
+        routes: [{ name: 'index' }, { name: '[portfolioId]/index', params: { portfolioId } }],
+      };
       navigation.dispatch(CommonActions.reset({ routes: [{ name: 'portfolios', state }] }));
     },
   };

@@ -40,6 +40,10 @@ export async function loadAppStores(services: StoreServices): Promise<AppStores>
     marketStore.getState().loadSeries(),
   ]);
   sessionStore.setState({ isOnline });
+  const { acknowledgedKeys } = settingsStore.getState().settings;
+  for (const { key, error } of portfolioStore.getState().unreadableRecords) {
+    if (!acknowledgedKeys.includes(key)) sessionStore.getState().reportFault(`portfolio_${error}`);
+  }
   lockStore.getState().restoreLockout();
   await marketStore.getState().removeUnusedSeries();
 

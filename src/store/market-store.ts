@@ -69,7 +69,8 @@ export function createMarketStore(
       },
 
       removeUnusedSeries: async () => {
-        if (!portfolioStore.getState().isComplete) return;
+        // An unreadable portfolio may use any series.
+        if (portfolioStore.getState().unreadableRecords.length > 0) return;
         const usedKeys = listStoredRequirements().map(getSeriesKey);
         const cache = indexSeries(usedKeys.flatMap((key) => get().cache[key] ?? []));
         set({ cache, marketData: buildMarketData(cache) });

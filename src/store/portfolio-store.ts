@@ -14,21 +14,22 @@ import type { Result } from '@/domain/result';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { AppServices } from '@/services/app-services';
 
-import { loadRecords, removeRecord, saveRecord } from './records';
+import { loadRecords, removeRecord, saveRecord, type RecordError } from './records';
 import type { SessionStore } from './session-store';
 
 const KEY_PREFIX = 'portfolio:';
 
 export type SaveError = PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'write_failed';
 type SaveResult = Result<Portfolio, SaveError>;
-export type PortfolioEdit = (portfolio: Portfolio) => Portfolio;
+/** Returns null when the edit no longer applies to `portfolio`. */
+export type PortfolioEdit = (portfolio: Portfolio) => Portfolio | null;
 
 /** Every action writes first and changes the state second, so the screens show only what is stored. */
 type PortfolioState = {
   /** Sorted by name. */
   portfolios: Portfolio[];
-  /** False while a stored portfolio is unreadable, so that its securities are unknown. */
-  isComplete: boolean;
+  /** They stay in storage untouched. */
+  unreadableRecords: { key: string; error: RecordError }[];
   loadPortfolios: () => Promise<void>;
   /** Applies `edit` to the stored version of `portfolio`, or to `portfolio` if it is still unsaved. */
   editPortfolio: (portfolio: Portfolio, edit: PortfolioEdit) => Promise<SaveResult>;
@@ -74,18 +75,13 @@ export function createPortfolioStore(
 
     return {
       portfolios: [],
-      isComplete: false,
+      unreadableRecords: [],
 
       loadPortfolios: async () => {
         const records = await loadRecords(storage, KEY_PREFIX, portfolioSchema);
-        const portfolios: Portfolio[] = [];
-        for (const record of records) {
-          if (record.ok) portfolios.push(record.value);
-          else session.getState().reportFault(`portfolio_${record.error}`);
-        }
         set({
-          portfolios: sortByName(portfolios),
-          isComplete: portfolios.length === records.length,
+          portfolios: sortByName(records.flatMap((record) => (record.ok ? record.value : []))),
+          unreadableRecords: records.filter((record) => !record.ok),
         });
       },
 
@@ -94,7 +90,9 @@ export function createPortfolioStore(
           // An editor that closes after the deletion must not store the portfolio again.
           if (deletedIds.has(portfolio.id)) return { ok: false, error: 'invalid_portfolio' };
           const previous = getLatestVersion(portfolio);
-          const next = createRevision(previous, edit(previous), new Date().toISOString());
+          const edited = edit(previous);
+          if (!edited) return { ok: false, error: 'invalid_portfolio' };
+          const next = createRevision(previous, edited, new Date().toISOString());
           return next === previous ? { ok: true, value: previous } : savePortfolio(next);
         }),
 
@@ -102,9 +100,10 @@ export function createPortfolioStore(
         enqueueWrite(async () => {
           session.setState({ demo: null });
           const preview = previewImport(incoming, get().portfolios);
-          if (preview.action === 'up_to_date' && preview.stored)
-            return { ok: true, value: preview.stored };
-          return savePortfolio(buildImportedPortfolio(preview, crypto.createUuid));
+          const imported = buildImportedPortfolio(preview, crypto.createUuid);
+          return imported === preview.stored
+            ? { ok: true, value: imported }
+            : savePortfolio(imported);
         }),
 
       recordShare: (portfolio) =>

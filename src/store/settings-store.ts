@@ -18,6 +18,8 @@ const settingsSchema = z.object({
   pin: z.object({ hash: z.string().min(1), salt: z.string().min(1) }).nullable(),
   failedPinCount: z.int().min(0).lt(MAX_PIN_ATTEMPTS),
   lockedUntil: z.number().nullable(),
+  /** Unreadable portfolio records that the user has been told about. */
+  acknowledgedKeys: z.array(z.string()),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -39,7 +41,7 @@ export function createSettingsStore(
   const enqueueWrite = createTaskQueue();
 
   return createStore<SettingsState>((set, get) => ({
-    settings: { theme: 'system', pin: null, ...NO_FAILED_ATTEMPTS },
+    settings: { theme: 'system', pin: null, acknowledgedKeys: [], ...NO_FAILED_ATTEMPTS },
 
     loadSettings: async () => {
       const text = await storage.getItem(SETTINGS_KEY);

@@ -83,3 +83,24 @@ it('refuses a file above 5 MB without reading it', async () => {
   expect(screen.getByText(/at most 5 MB/)).toBeOnTheScreen();
   expect(readBytes).not.toHaveBeenCalled();
 });
+
+it('shows the list after restoring several portfolios', async () => {
+  const nana = buildPortfolio({
+    name: 'Nana Rose',
+    shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802',
+  });
+  const device = await launchApp(
+    createDevice({ portfolios: [{ ...portfolio, origin: 'imported' }] }),
+  );
+  await press('Settings');
+  await press('Restore a backup');
+  await chooseFile(
+    device,
+    serializeBackup({ createdOn: TODAY, portfolios: [portfolio, nana] }).value,
+  );
+
+  await press('Restore');
+
+  expect(screen.getByText('Nana Rose')).toBeOnTheScreen();
+  expect(screen.getByText('Grandma & Grandpa')).toBeOnTheScreen();
+});

@@ -205,3 +205,12 @@ describe('Settings', () => {
     expect(readStoredPin(device)).toBeNull();
   });
 });
+
+it('asks for the current PIN again when the app was left during a PIN change', async () => {
+  await launchLocked('/lock/set-pin');
+  await enterPin(TEST_PIN);
+
+  await returnFromBackgroundAfter(1);
+
+  expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+});

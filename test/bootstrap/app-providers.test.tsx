@@ -63,3 +63,12 @@ it.each([
   expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
   expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
 });
+
+it('does not repeat an acknowledged notice about a corrupt portfolio', async () => {
+  const device = await launchApp(createDevice({ portfolios, entries: { 'portfolio:other': '{' } }));
+  await press('OK');
+
+  await launchApp(device);
+
+  expect(screen.queryByText(/could not be opened/)).toBeNull();
+});

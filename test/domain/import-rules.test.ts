@@ -31,6 +31,10 @@ describe('the stored result', () => {
     expect(importInto({ ...changed, id: 'other' }, [received]).id).toBe('family');
   });
 
+  it('takes a higher revision of the same content', () => {
+    expect(importInto({ ...received, revision: 9 }, [received]).revision).toBe(9);
+  });
+
   it('stays an own portfolio, with a revision above every earlier share', () => {
     expect(importInto({ ...changed, revision: 2 }, [own])).toMatchObject({
       origin: 'own',

@@ -22,6 +22,7 @@ export function buildStorageEntries({ portfolios = [], isLockOn = false }) {
       pin,
       failedPinCount: 0,
       lockedUntil: null,
+      acknowledgedKeys: [],
     });
   }
   return entries;

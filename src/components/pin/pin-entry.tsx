@@ -7,11 +7,11 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
-import { useAnnouncement } from '../ui/use-announcement';
 import { Keypad } from './keypad';
 import { Column, Spacer } from '../ui/flex';
 import { PageTitle } from '../ui/heading';
 import { IconTile } from '../ui/icon-tile';
+import { useAnnouncement } from '../ui/use-announcement';
 
 type PinEntryProps = {
   title: string;

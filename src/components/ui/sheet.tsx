@@ -17,9 +17,9 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
 import { Button } from './button';
-import { CoveredContext } from './covered-context';
 import { Column } from './flex';
 import { PageTitle } from './heading';
+import { HiddenScreenContext } from './hidden-screen-context';
 
 type SheetProps = {
   title: string;
@@ -40,7 +40,7 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width > sizes.maxSheetWidth;
-  const isCovered = use(CoveredContext);
+  const isScreenHidden = use(HiddenScreenContext);
   const isScreenFocused = useIsFocused();
   const { isShort } = useLayout();
   const buttons = (
@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
   return (
     <Modal
       aria-label={title}
-      visible={isScreenFocused && !isCovered}
+      visible={isScreenFocused && !isScreenHidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -5,7 +5,7 @@ import { BackButton, SettingsButton } from '@/components/header-buttons';
 import { PinPrompt } from '@/components/pin/pin-prompt';
 import { PortfolioRoute } from '@/components/portfolio-route';
 import { StatusPage } from '@/components/status-page';
-import { CoveredContext } from '@/components/ui/covered-context';
+import { HiddenScreenContext } from '@/components/ui/hidden-screen-context';
 import { getEditAccess } from '@/domain/edit-access';
 import type { Portfolio } from '@/domain/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -33,7 +33,7 @@ export function EditGuard({
     <>
       {wasGranted && (
         <View style={isGranted ? styles.visible : styles.hidden}>
-          <CoveredContext value={!isGranted}>{children}</CoveredContext>
+          <HiddenScreenContext value={!isGranted}>{children}</HiddenScreenContext>
         </View>
       )}
       {access === 'needs_pin' && (

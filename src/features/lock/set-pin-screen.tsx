@@ -8,10 +8,15 @@ import { Page } from '@/components/ui/page';
 import { ThemedText } from '@/components/ui/themed-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useNavigator } from '@/lib/use-navigator';
-import { useLockState, useStores } from '@/store/store-hooks';
+import { useLockState, useSession, useStores } from '@/store/store-hooks';
 
 /** Turns the lock on, or changes the PIN after asking for the current one. */
 export function SetPinScreen(): ReactNode {
+  // Leaving the app restarts the steps, so that an entered current PIN does not stay valid.
+  return <SetPinSteps key={useSession((session) => session.backgroundedAt)} />;
+}
+
+function SetPinSteps(): ReactNode {
   const { t } = useI18n();
   const { goBack } = useNavigator();
   const { lockStore } = useStores();

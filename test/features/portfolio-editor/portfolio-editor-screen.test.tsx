@@ -104,7 +104,7 @@ describe('a grandchild', () => {
   it('is deleted after a confirmation', async () => {
     const device = await openEditor();
     await press('Change Emma');
-    await press('Delete grandchild');
+    await press('Remove from the list');
 
     await press('Delete');
 
@@ -134,3 +134,18 @@ it('deletes the portfolio after a confirmation, even with a name being typed', a
   expect(readStoredPortfolios(device)).toEqual([]);
   expect(screen.getByText('Set up for my parents')).toBeOnTheScreen();
 });
+
+it.each([390, 1180])(
+  'shows the remaining portfolio after a deletion at width %i',
+  async (width) => {
+    const portfolios = [buildPortfolio(), buildPortfolio({ id: 'nana', name: 'Nana Rose' })];
+    await launchApp(createDevice({ portfolios }), { width });
+    await press('Nana Rose');
+    await press('Edit');
+    await press('Delete portfolio');
+
+    await press('Delete');
+
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
+  },
+);

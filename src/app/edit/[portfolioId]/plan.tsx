@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EditRoute } from '@/features/lock/edit-guard';
-import { PlanEditorScreen, type PlanEditorParams } from '@/features/plan-editor/plan-editor-screen';
+import { PlanEditorScreen } from '@/features/plan-editor/plan-editor-screen';
+import type { PlanEditorParams } from '@/lib/routes';
 
 export default function PlanEditorRoute(): ReactNode {
   const params = useLocalSearchParams<PlanEditorParams>();

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 0,
+    paddingHorizontal: spacing.sm,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },

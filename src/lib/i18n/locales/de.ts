@@ -110,7 +110,7 @@ export const de: Translations = {
     amountIn: '%{amount} in %{name}',
     noneSince: 'Keine Kurse seit dem %{date}',
     lastValueKept: '%{name} zählt mit dem letzten bekannten Wert.',
-    disclaimer: 'Eine Übersicht, kein Kontoauszug. Kurse ohne Gewähr. Keine Anlageberatung.',
+    disclaimer: 'Eine Übersicht, kein Depotauszug. Kurse ohne Gewähr. Keine Anlageberatung.',
   },
   priceProblem: {
     offline: 'Dieses Gerät hat keine Internetverbindung.',
@@ -149,7 +149,7 @@ export const de: Translations = {
     share: '%{share} des Depots',
     reinvested: '%{units} dieser Anteile stammen aus Ausschüttungen, vor Steuern.',
     paidOut: 'Bisher ausgeschüttet: %{amount}',
-    paidOutDetail: 'Vor Steuern. Nicht in Wert und Gewinn enthalten.',
+    paidOutDetail: 'Vom Fonds gezahlt, vor Steuern. Nicht in Wert und Gewinn enthalten.',
     leftOut: '%{amount} sind in den Summen vorerst nicht enthalten.',
     recentPurchases: 'Letzte Käufe',
   },
@@ -164,12 +164,12 @@ export const de: Translations = {
     currency: 'Währung',
     changeCurrencyTitle: 'Währung ändern?',
     changeCurrencyMessage:
-      'Die Beträge behalten ihre Zahlen und werden nicht umgerechnet: Aus %{previous} werden %{amount}.',
+      'Die Beträge werden nicht umgerechnet: Aus %{previous} werden %{amount}.',
     changeCurrency: 'Währung ändern',
     noGrandchildren:
       'Beginnen Sie mit einem Enkelkind. Danach legen Sie den Sparplan an, in den die Großeltern einzahlen.',
     addGrandchild: 'Enkelkind hinzufügen',
-    changeGrandchild: 'Enkelkind ändern',
+    changeGrandchild: 'Namen ändern',
     firstName: 'Vorname',
     change: 'Ändern',
     changeNamed: '%{name} ändern',
@@ -181,7 +181,7 @@ export const de: Translations = {
     addPlan: 'Sparplan anlegen',
     addPlanFor: 'Sparplan anlegen für %{name}',
     deleteNamed: '„%{name}“ löschen?',
-    deleteGrandchild: 'Enkelkind entfernen',
+    deleteGrandchild: 'Aus der Liste löschen',
     deleteGrandchildMessage: {
       zero: 'Unter diesem Namen gibt es keine Sparpläne.',
       one: 'Damit wird auch 1 Sparplan gelöscht. Das lässt sich nicht rückgängig machen.',
@@ -228,7 +228,7 @@ export const de: Translations = {
     note: 'Anlass (optional)',
     notePlaceholder: 'z. B. Zur Einschulung',
     reinvest: 'Ausschüttungen wieder anlegen',
-    reinvestOn: 'Jede Ausschüttung seit Beginn kauft weitere Anteile, vor Steuern.',
+    reinvestOn: 'Mit jeder Ausschüttung seit Beginn werden Anteile gekauft, vor Steuern.',
     reinvestOff: 'Ausschüttungen werden getrennt ausgewiesen, vor Steuern.',
     previewCount: {
       one: 'Bisher 1 Kauf.',
@@ -297,6 +297,11 @@ export const de: Translations = {
     nextPurchase: 'Ab dem nächsten Kauf',
     chosenDate: 'Ab einem bestimmten Tag',
     start: 'Von Anfang an',
+    since: 'Seit dem %{date}',
+    currentAmountDetail: 'Um den aktuellen Betrag zu korrigieren',
+    firstAmountDetail: 'Um den ersten Betrag von %{amount} zu korrigieren',
+    restart:
+      'Der Sparplan ist beendet. Ein neuer beginnt, für die Zeit dazwischen kommt nichts hinzu.',
     startDetail: 'Um einen Fehler zu korrigieren',
     amount: 'Frühere Käufe behalten ihren Betrag.',
     amountWithChanges: 'Frühere Käufe behalten ihren Betrag, spätere Änderungen bleiben bestehen.',
@@ -306,7 +311,7 @@ export const de: Translations = {
       'Der bisherige Sparplan endet dann und ein neuer beginnt. Frühere Käufe bleiben, wie sie waren.',
     pause: 'Während der Pause wird nichts eingezahlt. Das Ersparte bleibt angelegt.',
     resume: 'Der Sparplan läuft mit dem letzten Betrag weiter.',
-    afterEnd: 'Da ist der Sparplan schon beendet. Wählen Sie einen früheren Tag.',
+    afterEnd: 'Zu diesem Zeitpunkt ist der Sparplan schon beendet. Wählen Sie einen früheren Tag.',
     confirm: 'Bestätigen',
   },
   saveError: {
@@ -377,9 +382,9 @@ export const de: Translations = {
     upToDateMessage: 'Dieses Gerät hat bereits dieselben Sparpläne.',
     ownTitle: 'Das ist Ihr eigenes Depot',
     ownMessage: 'Beim Ersetzen wird überschrieben, was Sie auf diesem Gerät eingegeben haben.',
-    olderTitle: 'Diese Version ist älter als Ihre',
+    olderTitle: 'Das scheint ein älterer Stand zu sein',
     olderMessage:
-      'Sie ist vom %{incomingDate}. Die Version auf diesem Gerät ist vom %{storedDate}.',
+      'Er wurde am %{incomingDate} geteilt, Ihrer am %{storedDate}. Fragen Sie im Zweifel zuerst Ihre Familie.',
     unreadableTitle: 'Dieser Code konnte nicht gelesen werden',
     unreadableMessage:
       'Vielleicht fehlt ein Teil davon. Es wurde nichts verändert. Bitten Sie Ihre Familie, ihn noch einmal zu senden.',
@@ -457,7 +462,7 @@ export const de: Translations = {
     enter: 'PIN eingeben',
     choose: 'Neue PIN wählen',
     repeat: 'Neue PIN wiederholen',
-    purpose: 'Vier Ziffern. Sie brauchen sie für jede Änderung.',
+    purpose: 'Vier Ziffern schützen die Sparpläne vor Änderungen.',
     mismatch: 'Die PINs sind verschieden. Bitte noch einmal.',
     wrong: {
       one: 'Falsche PIN. Noch 1 Versuch.',
@@ -479,8 +484,8 @@ export const de: Translations = {
       'Senden Sie sich die Datei oder legen Sie sie in Ihren Dateien ab. Sie enthält keine PIN.',
     step2: 'Lindling neu installieren',
     step2Detail: 'Löschen Sie die App und laden Sie sie neu aus Ihrem App-Store.',
-    step3: 'Sicherung einspielen',
-    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung einspielen“.',
+    step3: 'Sicherung wiederherstellen',
+    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung wiederherstellen“.',
   },
   lock: {
     readOnlyTitle: 'Nur zum Ansehen',
@@ -491,12 +496,12 @@ export const de: Translations = {
     title: 'Sicherung',
     save: 'Sicherung speichern',
     saveDetail: 'Eine Datei mit allen Depots',
-    restore: 'Sicherung einspielen',
+    restore: 'Sicherung wiederherstellen',
     restoreDetail: 'Kann Depots auf diesem Gerät ersetzen',
     chooseMessage: 'Sie sehen, was in der Datei steht, bevor sich etwas ändert.',
     choose: 'Datei auswählen',
     createdOn: 'Sicherung vom %{date}',
-    confirm: 'Einspielen',
+    confirm: 'Wiederherstellen',
   },
   backupError: {
     backup_too_large: 'Eine Sicherung darf höchstens 5 MB groß sein. Diese Datei ist größer.',
@@ -511,13 +516,13 @@ export const de: Translations = {
   about: {
     title: 'Infos und Hinweise',
     version: 'Version %{version}',
-    disclaimer: 'Eine Übersicht, kein Kontoauszug',
+    disclaimer: 'Eine Übersicht, kein Depotauszug',
     disclaimerDetail:
       'Lindling ist mit keiner Bank und keinem Broker verbunden. Die Zahlen können von echten Auszügen abweichen. Kurse sind ohne Gewähr, und nichts hier ist eine Anlageberatung.',
     calculation: 'So entstehen die Zahlen',
     purchases: 'Käufe',
     purchasesDetail:
-      'Jede Einzahlung kauft Fondsanteile zum Schlusskurs des Tages. An Wochenenden und Feiertagen zählt der nächste Börsentag.',
+      'Mit jeder Einzahlung werden Fondsanteile zum Schlusskurs des Tages gekauft. An Wochenenden und Feiertagen zählt der nächste Börsentag.',
     value: 'Aktueller Wert',
     valueDetail:
       'Alle Anteile zum letzten Schlusskurs. Fonds in anderer Währung werden zum Tageskurs umgerechnet.',
@@ -525,7 +530,7 @@ export const de: Translations = {
     gainDetail: 'Der aktuelle Wert abzüglich aller Einzahlungen.',
     payouts: 'Ausschüttungen',
     payoutsDetail:
-      'Manche Fonds schütten Geld aus. Es wird getrennt gezeigt oder kauft weitere Anteile, wenn der Sparplan das vorsieht. Beides vor Steuern.',
+      'Manche Fonds schütten Geld aus. Es wird getrennt gezeigt oder wieder angelegt, wenn der Sparplan das vorsieht. Beides vor Steuern.',
     notIncluded: 'Nicht enthalten',
     notIncludedDetail: 'Gebühren, Steuern und Verkäufe.',
     privacy: 'Was dieses Gerät verlässt',
@@ -537,11 +542,11 @@ export const de: Translations = {
       'Code, Link und Sicherung enthalten Namen, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
     nothingElse: 'Sonst nichts',
     nothingElseDetail:
-      'Lindling hat kein Konto, keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder umziehen, können die Daten der App dabei sein.',
+      'Lindling hat kein Konto, keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',
   },
   storageFault: {
     portfolio_unreadable:
-      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder spielen Sie eine Sicherung ein.',
+      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder stellen Sie eine Sicherung wieder her.',
     portfolio_newer_version:
       'Ein Depot wurde mit einer neueren Version von Lindling gespeichert. Es bleibt erhalten. Aktualisieren Sie die App, um es zu öffnen.',
     series_unreadable:

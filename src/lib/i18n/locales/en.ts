@@ -148,7 +148,7 @@ export const en = {
     share: '%{share} of the total',
     reinvested: '%{units} of these units come from payouts, before tax.',
     paidOut: 'Paid out so far: %{amount}',
-    paidOutDetail: 'Before tax. Not part of the value or the gain.',
+    paidOutDetail: 'Paid by the fund, before tax. Not part of the value or the gain.',
     leftOut: '%{amount} is left out of the totals for now.',
     recentPurchases: 'Recent purchases',
   },
@@ -168,7 +168,7 @@ export const en = {
     noGrandchildren:
       'Start with a grandchild. Then add the savings plan that the grandparents pay into.',
     addGrandchild: 'Add a grandchild',
-    changeGrandchild: 'Change grandchild',
+    changeGrandchild: 'Change name',
     firstName: 'First name',
     change: 'Change',
     changeNamed: 'Change %{name}',
@@ -180,7 +180,7 @@ export const en = {
     addPlan: 'Add a plan',
     addPlanFor: 'Add a plan for %{name}',
     deleteNamed: 'Delete “%{name}”?',
-    deleteGrandchild: 'Delete grandchild',
+    deleteGrandchild: 'Remove from the list',
     deleteGrandchildMessage: {
       zero: 'There are no plans under this name.',
       one: 'This also deletes 1 plan and cannot be undone.',
@@ -292,6 +292,10 @@ export const en = {
     nextPurchase: 'From the next purchase',
     chosenDate: 'From a chosen date',
     start: 'From the start',
+    since: 'Since %{date}',
+    currentAmountDetail: 'To correct the current amount',
+    firstAmountDetail: 'To correct the first amount, %{amount}',
+    restart: 'The plan has ended. A new one starts, so nothing is added for the time in between.',
     startDetail: 'To correct a mistake',
     amount: 'Earlier purchases keep their amount.',
     amountWithChanges: 'Earlier purchases keep their amount, and later changes stay in force.',
@@ -368,8 +372,9 @@ export const en = {
     upToDateMessage: 'This device has the same savings plans.',
     ownTitle: 'This is your own portfolio',
     ownMessage: 'Replacing it overwrites what you entered on this device.',
-    olderTitle: 'This version is older than yours',
-    olderMessage: 'It is from %{incomingDate}. The one on this device is from %{storedDate}.',
+    olderTitle: 'This looks like an older version',
+    olderMessage:
+      'It was shared on %{incomingDate}, and yours on %{storedDate}. If in doubt, ask your family first.',
     unreadableTitle: 'This code could not be read',
     unreadableMessage:
       'Part of it may be missing. Nothing was changed. Ask your family to send it again.',
@@ -447,7 +452,7 @@ export const en = {
     enter: 'Enter the PIN',
     choose: 'Choose a new PIN',
     repeat: 'Repeat the new PIN',
-    purpose: 'Four digits. You will need them for every change.',
+    purpose: 'Four digits that protect the plans from changes.',
     mismatch: 'The two PINs differ. Start again.',
     wrong: {
       one: 'Wrong PIN. 1 try left.',
