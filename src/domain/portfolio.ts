@@ -68,7 +68,7 @@ export const portfolioSchema = z
     currency: z.enum(PORTFOLIO_CURRENCIES),
     origin: z.enum(['own', 'imported']),
     revision: z.int().min(1),
-    updatedAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime({ offset: true }),
     /** The latest version that this device sent or received. */
     lastShare: z.object({ date: isoDateSchema, revision: z.int().min(1) }).nullable(),
     /** By symbol. Stored with the portfolio, so that names show before any price has loaded. */

@@ -1,5 +1,5 @@
 import { concatBy, sumBy } from './collections';
-import { compareDates, type IsoDate } from './iso-date';
+import type { IsoDate } from './iso-date';
 import type { MarketData } from './market-data';
 import { computePayouts, type Lot } from './payouts';
 import type { Plan } from './plan';
@@ -30,8 +30,10 @@ export type Holding = Totals & {
 export type UnpricedAmount = { symbol: string; amountCents: number };
 
 export type Valuation = Totals & {
-  /** In ascending order of priceDate. */
+  /** Plan by plan, each in ascending date order. */
   purchases: Purchase[];
+  /** The earliest priceDate; undefined without purchases. */
+  firstPurchaseDate: IsoDate | undefined;
   /** In descending order of value. */
   holdings: Holding[];
   unpricedAmounts: UnpricedAmount[];
@@ -108,9 +110,10 @@ export function computeValuation({
 
   return {
     ...sumTotals(allPositions),
-    purchases: concatBy(allPositions, (position) => position.purchases).sort((left, right) =>
-      compareDates(left.priceDate, right.priceDate),
-    ),
+    purchases: concatBy(allPositions, (position) => position.purchases),
+    firstPurchaseDate: allPositions
+      .flatMap(({ purchases }) => purchases[0]?.priceDate ?? [])
+      .sort()[0],
     holdings: holdings.sort((left, right) => right.valueCents - left.valueCents),
     unpricedAmounts,
     pendingCount: sumBy(allPositions, (position) => position.pendingCount),

@@ -54,15 +54,15 @@ function sumByPriceDate<Item extends { priceDate: IsoDate }>(
  */
 export function computeValueHistory(input: ValuationInput, valuation: Valuation): HistoryPoint[] {
   const { marketData, currency, today } = input;
-  const firstPurchase = valuation.purchases[0];
-  if (!firstPurchase) return [];
+  const { firstPurchaseDate } = valuation;
+  if (!firstPurchaseDate) return [];
 
   const holdings = valuation.holdings.map(({ symbol, lots }) => ({
     quotes: selectQuotes(marketData, symbol, currency, today),
     addedUnits: sumByPriceDate(lots, (lot) => lot.units),
   }));
   const allQuotes = holdings.map((holding) => holding.quotes);
-  const dates = listTradingDates(allQuotes, firstPurchase.priceDate, today);
+  const dates = listTradingDates(allQuotes, firstPurchaseDate, today);
 
   const values = new Float64Array(dates.length);
   for (const { quotes, addedUnits } of holdings) {

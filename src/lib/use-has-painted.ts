@@ -1,10 +1,13 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** False for the first frame, so that a screen can appear before its slow parts render. */
 export function useHasPainted(): boolean {
   const [hasPainted, setHasPainted] = useState(false);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setHasPainted(true));
+    // The first callback runs before the first frame is painted, the second one after it.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => startTransition(() => setHasPainted(true)));
+    });
     return () => cancelAnimationFrame(frameId);
   }, []);
   return hasPainted;

@@ -8,7 +8,7 @@ import { AppProviders } from '@/bootstrap/app-providers';
 
 import { createDevice, setToday, TODAY } from './test-device';
 
-const FRAME_MS = 16;
+const TWO_FRAMES_MS = 32;
 
 const appStateListeners = new Set();
 let runningApp;
@@ -23,7 +23,7 @@ beforeEach(() => {
 });
 
 /** Runs `action`, then lets promises, effects and due timers finish. */
-export async function runAndSettle(action, elapsedMs = FRAME_MS) {
+export async function runAndSettle(action, elapsedMs = TWO_FRAMES_MS) {
   await act(async () => void action());
   await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
 }
@@ -52,7 +52,7 @@ export async function launchApp(
     wrapper: ({ children }) => <AppProviders services={device}>{children}</AppProviders>,
   });
   runningApp = { view, device };
-  await advanceTime(FRAME_MS);
+  await advanceTime(TWO_FRAMES_MS);
   return device;
 }
 
@@ -88,7 +88,7 @@ export async function pressTwice(name) {
   const control = getControl(name);
   fireEvent.press(control);
   fireEvent.press(control);
-  await advanceTime(FRAME_MS);
+  await advanceTime(TWO_FRAMES_MS);
 }
 
 function getTextInput(label) {

@@ -20,6 +20,8 @@ function ChartLinesView({ geometry }: { geometry: ChartGeometry }): ReactNode {
   // The points are unevenly spaced in time, so each carries the distance to its successor.
   function buildLineData(amountKey: 'valueCents' | 'paidInCents'): lineDataItem[] {
     return drawnPoints.map((point, index) => ({
+      // Without this the library mounts an empty Text for every point.
+      labelComponent: () => null,
       value: point[amountKey] - axis.minCents,
       spacing: getX((drawnPoints[index + 1] ?? point).date) - getX(point.date),
     }));

@@ -13,6 +13,7 @@ import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
 import type { Grandchild, Portfolio } from '@/domain/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useHasPainted } from '@/lib/use-has-painted';
 import { usePriceStatus } from '@/store/use-price-status';
 import { useValuation } from '@/store/valuation-hooks';
 
@@ -25,7 +26,8 @@ function GrandchildDetail({
 }): ReactNode {
   const { t, formatDate } = useI18n();
   const priceStatus = usePriceStatus([portfolio]);
-  const [firstPurchase] = useValuation(portfolio, grandchild).purchases;
+  const { firstPurchaseDate } = useValuation(portfolio, grandchild);
+  const showsPlans = useHasPainted() && grandchild.plans.length > 0;
   return (
     <Page header={<BackButton />}>
       <Row gap="sm">
@@ -36,17 +38,17 @@ function GrandchildDetail({
         />
         <Column isFlexible>
           <PageTitle>{grandchild.name}</PageTitle>
-          {firstPurchase && (
+          {firstPurchaseDate !== undefined && (
             <Paragraph variant="label">
               {t('grandchild.savingSince', {
-                month: formatDate(firstPurchase.priceDate, 'monthYear'),
+                month: formatDate(firstPurchaseDate, 'monthYear'),
               })}
             </Paragraph>
           )}
         </Column>
       </Row>
       <SavingsFigures portfolio={portfolio} grandchild={grandchild} priceStatus={priceStatus} />
-      {grandchild.plans.length > 0 && (
+      {showsPlans && (
         <>
           <SectionHeading>{t('grandchild.plans')}</SectionHeading>
           <GroupedList>

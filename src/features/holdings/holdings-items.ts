@@ -1,3 +1,4 @@
+import { compareDates } from '@/domain/iso-date';
 import type { Purchase } from '@/domain/purchases';
 import type { Holding, UnpricedAmount, Valuation } from '@/domain/valuation';
 
@@ -30,7 +31,9 @@ export function listHoldingsItems({
     ...unpricedAmounts.map((unpricedAmount): RowContent => ({ type: 'unpriced', unpricedAmount })),
   ]);
   if (purchases.length === 0) return securityItems;
-  const recentPurchases = purchases.slice(-RECENT_PURCHASE_COUNT).reverse();
+  const recentPurchases = [...purchases]
+    .sort((left, right) => compareDates(right.priceDate, left.priceDate))
+    .slice(0, RECENT_PURCHASE_COUNT);
   return [
     ...securityItems,
     { type: 'purchasesHeading' },

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/header-buttons';
@@ -22,6 +22,7 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
   const { t } = useI18n();
   const valuation = useValuation(portfolio);
   const priceStatus = usePriceStatus([portfolio]);
+  const items = useMemo(() => listHoldingsItems(valuation), [valuation]);
   const padding = useColumnPadding();
 
   function renderItem({ item }: { item: HoldingsItem }): ReactElement {
@@ -57,7 +58,7 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
   return (
     <PageFrame header={<BackButton />}>
       <FlashList
-        data={listHoldingsItems(valuation)}
+        data={items}
         renderItem={renderItem}
         // The list has no control, so a hardware keyboard needs the list itself to take the focus.
         tabIndex={0}
