@@ -1,4 +1,4 @@
-import { family, longNamesAndLargeAmounts } from '../support/portfolios';
+import { family, longNamesAndLargeAmounts, receivedFamily } from '../support/portfolios';
 
 function openEditor(app) {
   return app.open('/edit/family', { portfolios: [family] });
@@ -8,10 +8,10 @@ function openPlan(app, query) {
   return app.open('/edit/family/plan', { portfolios: [family], query });
 }
 
-function pressInEditor(key) {
+function pressInEditor(key, values?) {
   return async (app) => {
     await openEditor(app);
-    await app.press(key);
+    await app.press(key, values);
   };
 }
 
@@ -24,7 +24,7 @@ function searchInNewPlan(text, prices = 'normal') {
 
 function changeAmountAndPress(key) {
   return async (app) => {
-    await openPlan(app, { planId: 'noah-plan' });
+    await openPlan(app, { planId: 'plan' });
     await app.fill('planEditor.amount', '80');
     await app.press(key);
   };
@@ -33,9 +33,10 @@ function changeAmountAndPress(key) {
 export const editorScenes = {
   'editor-new': (app) => app.open('/edit/new'),
   editor: openEditor,
+  'editor-read-only': (app) => app.open('/edit/family', { portfolios: [receivedFamily] }),
   'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
   'editor-currency': pressInEditor('editor.currency'),
-  'editor-change-grandchild': pressInEditor('editor.change'),
+  'editor-change-grandchild': pressInEditor('editor.changeNamed', { name: 'Emma' }),
   'editor-delete': pressInEditor('editor.deletePortfolio'),
   'plan-new': (app) => openPlan(app, { grandchildId: 'noah' }),
   'plan-searching': searchInNewPlan('EUNL', 'slow'),
@@ -57,5 +58,10 @@ export const editorScenes = {
   'plan-stored': (app) => openPlan(app, { planId: 'plan' }),
   'plan-day-of-month': changeAmountAndPress('planEditor.dayOfMonth'),
   'plan-from-when': changeAmountAndPress('planEditor.save'),
+  'plan-pause': changeAmountAndPress('planEditor.pause'),
+  'plan-copy': async (app) => {
+    await openPlan(app, { planId: 'plan' });
+    await app.press('planEditor.copy');
+  },
   'plan-discard': changeAmountAndPress('common.cancel'),
 };

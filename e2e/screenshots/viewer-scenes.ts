@@ -56,5 +56,13 @@ export const viewerScenes = {
     await openDemo(app);
     await app.press('holdings.title');
   },
+  'load-failure': async (app) => {
+    await app.page.addInitScript(() => {
+      Storage.prototype.getItem = () => {
+        throw new Error('simulated read failure');
+      };
+    });
+    await app.open();
+  },
   'not-found': (app) => app.open('/unknown'),
 };

@@ -35,7 +35,14 @@ export function ListRow({
     <>
       {!isStacked && leading}
       <Column isFlexible>
-        {title !== undefined && <ThemedText variant="bodyStrong">{title}</ThemedText>}
+        {title !== undefined && (
+          <ThemedText
+            variant="bodyStrong"
+            android_hyphenationFrequency={isStacked ? 'normal' : 'none'}
+          >
+            {title}
+          </ThemedText>
+        )}
         {children}
         {details.filter(Boolean).map((detail, index) => (
           <ThemedText key={index} variant="label" color="onSurfaceVariant">

@@ -49,7 +49,7 @@ export function RefreshPricesRow(): ReactNode {
       }
       title={t('settings.refresh')}
       details={[status, hasResult && t(problem ? 'settings.tryLater' : 'settings.oncePerDay')]}
-      trailing={isRefreshing && <ActivityIndicator aria-hidden color={colors.accent} />}
+      trailing={isRefreshing ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
       onPress={refreshPrices}
     />
   );

@@ -41,8 +41,8 @@ export function useSharing(portfolio: Portfolio): Sharing {
   // The app cannot know whether a code was scanned, so showing it counts as sharing.
   const recordShownCode = useEffectEvent(recordShare);
   useEffect(() => {
-    if (hasQrCode) recordShownCode();
-  }, [hasQrCode, link]);
+    if (codeSvg) recordShownCode();
+  }, [codeSvg, link]);
 
   async function runShare(share: () => Promise<void>): Promise<void> {
     setErrorMessage(undefined);

@@ -484,8 +484,8 @@ export const de: Translations = {
       'Senden Sie sich die Datei oder legen Sie sie in Ihren Dateien ab. Sie enthält keine PIN.',
     step2: 'Lindling neu installieren',
     step2Detail: 'Löschen Sie die App und laden Sie sie neu aus Ihrem App-Store.',
-    step3: 'Sicherung wiederherstellen',
-    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung wiederherstellen“.',
+    step3: 'Sicherung laden',
+    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung laden“.',
   },
   lock: {
     readOnlyTitle: 'Nur zum Ansehen',
@@ -496,12 +496,12 @@ export const de: Translations = {
     title: 'Sicherung',
     save: 'Sicherung speichern',
     saveDetail: 'Eine Datei mit allen Depots',
-    restore: 'Sicherung wiederherstellen',
+    restore: 'Sicherung laden',
     restoreDetail: 'Kann Depots auf diesem Gerät ersetzen',
     chooseMessage: 'Sie sehen, was in der Datei steht, bevor sich etwas ändert.',
     choose: 'Datei auswählen',
     createdOn: 'Sicherung vom %{date}',
-    confirm: 'Wiederherstellen',
+    confirm: 'Übernehmen',
   },
   backupError: {
     backup_too_large: 'Eine Sicherung darf höchstens 5 MB groß sein. Diese Datei ist größer.',
@@ -546,7 +546,7 @@ export const de: Translations = {
   },
   storageFault: {
     portfolio_unreadable:
-      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder stellen Sie eine Sicherung wieder her.',
+      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder laden Sie eine Sicherung.',
     portfolio_newer_version:
       'Ein Depot wurde mit einer neueren Version von Lindling gespeichert. Es bleibt erhalten. Aktualisieren Sie die App, um es zu öffnen.',
     series_unreadable:
