@@ -54,6 +54,7 @@ export function PlanRow({ portfolio, plan, shownDate, onPress }: PlanRowProps): 
         getShortSecurityName(portfolio, plan.symbol),
         showsStart ? describeStart(plan, context) : describeNextPurchase([plan], context),
         ...listStatusLines(plan, context),
+        plan.reinvestsDistributions && context.i18n.t('change.reinvests'),
       ]}
       onPress={onPress}
     />

@@ -83,16 +83,12 @@ export function createRefreshStore(
           today,
         );
         // The system breaks a request when it suspends the app. That must not use up the day.
-        if (
-          download.series.errorCode &&
-          sessionStore.getState().backgroundedAt !== backgroundedAt
-        ) {
-          dueRequirements = listDueRequirements(results, options);
-          continue;
+        const stayedInForeground = sessionStore.getState().backgroundedAt === backgroundedAt;
+        if (stayedInForeground || download.series.errorCode === null) {
+          await persistSeries(download.series);
+          results[getSeriesKey(requirement)] = download.series;
+          isRateLimited = download.isRateLimited;
         }
-        await persistSeries(download.series);
-        results[getSeriesKey(requirement)] = download.series;
-        isRateLimited = download.isRateLimited;
         dueRequirements = listDueRequirements(results, options);
       }
 

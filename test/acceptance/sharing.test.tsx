@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
 import QRCode from 'react-native-qrcode-svg';
 
 import { buildShareLink } from '@/domain/share-link';
@@ -140,6 +141,30 @@ describe('a deep link', () => {
 
     expect(screen.getByText('Import')).toBeOnTheScreen();
     expect(readStoredPortfolios(device)).toEqual([]);
+  });
+
+  it('shows a screen and stores nothing, however it was mutated', async () => {
+    const device = await launchApp(createParentDevice());
+    const path = buildImportPath({ ...received, name: 'Oma' });
+    const mutations = fc.tuple(
+      fc.integer({ min: '/import/'.length, max: path.length }),
+      fc.nat(20),
+      fc.string({ unit: fc.constantFrom(...'Aa0_%/?#. ü'), maxLength: 3 }),
+    );
+
+    for (const [index, removedCount, insertedText] of fc.sample(mutations, {
+      seed: 1,
+      numRuns: 30,
+    })) {
+      await launchApp(device, {
+        url: path.slice(0, index) + insertedText + path.slice(index + removedCount),
+      });
+      expect(
+        screen.getByText(/could not be read|does not exist|your own portfolio/),
+      ).toBeOnTheScreen();
+    }
+
+    expect(readStoredPortfolios(device)).toEqual([buildPortfolio()]);
   });
 
   it('says when the portfolio is already up to date', async () => {

@@ -52,6 +52,7 @@ export function FundField({
 
   function searchFund(): void {
     Keyboard.dismiss();
+    if (lookup.text.trim() === '') form.revealErrors('fund');
     lookup.searchFund();
   }
 
@@ -61,7 +62,7 @@ export function FundField({
         label={t('lookup.label')}
         placeholder={t('lookup.placeholder')}
         value={lookup.text}
-        error={lookup.state.status === 'idle' ? form.getErrorMessage('fund') : undefined}
+        error={lookup.text.trim() === '' ? form.getErrorMessage('fund') : undefined}
         onChangeText={lookup.changeText}
         onSubmitEditing={lookup.searchFund}
         onBlur={lookup.searchFund}
