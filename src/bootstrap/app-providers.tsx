@@ -1,6 +1,7 @@
 import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
+import { FailureScreen } from '@/components/failure-screen';
 import type { AppServices } from '@/services/app-services';
 import { ServicesContext } from '@/services/services-context';
 import { loadAppStores, type AppStores } from '@/store/app-stores';
@@ -8,7 +9,6 @@ import { StoresContext, useSettings } from '@/store/store-hooks';
 import { useAppLifecycle } from '@/store/use-app-lifecycle';
 
 import { AppearanceProvider } from './appearance-provider';
-import { LoadFailureScreen } from './load-failure-screen';
 import { useBundledFonts } from './use-bundled-fonts';
 
 function LoadedApp({ children }: { children: ReactNode }): ReactNode {
@@ -45,7 +45,7 @@ export function AppProviders({
     <ServicesContext value={services}>
       {stores === 'failed' ? (
         <AppearanceProvider themePreference="system">
-          <LoadFailureScreen onRetry={loadStores} />
+          <FailureScreen failedOperation="load" onRetry={loadStores} />
         </AppearanceProvider>
       ) : (
         <StoresContext value={stores}>
