@@ -37,6 +37,10 @@ export const editorScenes = {
   'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
   'editor-currency': pressInEditor('editor.currency'),
   'editor-change-grandchild': pressInEditor('editor.changeNamed', { name: 'Emma' }),
+  'editor-currency-confirmation': async (app) => {
+    await pressInEditor('editor.currency')(app);
+    await app.choose('currency.GBP');
+  },
   'editor-delete': pressInEditor('editor.deletePortfolio'),
   'plan-new': (app) => openPlan(app, { grandchildId: 'noah' }),
   'plan-searching': searchInNewPlan('EUNL', 'slow'),

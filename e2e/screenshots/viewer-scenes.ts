@@ -1,4 +1,10 @@
-import { buildOneOffPlan, buildPlan, buildPortfolio } from '../../test/support/builders';
+import {
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+  buildPriceHistory,
+} from '../../test/support/builders';
+import { serializeRecord } from '../../test/support/stored-records';
 import { family, longNamesAndLargeAmounts, nanaRose, receivedFamily } from '../support/portfolios';
 
 const received = { portfolios: [receivedFamily] };
@@ -9,6 +15,23 @@ const partlyPriced = {
 
 function openWithPlans(plans) {
   return (app) => app.open('/', { portfolios: [buildPortfolio({ plans })] });
+}
+
+/** The cache has an old history of a symbol that the provider no longer knows. */
+function openWithClosedFund(path) {
+  const data = buildPriceHistory({
+    symbol: 'CLOSED.DE',
+    closes: { '2026-03-10': 50, '2026-09-30': 48 },
+  });
+  const series = { kind: 'price', name: 'CLOSED.DE', data, lastRequest: null, errorCode: null };
+  const portfolio = buildPortfolio({
+    plans: [buildPlan(), buildOneOffPlan({ symbol: 'CLOSED.DE' })],
+  });
+  return (app) =>
+    app.open(path, {
+      portfolios: [portfolio],
+      entries: { 'series:price:CLOSED.DE': serializeRecord(series) },
+    });
 }
 
 async function openDemo(app) {
@@ -47,6 +70,8 @@ export const viewerScenes = {
   'grandchild-extreme': (app) => app.open('/portfolios/family/grandchildren/emma', extreme),
   'holdings-some-prices-missing': (app) => app.open('/portfolios/family/holdings', partlyPriced),
   'holdings-extreme': (app) => app.open('/portfolios/family/holdings', extreme),
+  'overview-closed-fund': openWithClosedFund('/'),
+  'holdings-closed-fund': openWithClosedFund('/portfolios/family/holdings'),
   demo: openDemo,
   'demo-grandchild': async (app) => {
     await openDemo(app);

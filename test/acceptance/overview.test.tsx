@@ -135,6 +135,14 @@ describe('a grandchild', () => {
     expect(screen.getByText('Next purchase on 15 June')).toBeOnTheScreen();
   });
 
+  it('has a note on a plan that reinvests', async () => {
+    await launchWithPlans([buildPlan({ symbol: 'SPY', reinvestsDistributions: true })]);
+
+    await press('Emma');
+
+    expect(screen.getByText('Payouts are reinvested')).toBeOnTheScreen();
+  });
+
   it('opens once after a double tap', async () => {
     await launchApp(createDevice({ portfolios: [portfolio] }));
     await pressTwice('Lina');

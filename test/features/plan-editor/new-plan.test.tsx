@@ -87,6 +87,14 @@ describe('the lookup', () => {
     expect(screen.queryByText('US ETF')).toBeNull();
   });
 
+  it('asks for an identifier when the field is empty', async () => {
+    await openNewPlan();
+
+    await press('Search');
+
+    expect(screen.getByText('Enter the ISIN or ticker of the fund.')).toBeOnTheScreen();
+  });
+
   it('counts as the fetch of the day', async () => {
     const device = await fillValidPlan('SPY');
 
