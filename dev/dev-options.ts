@@ -6,9 +6,10 @@ import { FAKE_PROVIDER_MODES, type FakeProviderMode } from './fake-market/fake-p
 // Read once, because the router removes the query at its first navigation.
 const launchQuery = new URLSearchParams(Platform.OS === 'web' ? window.location.search : '');
 
-export function readPriceMode(): FakeProviderMode {
+/** 'yahoo' keeps the real adapter. */
+export function readPriceMode(): FakeProviderMode | 'yahoo' {
   return z
-    .enum(FAKE_PROVIDER_MODES)
+    .enum([...FAKE_PROVIDER_MODES, 'yahoo'])
     .parse(launchQuery.get('prices') ?? process.env.EXPO_PUBLIC_PRICES ?? 'normal');
 }
 

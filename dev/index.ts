@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/browser-services';
 import { readPriceMode } from './dev-options';
-import { createFakePriceSource } from './fake-market/fake-price-source';
+import { createFakeMarketServices } from './fake-market/fake-market-services';
 import { createPrefixedStorage } from './prefixed-storage';
 
 const deviceServices = createDeviceServices();
@@ -13,11 +13,6 @@ const priceMode = readPriceMode();
 registerApp({
   ...deviceServices,
   ...(Platform.OS === 'web' && createBrowserServices()),
-  priceSource: createFakePriceSource(() => priceMode),
-  // The fake needs no network, so the real connection state is irrelevant.
-  network: {
-    checkIsOnline: () => Promise.resolve(priceMode !== 'offline'),
-    subscribe: () => () => undefined,
-  },
+  ...(priceMode !== 'yahoo' && createFakeMarketServices(priceMode)),
   storage: createPrefixedStorage(deviceServices.storage, 'dev:'),
 });

@@ -1,4 +1,4 @@
-import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
+import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 type ChartOptions = {
   /** By the bar's UTC instant, such as '2026-03-02T08:00Z'. */

@@ -4,7 +4,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { Appearance, PixelRatio } from 'react-native';
 
-import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
+import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 import type { AppServices } from '../app-services';
 import { deviceDatePicker } from './date-picker';

@@ -1,4 +1,4 @@
-import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
+import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 import {
   buildChartErrorResponse,
@@ -7,7 +7,7 @@ import {
   buildRateLimitResponse,
   createYahooFetch,
   fetchHistoryFromResponse,
-} from '../support/yahoo-responses';
+} from '../../support/yahoo-responses';
 
 function requestHistory(fetchUrl: typeof fetch, symbol = 'VTI') {
   return createYahooPriceSource(fetchUrl).fetchPriceHistory(symbol, '2016-05-17', '2026-03-31');

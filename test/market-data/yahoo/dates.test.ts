@@ -3,7 +3,7 @@ import {
   fetchClosesFromChart,
   fetchHistoryFromChart,
   toUnixSeconds,
-} from '../support/yahoo-responses';
+} from '../../support/yahoo-responses';
 
 afterEach(() => jest.useRealTimers());
 

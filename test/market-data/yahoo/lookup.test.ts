@@ -1,4 +1,4 @@
-import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
+import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 import {
   buildChartResponse,
@@ -6,7 +6,7 @@ import {
   buildRateLimitResponse,
   buildSearchResponse,
   createYahooFetch,
-} from '../support/yahoo-responses';
+} from '../../support/yahoo-responses';
 
 const ISIN = 'IE00BK5BQT80';
 

@@ -4,7 +4,7 @@ import {
   HTTP_TOO_MANY_REQUESTS,
   PriceSourceError,
   type PriceSourceErrorCode,
-} from './price-source';
+} from '../price-source';
 
 const BASE_URL = 'https://query1.finance.yahoo.com';
 const REQUEST_TIMEOUT_MS = 10_000;

@@ -2,7 +2,7 @@ import {
   buildDailyCloses,
   fetchClosesFromChart,
   fetchHistoryFromChart,
-} from '../support/yahoo-responses';
+} from '../../support/yahoo-responses';
 
 it.each([
   ['GBp', 25, 'GBP'],

@@ -1,4 +1,4 @@
-import { buildDailyCloses, fetchHistoryFromChart } from '../support/yahoo-responses';
+import { buildDailyCloses, fetchHistoryFromChart } from '../../support/yahoo-responses';
 
 it('returns no distributions for a chart without events', async () => {
   const { distributions } = await fetchHistoryFromChart({});

@@ -1,6 +1,10 @@
-import { createYahooPriceSource } from '@/market-data/yahoo-price-source';
+import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
-import { buildChartResponse, buildDailyCloses, createYahooFetch } from '../support/yahoo-responses';
+import {
+  buildChartResponse,
+  buildDailyCloses,
+  createYahooFetch,
+} from '../../support/yahoo-responses';
 
 function fetchDollarRates(...rates: number[]) {
   const response = buildChartResponse({

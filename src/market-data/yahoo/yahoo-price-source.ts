@@ -2,13 +2,13 @@ import { toIsoDate, type IsoDate } from '@/domain/iso-date';
 import { getHistoryStartDate, type FxPoint, type PriceHistory } from '@/domain/market-data';
 import { normalizeSecurityQuery, SYMBOL_PATTERN } from '@/domain/security-identifiers';
 
-import { FX_OUTLIER_FACTOR, PRICE_OUTLIER_FACTOR } from './outliers';
-import { PriceSourceError, type PriceSource } from './price-source';
-import { buildChartRequest } from './yahoo-chart-request';
-import { sendRequest } from './yahoo-request';
-import { buildSearchRequest, selectCandidateSymbols } from './yahoo-search';
-import { buildSecurity } from './yahoo-security';
-import { readSeries, type SeriesOptions } from './yahoo-series';
+import { PriceSourceError, type PriceSource } from '../price-source';
+import { buildChartRequest } from './chart-request';
+import { buildSecurity } from './chart-security';
+import { readSeries, type SeriesOptions } from './chart-series';
+import { sendRequest } from './request';
+import { buildSearchRequest, selectCandidateSymbols } from './search-request';
+import { FX_OUTLIER_FACTOR, PRICE_OUTLIER_FACTOR } from '../repair/outliers';
 
 export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
   async function fetchHistory(symbol: string, options: SeriesOptions): Promise<PriceHistory> {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { addCalendarDays, type IsoDate } from '@/domain/iso-date';
 
 import { isKnownQuoteUnit } from './quote-units';
-import type { YahooRequest } from './yahoo-request';
+import type { YahooRequest } from './request';
 
 const optionalTextSchema = z.string().optional().catch(undefined);
 

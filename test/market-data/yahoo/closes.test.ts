@@ -2,7 +2,7 @@ import {
   buildDailyCloses,
   fetchClosesFromChart,
   fetchHistoryFromChart,
-} from '../support/yahoo-responses';
+} from '../../support/yahoo-responses';
 
 it.each([null, 0, -1, 'Infinity'])(
   'skips the close %p and keeps the other dates',

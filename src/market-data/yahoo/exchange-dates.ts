@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/domain/iso-date';
 
-import type { YahooChartMeta } from './yahoo-chart-request';
+import type { YahooChartMeta } from './chart-request';
 
 /**
  * Bars are stamped at the open, which for exchange rates is midnight. `gmtoffset` is the offset at

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { getIdentifierKind, SYMBOL_PATTERN } from '@/domain/security-identifiers';
 
-import type { YahooRequest } from './yahoo-request';
+import type { YahooRequest } from './request';
 
 /** Search results have no currency, so each candidate costs a chart request. */
 const MAX_CANDIDATE_COUNT = 5;

@@ -1,10 +1,10 @@
 import { compareDates, type IsoDate } from '@/domain/iso-date';
 import type { Distribution, PricePoint } from '@/domain/market-data';
 
-import { removeOutliers } from './outliers';
+import type { YahooChart } from './chart-request';
+import { getExchangeDate, getOpenTradingDate } from './exchange-dates';
 import { convertToMajorUnits, type QuotedSeries } from './quote-units';
-import type { YahooChart } from './yahoo-chart-request';
-import { getExchangeDate, getOpenTradingDate } from './yahoo-dates';
+import { removeOutliers } from '../repair/outliers';
 
 /** A listing without history still returns its current quote as one row. */
 const MIN_POINT_COUNT = 2;

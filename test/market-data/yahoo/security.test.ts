@@ -1,4 +1,4 @@
-import { fetchHistoryFromChart } from '../support/yahoo-responses';
+import { fetchHistoryFromChart } from '../../support/yahoo-responses';
 
 it('describes the security under the requested symbol', async () => {
   const { security } = await fetchHistoryFromChart({ meta: { symbol: 'ALIAS' } });

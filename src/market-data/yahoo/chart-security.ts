@@ -2,7 +2,7 @@ import { MAX_SECURITY_NAME_LENGTH } from '@/domain/limits';
 import type { Security } from '@/domain/market-data';
 import { normalizeText } from '@/domain/text';
 
-import type { YahooChartMeta } from './yahoo-chart-request';
+import type { YahooChartMeta } from './chart-request';
 
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
