@@ -2,7 +2,7 @@ import type { Security } from '@/domain/market-data';
 
 import type { FakeSymbol } from './fake-series';
 
-export type FakeListing = Security & {
+export type FakeListing = Omit<Security, 'instrument'> & {
   symbol: FakeSymbol;
   isin: string;
   /** The fraction of the close that is distributed per year; 0 for an accumulating fund. */

@@ -65,7 +65,8 @@ function buildPriceHistory(listing: FakeListing, from: IsoDate, to: IsoDate): Pr
   const { symbol, name, currency, exchange, annualYield } = listing;
   const points = selectPastPoints(listPricePoints(symbol), from, to);
   return {
-    security: { symbol, name, currency, exchange },
+    security: { symbol, name, currency, exchange, instrument: 'fund' },
+    lastRepairDate: null,
     points,
     distributions: listDistributions(points, annualYield),
   };

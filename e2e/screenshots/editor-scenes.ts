@@ -46,7 +46,8 @@ export const editorScenes = {
   'plan-searching': searchInNewPlan('EUNL', 'slow'),
   'plan-several-listings': searchInNewPlan('IE00BK5BQT80'),
   'plan-not-found': searchInNewPlan('A2PKXG'),
-  'plan-unreachable': searchInNewPlan('EUNL', 'refusing'),
+  'plan-unreachable': searchInNewPlan('EUNL', 'offline'),
+  'plan-busy': searchInNewPlan('EUNL', 'refusing'),
   'plan-filled': async (app) => {
     await searchInNewPlan('VTI')(app);
     await app.fill('planEditor.amount', '50');

@@ -25,13 +25,23 @@ function openWithClosedFund(path) {
   });
   const series = { kind: 'price', name: 'CLOSED.DE', data, lastRequest: null, errorCode: null };
   const portfolio = buildPortfolio({
-    plans: [buildPlan(), buildOneOffPlan({ symbol: 'CLOSED.DE' })],
+    plans: [buildPlan(), buildPlan({ id: 'closed', symbol: 'CLOSED.DE' })],
   });
   return (app) =>
     app.open(path, {
       portfolios: [portfolio],
       entries: { 'series:price:CLOSED.DE': serializeRecord(series) },
     });
+}
+
+/** Loads the prices, then opens `path` two months later with the provider in the mode `prices`. */
+function openWithOldPrices(path, prices, portfolios = [receivedFamily]) {
+  return async (app) => {
+    await app.open('/portfolios/family', { portfolios });
+    await app.getText(app.t('summary.currentValue')).waitFor();
+    await app.page.clock.setSystemTime('2027-03-10T12:00:00');
+    await app.open(path, { query: { prices } });
+  };
 }
 
 async function openDemo(app) {
@@ -72,6 +82,11 @@ export const viewerScenes = {
   'holdings-extreme': (app) => app.open('/portfolios/family/holdings', extreme),
   'overview-closed-fund': openWithClosedFund('/'),
   'holdings-closed-fund': openWithClosedFund('/portfolios/family/holdings'),
+  'overview-old-prices-offline': openWithOldPrices('/', 'offline'),
+  'overview-old-prices-loading': openWithOldPrices('/', 'slow'),
+  'overview-old-prices-refused': openWithOldPrices('/', 'refusing'),
+  'holdings-old-prices': openWithOldPrices('/portfolios/family/holdings', 'offline'),
+  'portfolio-list-old-prices': openWithOldPrices('/', 'offline', [family, nanaRose]),
   demo: openDemo,
   'demo-grandchild': async (app) => {
     await openDemo(app);

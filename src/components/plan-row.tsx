@@ -11,6 +11,7 @@ import {
   describeStart,
   listStatusLines,
 } from '@/lib/plan-text';
+import { useMarketData } from '@/store/store-hooks';
 
 import { IconTile } from './ui/icon-tile';
 import { ListRow } from './ui/list-row';
@@ -39,6 +40,11 @@ type PlanRowProps = {
 export function PlanRow({ portfolio, plan, shownDate, onPress }: PlanRowProps): ReactNode {
   const context = usePlanTextContext(portfolio.currency);
   const previousAmount = describePreviousAmount(plan, context);
+  const { t, formatDate } = context.i18n;
+  const staleSince = useMarketData().priceHistories[plan.symbol]?.staleSince;
+  const outlook = staleSince
+    ? t('prices.noneSince', { date: formatDate(staleSince) })
+    : describeNextPurchase([plan], context);
   const showsStart = shownDate === 'start' || plan.kind === 'oneoff';
   return (
     <ListRow
@@ -52,9 +58,9 @@ export function PlanRow({ portfolio, plan, shownDate, onPress }: PlanRowProps): 
       details={[
         plan.note,
         getShortSecurityName(portfolio, plan.symbol),
-        showsStart ? describeStart(plan, context) : describeNextPurchase([plan], context),
+        showsStart ? describeStart(plan, context) : outlook,
         ...listStatusLines(plan, context),
-        plan.reinvestsDistributions && context.i18n.t('change.reinvests'),
+        plan.reinvestsDistributions && t('change.reinvests'),
       ]}
       onPress={onPress}
     />

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { getPricesAsOf } from '@/domain/price-freshness';
+import type { Valuation } from '@/domain/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { PriceStatus } from '@/store/use-price-status';
 
@@ -9,6 +11,7 @@ import { Column } from './ui/flex';
 import { ThemedText } from './ui/themed-text';
 
 type PriceFooterProps = {
+  valuation: Valuation;
   priceStatus: PriceStatus;
   /** An extra line above the disclaimer. */
   note?: string;
@@ -26,18 +29,19 @@ function FooterText({ children, isStrong }: { children: string; isStrong?: boole
   );
 }
 
-export function PriceFooter({ priceStatus, note }: PriceFooterProps): ReactNode {
+export function PriceFooter({ valuation, priceStatus, note }: PriceFooterProps): ReactNode {
   const { t, formatDate } = useI18n();
-  const { problem, pricesAsOf, isRefreshing, retryRefresh } = priceStatus;
+  const { errorCode, isRefreshing, retryRefresh } = priceStatus;
+  const pricesAsOf = getPricesAsOf(valuation.holdings);
   // Without any price, the "Waiting for prices" card has the button.
-  const canRetry = problem === 'refresh_failed' && pricesAsOf !== null;
+  const canRetry = errorCode !== null && pricesAsOf !== undefined;
   return (
     <Column gap="sm" align="center">
-      {problem && <Badge label={t('prices.offline')} tone="warning" icon="cloud-off-outline" />}
-      {problem && (
-        <FooterText>{t(isRefreshing ? 'prices.loading' : `priceProblem.${problem}`)}</FooterText>
+      {errorCode && <Badge label={t('prices.offline')} tone="warning" icon="cloud-off-outline" />}
+      {errorCode && (
+        <FooterText>{t(isRefreshing ? 'prices.loading' : `priceError.${errorCode}`)}</FooterText>
       )}
-      {pricesAsOf !== null && (
+      {pricesAsOf !== undefined && (
         <FooterText isStrong>{t('prices.asOf', { date: formatDate(pricesAsOf) })}</FooterText>
       )}
       {canRetry && (

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import type { Valuation } from '@/domain/valuation';
+import { hasUncountedAmounts, type Valuation } from '@/domain/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { TextVariant } from '@/theme/typography';
 
 import { GainLabel, type GainLabelProps } from './gain-label';
 import { FittedText } from './ui/fitted-text';
 import { ThemedText } from './ui/themed-text';
+import { useDatedValueLabel } from './use-value-label';
 
 type ValueWithGainProps = Omit<GainLabelProps, 'totals'> & {
   valuation: Valuation;
@@ -21,19 +22,25 @@ export function ValueWithGain({
   figure,
 }: ValueWithGainProps): ReactNode {
   const { t, formatMoney } = useI18n();
-  const hasUnpricedAmounts = valuation.unpricedAmounts.length > 0;
+  const isIncomplete = hasUncountedAmounts(valuation);
+  const datedLabel = useDatedValueLabel(valuation);
   if (valuation.purchases.length === 0) {
     return (
       <ThemedText variant="label" color="onSurfaceVariant">
-        {t(hasUnpricedAmounts ? 'prices.waitingTitle' : 'empty.noPurchasesTitle')}
+        {t(isIncomplete ? 'prices.waitingTitle' : 'empty.noPurchasesTitle')}
       </ThemedText>
     );
   }
   return (
     <>
+      {datedLabel !== undefined && (
+        <ThemedText variant="label" color="onSurfaceVariant">
+          {datedLabel}
+        </ThemedText>
+      )}
       <FittedText variant={variant}>{formatMoney(valuation.valueCents, currency)}</FittedText>
       <GainLabel totals={valuation} currency={currency} figure={figure} />
-      {hasUnpricedAmounts && (
+      {isIncomplete && datedLabel === undefined && (
         <ThemedText variant="label" color="warning">
           {t('prices.someMissing')}
         </ThemedText>

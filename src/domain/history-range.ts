@@ -1,5 +1,5 @@
-import { addCalendarMonths, type IsoDate } from './iso-date';
-import { countPointsUntil } from './quotes';
+import { countPointsUntil } from './dated-points';
+import { addCalendarMonths } from './iso-date';
 import type { HistoryPoint } from './value-history';
 
 export const HISTORY_RANGES = ['1M', '6M', '1Y', 'All'] as const;
@@ -30,13 +30,10 @@ function buildSummary(points: HistoryPoint[], baseline?: HistoryPoint): RangeSum
   };
 }
 
-export function summarizeRange(
-  history: HistoryPoint[],
-  range: HistoryRange,
-  today: IsoDate,
-): RangeSummary {
+/** A range ends at the last point of `history`, which must not be empty. */
+export function summarizeRange(history: HistoryPoint[], range: HistoryRange): RangeSummary {
   if (range === 'All') return buildSummary(history);
-  const startDate = addCalendarMonths(today, -MONTH_COUNTS[range]);
+  const startDate = addCalendarMonths(history.at(-1)!.date, -MONTH_COUNTS[range]);
   const earlierPointCount = countPointsUntil(history, startDate);
   const baseline = history[earlierPointCount - 1];
   if (!baseline) return buildSummary(history);

@@ -10,20 +10,35 @@ export type FxPoint = { date: IsoDate; rate: number };
 /** `date` is the ex-date. `amountPerUnit` is in major units of the security's currency. */
 export type Distribution = { date: IsoDate; amountPerUnit: number };
 
-export type Security = { symbol: string; name: string; currency: string; exchange: string };
+export type Security = {
+  symbol: string;
+  name: string;
+  currency: string;
+  exchange: string;
+  instrument: 'fund' | 'share';
+};
 
-/** `points` and `distributions` are in ascending date order, with one entry per date. */
+/** `points` and `distributions` are in ascending date order. `points` has one entry per date. */
 export type PriceHistory = {
   security: Security;
   points: PricePoint[];
   distributions: Distribution[];
+  /** The latest date on which a fault in the provider's data was repaired. */
+  lastRepairDate: IsoDate | null;
 };
+
+/** `staleSince` is the date of the last new value, once the provider has stopped delivering more. */
+type Staleness = { staleSince: IsoDate | null };
+
+export type CachedPriceHistory = PriceHistory & Staleness;
+
+export type CachedFxHistory = { points: FxPoint[] } & Staleness;
 
 export type MarketData = {
   /** By symbol. */
-  priceHistories: Record<string, PriceHistory>;
+  priceHistories: Record<string, CachedPriceHistory>;
   /** By pair, such as 'USDEUR'. */
-  fxHistories: Record<string, FxPoint[]>;
+  fxHistories: Record<string, CachedFxHistory>;
 };
 
 /** Provides an exchange rate on or before a start date that follows market holidays. */

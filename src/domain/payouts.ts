@@ -1,7 +1,7 @@
 import type { IsoDate } from './iso-date';
 import type { Plan } from './plan';
 import { roundUnits, type Purchase } from './purchases';
-import { findFxRate, findPointOnOrAfter, type Quotes } from './quotes';
+import { findExecution, type Quotes } from './quotes';
 
 /** Units that are held from the close of `priceDate`. */
 export type Lot = { priceDate: IsoDate; units: number };
@@ -29,17 +29,16 @@ export function computePayouts(plan: Plan, purchases: Purchase[], quotes: Quotes
 
   for (const { date, amountPerUnit } of quotes.distributions) {
     const payout = (countPurchasedUnits(date) + countReinvestedUnits(date)) * amountPerUnit;
-    const point = findPointOnOrAfter(quotes.points, date);
-    const fxRate = findFxRate(quotes, date);
-    if (payout === 0 || !point || fxRate === undefined) continue;
+    const execution = findExecution(quotes, date);
+    if (payout === 0 || typeof execution === 'string') continue;
 
     if (plan.reinvestsDistributions) {
       payouts.reinvestedLots.push({
-        priceDate: point.date,
-        units: roundUnits(payout / point.close),
+        priceDate: execution.priceDate,
+        units: roundUnits(payout / execution.close),
       });
     } else {
-      payouts.paidOutCents += Math.round(payout * fxRate * 100);
+      payouts.paidOutCents += Math.round(payout * execution.fxRate * 100);
     }
   }
   return payouts;

@@ -1,28 +1,24 @@
-import { countDaysBetween, type IsoDate } from './iso-date';
+import type { IsoDate } from './iso-date';
 import type { Plan } from './plan';
-import { findFxRate, findPointOnOrAfter, type Quotes } from './quotes';
+import { isOutdated } from './price-freshness';
+import { findExecution, type Execution, type Quotes } from './quotes';
 import { listScheduledPurchases } from './schedule';
 
-/** A purchase this many days before a security's first close still executes at that close. */
-const FIRST_CLOSE_TOLERANCE_DAYS = 10;
-
-export type Purchase = {
+export type Purchase = Execution & {
   planId: string;
   symbol: string;
   /** The scheduled date. */
   date: IsoDate;
-  /** The first date with a close on or after the scheduled date. */
-  priceDate: IsoDate;
   amountCents: number;
   units: number;
-  close: number;
-  fxRate: number;
 };
 
 export type PlanPurchases = {
   purchases: Purchase[];
   /** Due, but the close that they will execute at does not exist yet. */
   pendingCount: number;
+  /** The part of the pending purchases that fell due more than a week ago. */
+  overdueCents: number;
   /** Due, but the cache has no close or no exchange rate for them. */
   unpricedCents: number;
 };
@@ -31,41 +27,32 @@ export function roundUnits(units: number): number {
   return Math.round(units * 1e6) / 1e6;
 }
 
-export function isTooEarlyToPrice(date: IsoDate, firstCloseDate: IsoDate): boolean {
-  return (
-    date < firstCloseDate && countDaysBetween(date, firstCloseDate) > FIRST_CLOSE_TOLERANCE_DAYS
-  );
-}
-
 export function computePurchases(plan: Plan, quotes: Quotes, today: IsoDate): PlanPurchases {
-  const result: PlanPurchases = { purchases: [], pendingCount: 0, unpricedCents: 0 };
-  const firstCloseDate = quotes.points[0]?.date;
+  const result: PlanPurchases = {
+    purchases: [],
+    pendingCount: 0,
+    overdueCents: 0,
+    unpricedCents: 0,
+  };
 
   for (const { date, amountCents } of listScheduledPurchases(plan, today)) {
-    if (firstCloseDate === undefined || isTooEarlyToPrice(date, firstCloseDate)) {
+    const execution = findExecution(quotes, date);
+    if (execution === 'unpriced') {
       result.unpricedCents += amountCents;
-      continue;
-    }
-    const point = findPointOnOrAfter(quotes.points, date);
-    if (!point) {
+    } else if (execution === 'pending') {
       result.pendingCount += 1;
-      continue;
+      if (isOutdated(date, today)) result.overdueCents += amountCents;
+    } else {
+      const units = roundUnits(amountCents / 100 / execution.fxRate / execution.close);
+      result.purchases.push({
+        ...execution,
+        planId: plan.id,
+        symbol: plan.symbol,
+        date,
+        amountCents,
+        units,
+      });
     }
-    const fxRate = findFxRate(quotes, point.date);
-    if (fxRate === undefined) {
-      result.unpricedCents += amountCents;
-      continue;
-    }
-    result.purchases.push({
-      planId: plan.id,
-      symbol: plan.symbol,
-      date,
-      priceDate: point.date,
-      amountCents,
-      units: roundUnits(amountCents / 100 / fxRate / point.close),
-      close: point.close,
-      fxRate,
-    });
   }
   return result;
 }

@@ -1,19 +1,20 @@
-import type { IsoDate } from './iso-date';
+import { countPointsUntil } from './dated-points';
+import { getEarlierDate, type IsoDate } from './iso-date';
 import { MIN_DATE } from './limits';
-import { countPointsUntil, selectQuotes, type Quotes } from './quotes';
+import { selectQuotes, type Quotes } from './quotes';
 import type { Valuation, ValuationInput } from './valuation';
 
 export type HistoryPoint = { date: IsoDate; valueCents: number; paidInCents: number };
 
-/** Lists each date from `firstDate` to the day before `today` on which any security has a close. */
-function listTradingDates(allQuotes: Quotes[], firstDate: IsoDate, today: IsoDate): IsoDate[] {
-  const dates = new Set([firstDate]);
+/** Lists `entryDates` and each date after the first of them on which any security has a close. */
+function listTradingDates(allQuotes: Quotes[], entryDates: IsoDate[]): IsoDate[] {
+  const firstDate = entryDates.reduce(getEarlierDate);
+  const dates = new Set(entryDates);
   for (const { points } of allQuotes) {
     for (let index = countPointsUntil(points, firstDate); index < points.length; index += 1) {
       dates.add(points[index]!.date);
     }
   }
-  dates.delete(today);
   return [...dates].sort();
 }
 
@@ -49,20 +50,22 @@ function sumByPriceDate<Item extends { priceDate: IsoDate }>(
 }
 
 /**
- * Returns value and paid in for every trading day since the first purchase. The last point is dated
- * today and carries the totals of `valuation`, which must be the result for the same `input`.
+ * Returns value and paid in for every trading day from the first purchase to the newest close.
+ * The last point carries the totals of `valuation`, which must be the result for the same `input`.
  */
 export function computeValueHistory(input: ValuationInput, valuation: Valuation): HistoryPoint[] {
   const { marketData, currency, today } = input;
-  const { firstPurchaseDate } = valuation;
-  if (!firstPurchaseDate) return [];
+  if (valuation.purchases.length === 0) return [];
 
   const holdings = valuation.holdings.map(({ symbol, lots }) => ({
     quotes: selectQuotes(marketData, symbol, currency, today),
     addedUnits: sumByPriceDate(lots, (lot) => lot.units),
   }));
   const allQuotes = holdings.map((holding) => holding.quotes);
-  const dates = listTradingDates(allQuotes, firstPurchaseDate, today);
+  const dates = listTradingDates(
+    allQuotes,
+    holdings.flatMap(({ addedUnits }) => [...addedUnits.keys()]),
+  );
 
   const values = new Float64Array(dates.length);
   for (const { quotes, addedUnits } of holdings) {
@@ -75,10 +78,10 @@ export function computeValueHistory(input: ValuationInput, valuation: Valuation)
     paidInCents += deposits.get(date) ?? 0;
     return { date, valueCents: Math.round(values[index]! * 100), paidInCents };
   });
-  history.push({
-    date: today,
+  history[history.length - 1] = {
+    date: dates.at(-1)!,
     valueCents: valuation.valueCents,
     paidInCents: valuation.paidInCents,
-  });
+  };
   return history;
 }

@@ -28,6 +28,8 @@ export type Formatters = {
   formatShare: (ratio: number) => string;
   formatUnits: (units: number) => string;
   formatDate: (date: IsoDate, style?: DateStyle) => string;
+  /** Leaves out the year when it is that of `today`. */
+  formatNearDate: (date: IsoDate, today: IsoDate) => string;
   getCurrencySymbol: (currency: string) => string;
 };
 
@@ -75,6 +77,13 @@ export function createFormatters(locale: string): Formatters {
     return formatNumber(cents / 100, digitCount, { style: 'currency', currency });
   }
 
+  function formatDate(date: IsoDate, style: DateStyle = 'long'): string {
+    // A no-break space keeps a leading day on the line of its month.
+    return getDateFormat(style)
+      .format(new Date(date))
+      .replace(/^(\d+\.?) /, '$1\u00A0');
+  }
+
   return {
     decimalSeparator: formatNumber(1.5, 1).charAt(1),
     formatCount: (count) => formatNumber(count, 0),
@@ -87,11 +96,9 @@ export function createFormatters(locale: string): Formatters {
       getSign(ratio) + formatNumber(Math.abs(ratio), 1, { style: 'percent' }),
     formatShare: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
     formatUnits: (units) => formatNumber(units, 4),
-    // A no-break space keeps a leading day on the line of its month.
-    formatDate: (date, style = 'long') =>
-      getDateFormat(style)
-        .format(new Date(date))
-        .replace(/^(\d+\.?) /, '$1\u00A0'),
+    formatDate,
+    formatNearDate: (date, today) =>
+      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'long'),
     getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),
   };
 }

@@ -58,9 +58,8 @@ export function describeNextPurchase(
 ): string | undefined {
   const date = findNextPurchaseDate(plans, today);
   if (!date) return undefined;
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return i18n.t('plan.nextPurchase', {
-    date: i18n.formatDate(date, isThisYear ? 'dayMonth' : 'long'),
+    date: i18n.formatNearDate(date, today),
   });
 }
 

@@ -26,6 +26,13 @@ export class PriceSourceError extends Error {
   }
 }
 
+/** False when the provider responded, even with a refusal. */
+export function isConnectionError(error: unknown): boolean {
+  return (
+    error instanceof PriceSourceError && (error.code === 'offline' || error.code === 'timeout')
+  );
+}
+
 /** Every method rejects with a PriceSourceError. A resolved series is never empty. */
 export interface PriceSource {
   /** Resolves to the matching listings, each from getHistoryStartDate(today); [] without a match. */

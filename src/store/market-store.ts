@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getHistoryStartDate, type MarketData, type PriceHistory } from '@/domain/market-data';
 import type { KeyValueStorage } from '@/services/app-services';
 
 import type { PortfolioStore } from './portfolio-store';
-import { loadRecords, removeRecord, saveRecord } from './records';
+import { loadRecords, removeRecord, saveRecord, type RecordError } from './records';
 import {
   buildMarketData,
   getSeriesKey,
@@ -12,25 +13,29 @@ import {
   seriesSchema,
   type Series,
   type SeriesCache,
+  type SeriesId,
 } from './series';
-import { chooseSeries } from './series-download';
 import {
-  listRequirements,
-  listSecurityUsages,
-  type SeriesRequirement,
-} from './series-requirements';
+  applyDownloadResult,
+  markSeriesFailed,
+  type DownloadResult,
+  type SeriesRequest,
+} from './series-download';
+import { listRequirements, listSecurityUsages } from './series-requirements';
 import type { SessionStore } from './session-store';
 
 type MarketState = {
   cache: SeriesCache;
-  /** Changes identity only when prices change, so that a failed request recomputes nothing. */
+  /** The data of `cache` as of the last publishMarketData. */
   marketData: MarketData;
   loadSeries: () => Promise<void>;
   removeUnusedSeries: () => Promise<void>;
-  /** Writes to storage without changing the state. */
-  persistSeries: (series: Series) => Promise<void>;
-  /** Changes the state once for all of `seriesList`. */
-  publishSeries: (seriesList: Series[]) => void;
+  /** Merges `result` into the series as it is cached now, and stores it. */
+  recordDownload: (request: SeriesRequest, result: DownloadResult) => Promise<void>;
+  /** Shows a series as failed without using up its daily request. */
+  recordSkippedRequest: (id: SeriesId) => void;
+  /** Replaces marketData if any prices changed. Every valuation is then computed again. */
+  publishMarketData: () => void;
   /** Caches the result of a lookup as today's fetch of its symbol. */
   cacheLookupResult: (history: PriceHistory) => Promise<void>;
 };
@@ -41,19 +46,21 @@ function indexSeries(seriesList: Series[]): SeriesCache {
   return Object.fromEntries(seriesList.map((series) => [getSeriesKey(series), series]));
 }
 
+/** A row that could not be loaded may hold the only copy of a dropped security's history. */
+function canReplaceRow(loadError: RecordError | undefined, { data }: Series): boolean {
+  return loadError === undefined || (loadError === 'unreadable' && data !== null);
+}
+
 export function createMarketStore(
   storage: KeyValueStorage,
   portfolioStore: PortfolioStore,
   session: SessionStore,
 ): MarketStore {
-  let storedKeys: string[] = [];
+  const loadErrors = new Map<string, RecordError>();
 
   return createStore<MarketState>((set, get) => {
-    function listStoredRequirements(): SeriesRequirement[] {
-      return listRequirements(
-        listSecurityUsages(portfolioStore.getState().portfolios),
-        get().cache,
-      );
+    function cacheSeries(series: Series): void {
+      set({ cache: { ...get().cache, [getSeriesKey(series)]: series } });
     }
 
     return {
@@ -62,53 +69,65 @@ export function createMarketStore(
 
       loadSeries: async () => {
         const records = await loadRecords(storage, SERIES_KEY_PREFIX, seriesSchema);
-        storedKeys = records.map((record) => record.key);
-        if (records.some((record) => !record.ok))
-          session.getState().reportFault('series_unreadable');
-        get().publishSeries(records.flatMap((record) => (record.ok ? record.value : [])));
+        for (const record of records) if (!record.ok) loadErrors.set(record.key, record.error);
+        if (loadErrors.size > 0) session.getState().reportFault('series_unreadable');
+        set({ cache: indexSeries(records.flatMap((record) => (record.ok ? record.value : []))) });
+        get().publishMarketData();
       },
 
       removeUnusedSeries: async () => {
-        // An unreadable portfolio may use any series.
-        if (portfolioStore.getState().unreadableRecords.length > 0) return;
-        const usedKeys = listStoredRequirements().map(getSeriesKey);
-        const cache = indexSeries(usedKeys.flatMap((key) => get().cache[key] ?? []));
-        set({ cache, marketData: buildMarketData(cache) });
-        const unusedKeys = storedKeys.filter((key) => !usedKeys.includes(key));
+        const { portfolios, unreadableRecords } = portfolioStore.getState();
+        const { cache } = get();
+        const usedKeys = listRequirements(listSecurityUsages(portfolios), cache).map(getSeriesKey);
+        // An unreadable portfolio may use any series, and an unreadable series any currency pair.
+        if (unreadableRecords.length > 0 || usedKeys.some((key) => loadErrors.has(key))) return;
+        // A stale series stays, because the provider may never deliver it again.
+        const unusedKeys = [...Object.keys(cache), ...loadErrors.keys()].filter(
+          (key) => !usedKeys.includes(key) && !cache[key]?.data?.staleSince,
+        );
+        const keptSeries = Object.values(cache).filter(
+          (series) => !unusedKeys.includes(getSeriesKey(series)),
+        );
+        set({ cache: indexSeries(keptSeries) });
+        get().publishMarketData();
+        loadErrors.clear();
         await Promise.all(unusedKeys.map((key) => removeRecord(storage, key)));
       },
 
-      persistSeries: async (series) => {
-        const isSaved = await saveRecord(storage, getSeriesKey(series), series);
+      recordDownload: async (request, result) => {
+        const key = getSeriesKey(request);
+        const series = applyDownloadResult(get().cache[key], request, result);
+        cacheSeries(series);
+        if (!canReplaceRow(loadErrors.get(key), series)) return;
+        const isSaved = await saveRecord(storage, key, series);
         if (!isSaved) session.getState().reportFault('series_write_failed');
       },
 
-      publishSeries: (seriesList) => {
-        const previous = get();
-        const cache = { ...previous.cache, ...indexSeries(seriesList) };
-        const hasNewData = seriesList.some(
-          (series) => series.data && series.data !== previous.cache[getSeriesKey(series)]?.data,
-        );
-        set({ cache, marketData: hasNewData ? buildMarketData(cache) : previous.marketData });
+      recordSkippedRequest: (id) =>
+        cacheSeries(markSeriesFailed(id, get().cache[getSeriesKey(id)], 'http_error')),
+
+      publishMarketData: () => {
+        const { cache, marketData: published } = get();
+        const marketData = buildMarketData(cache);
+        const isUnchanged =
+          shallow(marketData.priceHistories, published.priceHistories) &&
+          shallow(marketData.fxHistories, published.fxHistories);
+        if (!isUnchanged) set({ marketData });
       },
 
       cacheLookupResult: async (history) => {
         const { today } = session.getState();
-        const lastRequest = { sentOn: today, from: getHistoryStartDate(today) };
-        const answer: Series = {
-          kind: 'price',
-          name: history.security.symbol,
-          data: history,
-          lastRequest,
-          errorCode: null,
-        };
-        const key = getSeriesKey(answer);
-        const requirement = listStoredRequirements().find((entry) => getSeriesKey(entry) === key);
-        // A lookup covers ten years, so it must not replace the longer history of an older plan.
-        if (chooseSeries(get().cache[key], answer, requirement?.startDate ?? today) !== answer)
-          return;
-        get().publishSeries([answer]);
-        await get().persistSeries(answer);
+        const write = get().recordDownload(
+          {
+            kind: 'price',
+            name: history.security.symbol,
+            sentOn: today,
+            from: getHistoryStartDate(today),
+          },
+          { ok: true, value: { kind: 'price', history } },
+        );
+        get().publishMarketData();
+        await write;
       },
     };
   });

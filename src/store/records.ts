@@ -7,7 +7,10 @@ const RECORD_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 
-export type RecordError = 'unreadable' | 'newer_version';
+const READ_ATTEMPT_COUNT = 3;
+
+/** 'unreadable' is a corrupt row. After 'read_failed' the row may well be intact. */
+export type RecordError = 'unreadable' | 'newer_version' | 'read_failed';
 
 export type LoadedRecord<Data> = Result<Data, RecordError> & { key: string };
 
@@ -24,6 +27,18 @@ export function parseRecord<Data>(
   }
 }
 
+async function loadRecord<Data>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Data>,
+): Promise<LoadedRecord<Data>> {
+  for (let attemptIndex = 0; attemptIndex < READ_ATTEMPT_COUNT; attemptIndex += 1) {
+    const text = await storage.getItem(key).catch(() => null);
+    if (text !== null) return { key, ...parseRecord(text, schema) };
+  }
+  return { key, ok: false, error: 'read_failed' };
+}
+
 /** Reads each key separately, so that one unreadable row does not hide the others. */
 export async function loadRecords<Data>(
   storage: KeyValueStorage,
@@ -31,12 +46,7 @@ export async function loadRecords<Data>(
   schema: z.ZodType<Data>,
 ): Promise<LoadedRecord<Data>[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  return Promise.all(
-    keys.map(async (key) => {
-      const text = await storage.getItem(key).catch(() => null);
-      return { key, ...parseRecord(text ?? '', schema) };
-    }),
-  );
+  return Promise.all(keys.map((key) => loadRecord(storage, key, schema)));
 }
 
 function hasSucceeded(write: Promise<void>): Promise<boolean> {

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getHistoryStartDate } from '@/domain/market-data';
 import { createTaskQueue } from '@/lib/task-queue';
-import type { PriceSource } from '@/market-data/price-source';
+import { HTTP_TOO_MANY_REQUESTS, type PriceSource } from '@/market-data/price-source';
 
 import type { MarketStore } from './market-store';
 import type { PortfolioStore } from './portfolio-store';
-import { getSeriesKey, type Series, type SeriesCache, type SeriesId } from './series';
-import { downloadSeries, markSeriesFailed } from './series-download';
+import { getSeriesKey, type Series, type SeriesId } from './series';
+import { downloadSeries } from './series-download';
 import {
   isSeriesDue,
   listRequirements,
@@ -17,18 +18,18 @@ import {
 import type { SessionStore } from './session-store';
 
 type RefreshOptions = {
-  /** Also requests the series whose request failed today. */
-  retriesFailures?: boolean;
+  /** Repeats the requests that failed today, and ignores the network state. */
+  isUserInitiated?: boolean;
   /** The security of a plan that is being edited and is not stored yet. */
   draftUsage?: SecurityUsage;
 };
 
 export type RefreshState = {
-  /** Refreshes that are running or waiting for their turn. */
+  /** Refreshes that are running or queued. */
   activeRefreshCount: number;
   /** Null unless a request is in flight. */
   progress: { completedCount: number; totalCount: number } | null;
-  /** Requests every due series, one at a time. Sends nothing when none is due or while offline. */
+  /** Requests every due series, one at a time. */
   refreshPrices: (options?: RefreshOptions) => Promise<void>;
 };
 
@@ -43,61 +44,64 @@ export function createRefreshStore(
   { portfolioStore, marketStore, sessionStore }: RefreshDependencies,
 ): StoreApi<RefreshState> {
   const enqueueRefresh = createTaskQueue();
-  const { persistSeries, publishSeries } = marketStore.getState();
+  const { recordDownload, recordSkippedRequest, publishMarketData } = marketStore.getState();
   const getCachedSeries = (id: SeriesId): Series | undefined =>
     marketStore.getState().cache[getSeriesKey(id)];
 
-  function listDueRequirements(results: SeriesCache, options: RefreshOptions): SeriesRequirement[] {
+  function listDueRequirements(
+    { isUserInitiated, draftUsage }: RefreshOptions,
+    completedKeys: string[] = [],
+  ): SeriesRequirement[] {
     const { today, isOnline, isInBackground, demo } = sessionStore.getState();
-    if (!isOnline || isInBackground || demo) return [];
+    if ((!isOnline && !isUserInitiated) || isInBackground || demo) return [];
     const usages = listSecurityUsages(portfolioStore.getState().portfolios);
-    if (options.draftUsage) usages.push(options.draftUsage);
+    if (draftUsage) usages.push(draftUsage);
 
-    return listRequirements(usages, { ...marketStore.getState().cache, ...results })
-      .filter((requirement) => !results[getSeriesKey(requirement)])
+    return listRequirements(usages, marketStore.getState().cache)
+      .filter((requirement) => !completedKeys.includes(getSeriesKey(requirement)))
       .filter((requirement) => {
         const cached = getCachedSeries(requirement);
-        return (
-          isSeriesDue(requirement, cached, today) || (options.retriesFailures && cached?.errorCode)
-        );
+        return isSeriesDue(requirement, cached, today) || (isUserInitiated && cached?.errorCode);
       });
+  }
+
+  async function refreshSeries({
+    kind,
+    name,
+    startDate,
+  }: SeriesRequirement): Promise<'completed' | 'interrupted' | 'rate_limited'> {
+    const { today, backgroundedAt } = sessionStore.getState();
+    const request = { kind, name, sentOn: today, from: getHistoryStartDate(today, startDate) };
+    const seriesBeforeRequest = getCachedSeries(request);
+    const result = await downloadSeries(priceSource, request);
+    if (result.ok) {
+      await recordDownload(request, result);
+      return 'completed';
+    }
+    // The system aborts a request when it suspends the app. That must not count for the day.
+    if (sessionStore.getState().backgroundedAt !== backgroundedAt) return 'interrupted';
+    // A lookup that succeeded during the request supersedes its failure.
+    if (getCachedSeries(request) === seriesBeforeRequest) await recordDownload(request, result);
+    return result.error.httpStatus === HTTP_TOO_MANY_REQUESTS ? 'rate_limited' : 'completed';
   }
 
   return createStore<RefreshState>((set, get) => {
     async function runRefresh(options: RefreshOptions): Promise<void> {
-      const results: SeriesCache = {};
-      let isRateLimited = false;
-      // The list is rebuilt after each answer, because a price history can reveal a currency pair.
-      let dueRequirements = listDueRequirements(results, options);
+      const completedKeys: string[] = [];
+      let dueRequirements = listDueRequirements(options);
 
-      while (dueRequirements[0] && !isRateLimited) {
-        const requirement = dueRequirements[0];
-        const completedCount = Object.keys(results).length;
+      while (dueRequirements[0]) {
+        const completedCount = completedKeys.length;
         set({ progress: { completedCount, totalCount: completedCount + dueRequirements.length } });
-
-        const { today, backgroundedAt } = sessionStore.getState();
-        const download = await downloadSeries(
-          priceSource,
-          requirement,
-          getCachedSeries(requirement),
-          today,
-        );
-        // The system breaks a request when it suspends the app. That must not use up the day.
-        const stayedInForeground = sessionStore.getState().backgroundedAt === backgroundedAt;
-        if (stayedInForeground || download.series.errorCode === null) {
-          await persistSeries(download.series);
-          results[getSeriesKey(requirement)] = download.series;
-          isRateLimited = download.isRateLimited;
-        }
-        dueRequirements = listDueRequirements(results, options);
+        const outcome = await refreshSeries(dueRequirements[0]);
+        if (outcome !== 'interrupted') completedKeys.push(getSeriesKey(dueRequirements[0]));
+        // The list is rebuilt after each response, because a price history can add a currency pair.
+        dueRequirements = listDueRequirements(options, completedKeys);
+        if (outcome === 'rate_limited') break;
       }
 
-      // Series skipped after a 429 show as failed, but stay due: no request was sent for them.
-      const skippedSeries = dueRequirements.map((requirement) =>
-        markSeriesFailed(requirement, getCachedSeries(requirement), 'http_error'),
-      );
-      const changedSeries = [...Object.values(results), ...skippedSeries];
-      if (changedSeries.length > 0) publishSeries(changedSeries);
+      dueRequirements.forEach(recordSkippedRequest);
+      publishMarketData();
     }
 
     return {
@@ -105,7 +109,7 @@ export function createRefreshStore(
       progress: null,
 
       refreshPrices: async (options = {}) => {
-        if (listDueRequirements({}, options).length === 0) return;
+        if (listDueRequirements(options).length === 0) return;
         set({ activeRefreshCount: get().activeRefreshCount + 1 });
         try {
           await enqueueRefresh(() => runRefresh(options));

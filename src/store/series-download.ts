@@ -1,17 +1,37 @@
-import type { IsoDate } from '@/domain/iso-date';
-import { getHistoryStartDate } from '@/domain/market-data';
-import { isTooEarlyToPrice } from '@/domain/purchases';
+import { getEarlierDate, type IsoDate } from '@/domain/iso-date';
+import type { FxPoint, PriceHistory } from '@/domain/market-data';
+import { isStaleOn } from '@/domain/price-freshness';
+import type { Result } from '@/domain/result';
 import {
-  HTTP_TOO_MANY_REQUESTS,
   PriceSourceError,
   type PriceSource,
   type PriceSourceErrorCode,
 } from '@/market-data/price-source';
+import { mergeFxHistory, mergePriceHistory } from '@/market-data/repair/merge-history';
 
 import type { Series, SeriesId } from './series';
-import type { SeriesRequirement } from './series-requirements';
 
-export type SeriesDownload = { series: Series; isRateLimited: boolean };
+export type SeriesRequest = SeriesId & { sentOn: IsoDate; from: IsoDate };
+
+type SeriesResponse = { kind: 'price'; history: PriceHistory } | { kind: 'fx'; points: FxPoint[] };
+
+export type DownloadResult = Result<SeriesResponse, PriceSourceError>;
+
+export async function downloadSeries(
+  priceSource: PriceSource,
+  { kind, name, from, sentOn }: SeriesRequest,
+): Promise<DownloadResult> {
+  try {
+    const value =
+      kind === 'price'
+        ? { kind, history: await priceSource.fetchPriceHistory(name, from, sentOn) }
+        : { kind, points: await priceSource.fetchFxHistory(name, from, sentOn) };
+    return { ok: true, value };
+  } catch (error) {
+    if (error instanceof PriceSourceError) return { ok: false, error };
+    return { ok: false, error: new PriceSourceError('invalid_response', String(error)) };
+  }
+}
 
 /** Keeps the cached data, if there is any. */
 export function markSeriesFailed(
@@ -22,51 +42,46 @@ export function markSeriesFailed(
   return { ...(cached ?? { kind, name, data: null, lastRequest: null }), errorCode };
 }
 
-/** True when `answer` cannot price a purchase since `startDate` that `cached` can. */
-function losesHistory(cached: Series, answer: Series, startDate: IsoDate): boolean {
-  if (!cached.data || !answer.data) return false;
-  const cachedPoints = cached.data.points;
-  const answerPoints = answer.data.points;
-  if (answerPoints.at(-1)!.date < cachedPoints.at(-1)!.date) return true;
-
-  const firstDate = answerPoints[0]!.date;
-  const missesStart =
-    answer.kind === 'price' ? isTooEarlyToPrice(startDate, firstDate) : startDate < firstDate;
-  return missesStart && firstDate > cachedPoints[0]!.date;
-}
-
-/** A series is replaced as a whole, because the provider restates past closes after a split. */
-export function chooseSeries(
+function mergeResponse(
   cached: Series | undefined,
-  answer: Series,
-  startDate: IsoDate,
+  { name, sentOn }: SeriesRequest,
+  response: SeriesResponse,
 ): Series {
-  if (!cached || !losesHistory(cached, answer, startDate)) return answer;
-  return { ...cached, lastRequest: answer.lastRequest, errorCode: 'no_history' };
-}
-
-export async function downloadSeries(
-  priceSource: PriceSource,
-  requirement: SeriesRequirement,
-  cached: Series | undefined,
-  today: IsoDate,
-): Promise<SeriesDownload> {
-  const { kind, name, startDate } = requirement;
-  const from = getHistoryStartDate(today, startDate);
-  const lastRequest = { sentOn: today, from };
-  try {
-    const content =
-      kind === 'price'
-        ? { kind, data: await priceSource.fetchPriceHistory(name, from, today) }
-        : { kind, data: { points: await priceSource.fetchFxHistory(name, from, today) } };
-    const answer = { ...content, name, lastRequest, errorCode: null };
-    return { series: chooseSeries(cached, answer, startDate), isRateLimited: false };
-  } catch (error) {
-    const sourceError = error instanceof PriceSourceError ? error : undefined;
-    const errorCode = sourceError?.code ?? 'invalid_response';
+  const status = { name, lastRequest: null, errorCode: null };
+  if (response.kind === 'price') {
+    const cachedData = cached?.kind === 'price' ? cached.data : null;
     return {
-      series: { ...markSeriesFailed(requirement, cached, errorCode), lastRequest },
-      isRateLimited: sourceError?.httpStatus === HTTP_TOO_MANY_REQUESTS,
+      ...status,
+      kind: 'price',
+      data: mergePriceHistory(cachedData, response.history, sentOn),
     };
   }
+  const cachedData = cached?.kind === 'fx' ? cached.data : null;
+  return { ...status, kind: 'fx', data: mergeFxHistory(cachedData, response.points, sentOn) };
+}
+
+/** 'not_found' and 'no_history' are responses about the series. Other errors say nothing about it. */
+function updateStaleness<Failed extends Series>(series: Failed, responseDate: IsoDate): Failed {
+  const { data, errorCode } = series;
+  if (!data || data.staleSince) return series;
+  const latestDate = data.points.at(-1)!.date;
+  const isStale =
+    errorCode === 'not_found' ||
+    (errorCode === 'no_history' && isStaleOn(latestDate, responseDate));
+  return isStale ? { ...series, data: { ...data, staleSince: latestDate } } : series;
+}
+
+/** Returns the series after `request`. No result removes cached history. */
+export function applyDownloadResult(
+  cached: Series | undefined,
+  request: SeriesRequest,
+  result: DownloadResult,
+): Series {
+  const { sentOn } = request;
+  const series = result.ok
+    ? mergeResponse(cached, request, result.value)
+    : updateStaleness(markSeriesFailed(request, cached, result.error.code), sentOn);
+  const coveredFrom =
+    cached?.lastRequest?.sentOn === sentOn ? cached.lastRequest.from : request.from;
+  return { ...series, lastRequest: { sentOn, from: getEarlierDate(request.from, coveredFrom) } };
 }

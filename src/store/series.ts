@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { FxPoint, MarketData, PriceHistory } from '@/domain/market-data';
+import type { CachedPriceHistory, FxPoint, MarketData } from '@/domain/market-data';
 import { PRICE_SOURCE_ERROR_CODES } from '@/market-data/price-source';
 
 /** Checks the first and last entry only: zod over every point takes 20 ms a series without a JIT. */
@@ -13,19 +13,23 @@ function createPointsSchema<Point>(pointSchema: z.ZodType<Point>): z.ZodType<Poi
 }
 
 const date = z.iso.date();
+const optionalDate = date.nullable().default(null);
 
-const priceHistorySchema: z.ZodType<PriceHistory> = z.object({
+const priceHistorySchema: z.ZodType<CachedPriceHistory> = z.object({
   security: z.object({
     symbol: z.string(),
     name: z.string(),
     currency: z.string().length(3),
     exchange: z.string(),
+    instrument: z.enum(['fund', 'share']).default('fund'),
   }),
   points: createPointsSchema(z.object({ date, close: z.number().positive() })),
   distributions: z.union([
     z.tuple([]),
     createPointsSchema(z.object({ date, amountPerUnit: z.number() })),
   ]),
+  lastRepairDate: optionalDate,
+  staleSince: optionalDate,
 });
 
 const fxPointsSchema: z.ZodType<FxPoint[]> = createPointsSchema(
@@ -45,7 +49,7 @@ export const seriesSchema = z.discriminatedUnion('kind', [
   z.object({
     ...requestFields,
     kind: z.literal('fx'),
-    data: z.object({ points: fxPointsSchema }).nullable(),
+    data: z.object({ points: fxPointsSchema, staleSince: optionalDate }).nullable(),
   }),
 ]);
 
@@ -68,8 +72,7 @@ export function buildMarketData(cache: SeriesCache): MarketData {
   for (const series of Object.values(cache)) {
     if (series.kind === 'price' && series.data)
       marketData.priceHistories[series.name] = series.data;
-    if (series.kind === 'fx' && series.data)
-      marketData.fxHistories[series.name] = series.data.points;
+    if (series.kind === 'fx' && series.data) marketData.fxHistories[series.name] = series.data;
   }
   return marketData;
 }

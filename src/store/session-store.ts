@@ -10,6 +10,7 @@ type Demo = { portfolio: Portfolio; marketData: MarketData };
 export type StorageFault =
   | 'portfolio_unreadable'
   | 'portfolio_newer_version'
+  | 'portfolio_read_failed'
   | 'series_unreadable'
   | 'series_write_failed'
   | 'settings_unreadable'

@@ -1,51 +1,61 @@
 import { useStore } from 'zustand';
 
 import type { Portfolio } from '@/domain/portfolio';
-import { getPriceFreshness, type PriceFreshness } from '@/domain/price-freshness';
+import { getPriceAge, type PriceAge } from '@/domain/price-freshness';
+import { selectQuotes } from '@/domain/quotes';
 
 import { getSeriesKey, type Series } from './series';
 import { listRequirements, listSecurityUsages } from './series-requirements';
-import { useIsDemo, useIsRefreshing, useSession, useStores } from './store-hooks';
-import { useValuations } from './valuation-hooks';
+import {
+  useIsDemo,
+  useIsRefreshing,
+  useMarketData,
+  useSession,
+  useStores,
+  useToday,
+} from './store-hooks';
 
-export type PriceStatus = PriceFreshness & {
-  problem: 'offline' | 'refresh_failed' | null;
+export type PriceStatus = {
+  errorCode: 'offline' | 'refresh_failed' | null;
   isRefreshing: boolean;
   /** Requests what is due or has failed. */
   retryRefresh: () => Promise<void>;
 };
 
-/** The provider is expected to know nothing about a closed fund, so that is no failure. */
-function hasFailed(series: Series | undefined, staleSymbols: string[]): boolean {
-  if (!series?.errorCode) return false;
-  const isUnknownToProvider = series.errorCode === 'not_found' || series.errorCode === 'no_history';
-  return !(isUnknownToProvider && staleSymbols.includes(series.name));
+/** A series that the provider has dropped has its own note, and is no connection failure. */
+function hasRequestFailed(series: Series | undefined): boolean {
+  if (!series?.errorCode || series.errorCode === 'not_found') return false;
+  return series.errorCode !== 'no_history' || series.data?.staleSince === null;
 }
 
 export function usePriceStatus(portfolios: Portfolio[]): PriceStatus {
   const { marketStore, refreshStore } = useStores();
-  const cache = useStore(marketStore, (state) => state.cache);
   const isOnline = useSession((session) => session.isOnline);
   const isDemo = useIsDemo();
-  const isRefreshing = useIsRefreshing();
-  const freshness = getPriceFreshness(
-    useValuations(portfolios).flatMap(({ holdings }) => holdings),
+  const usages = listSecurityUsages(portfolios);
+  const hasFailure = useStore(marketStore, ({ cache }) =>
+    listRequirements(usages, cache).some((id) => hasRequestFailed(cache[getSeriesKey(id)])),
   );
 
-  function findProblem(): PriceStatus['problem'] {
+  function getErrorCode(): PriceStatus['errorCode'] {
     if (isDemo) return null;
     if (!isOnline) return 'offline';
-    const requirements = listRequirements(listSecurityUsages(portfolios), cache);
-    const hasFailure = requirements.some((requirement) =>
-      hasFailed(cache[getSeriesKey(requirement)], freshness.staleSymbols),
-    );
     return hasFailure ? 'refresh_failed' : null;
   }
 
   return {
-    ...freshness,
-    problem: findProblem(),
-    isRefreshing,
-    retryRefresh: () => refreshStore.getState().refreshPrices({ retriesFailures: true }),
+    errorCode: getErrorCode(),
+    isRefreshing: useIsRefreshing(),
+    retryRefresh: () => refreshStore.getState().refreshPrices({ isUserInitiated: true }),
   };
+}
+
+/** The age of each security that `portfolios` use. Reads the series, and values nothing. */
+export function usePriceAges(portfolios: Portfolio[]): PriceAge[] {
+  const marketData = useMarketData();
+  const today = useToday();
+  return listSecurityUsages(portfolios).flatMap(
+    ({ symbol, currency }) =>
+      getPriceAge(selectQuotes(marketData, symbol, currency, today), today) ?? [],
+  );
 }

@@ -5,7 +5,7 @@ import * as historyRange from '@/domain/history-range';
 import { launchApp, press, pressTwice, setWindowWidth } from '../support/app-driver';
 import { buildGrandchild, buildOneOffPlan, buildPlan, buildPortfolio } from '../support/builders';
 import { createDevice } from '../support/test-device';
-import { neverAnswer, refuseRequest } from '../support/test-market';
+import { stallRequest, rejectWithRateLimit } from '../support/test-market';
 
 const losingGift = buildOneOffPlan({ symbol: 'IQQH.DE' });
 
@@ -13,9 +13,9 @@ function launchWithPlans(plans, options) {
   return launchApp(createDevice({ portfolios: [buildPortfolio({ plans })] }), options);
 }
 
-function launchWithProvider(beforeAnswer) {
+function launchWithProvider(beforeResponse) {
   const device = createDevice({ portfolios: [buildPortfolio()] });
-  device.priceSource.beforeAnswer = beforeAnswer;
+  device.priceSource.beforeResponse = beforeResponse;
   return launchApp(device);
 }
 
@@ -63,13 +63,13 @@ describe('the Overview without figures', () => {
   });
 
   it('shows a skeleton while the first prices load', async () => {
-    await launchWithProvider(neverAnswer);
+    await launchWithProvider(stallRequest);
 
     expect(screen.getByRole('progressbar', { name: 'Loading prices…' })).toBeOnTheScreen();
   });
 
   it('offers "Try again" instead of €0 after a provider error', async () => {
-    await launchWithProvider(refuseRequest);
+    await launchWithProvider(rejectWithRateLimit);
 
     expect(screen.getByText('Try again')).toBeOnTheScreen();
     expect(screen.queryByText(/€0/)).toBeNull();

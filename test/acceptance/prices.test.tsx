@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, press, runAndSettle, setAppState } from '../support/app-driver';
 import { buildOneOffPlan, buildPlan, buildPortfolio } from '../support/builders';
 import { createDevice, setToday } from '../support/test-device';
-import { answerNormally, neverAnswer, refuseRequest } from '../support/test-market';
+import { resolveRequest, stallRequest, rejectWithRateLimit } from '../support/test-market';
 
 async function launchWithCachedPrices() {
   const device = await launchApp(createDevice({ portfolios: [buildPortfolio()] }));
@@ -14,7 +14,7 @@ async function launchWithCachedPrices() {
 async function launchWithFailedRefresh(options) {
   const device = await launchWithCachedPrices();
   setToday('2026-06-11');
-  device.priceSource.beforeAnswer = refuseRequest;
+  device.priceSource.beforeResponse = rejectWithRateLimit;
   return launchApp(device, options);
 }
 
@@ -48,12 +48,12 @@ describe('the daily refresh', () => {
 
   it('repeats a request that failed while the app was in the background', async () => {
     const device = createDevice({ portfolios: [buildPortfolio()] });
-    device.priceSource.beforeAnswer = () =>
+    device.priceSource.beforeResponse = () =>
       new Promise((_resolve, reject) => setTimeout(reject, 1000));
     await launchApp(device);
     await setAppState('background');
     await advanceTime(1000);
-    device.priceSource.beforeAnswer = answerNormally;
+    device.priceSource.beforeResponse = resolveRequest;
 
     await setAppState('active');
 
@@ -93,7 +93,7 @@ describe('a refusing provider', () => {
 
   it('is asked again by "Try again"', async () => {
     const device = await launchWithFailedRefresh();
-    device.priceSource.beforeAnswer = answerNormally;
+    device.priceSource.beforeResponse = resolveRequest;
 
     await press('Try again');
 
@@ -127,7 +127,7 @@ describe('"Refresh prices now"', () => {
 
   it('shows its progress when it retries after an error', async () => {
     const device = await launchWithFailedRefresh({ url: '/settings' });
-    device.priceSource.beforeAnswer = neverAnswer;
+    device.priceSource.beforeResponse = stallRequest;
 
     await press('Refresh prices now');
 

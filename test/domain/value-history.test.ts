@@ -11,12 +11,11 @@ function computeHistory(plans, ...securities) {
   return computeValueHistory(input, computeValuation(input));
 }
 
-it('runs from the first purchase to today', () => {
+it('runs from the first purchase to the newest close', () => {
   expect(computeHistory([buildPlan()], { closes })).toEqual([
     { date: '2026-03-16', valueCents: 10_000, paidInCents: 10_000 },
     { date: '2026-04-15', valueCents: 26_000, paidInCents: 20_000 },
     { date: '2026-05-15', valueCents: 42_500, paidInCents: 30_000 },
-    { date: '2026-06-10', valueCents: 42_500, paidInCents: 30_000 },
   ]);
 });
 
@@ -39,9 +38,8 @@ it('carries a close forward over a holiday of one exchange', () => {
 describe('a range', () => {
   it('starts with the figures that held on its first day', () => {
     const { points } = summarizeRange(
-      computeHistory([buildPlan()], { closes }),
+      computeHistory([buildPlan()], { closes: { ...closes, '2026-06-10': 110 } }),
       '1M',
-      '2026-06-10',
     );
 
     expect(points[0]).toEqual({ date: '2026-05-10', valueCents: 26_000, paidInCents: 20_000 });
@@ -52,15 +50,17 @@ describe('a range', () => {
       closes: { '2026-03-16': 50, '2026-04-15': 50, '2026-05-15': 50 },
     });
 
-    expect(summarizeRange(history, '1M', '2026-06-10')).toMatchObject({
+    expect(summarizeRange(history, '1M')).toMatchObject({
       paidInCents: 10_000,
       gainCents: 0,
     });
   });
 
   it('includes the first purchase when it reaches back further', () => {
-    expect(
-      summarizeRange(computeHistory([buildPlan()], { closes }), '1Y', '2026-06-10'),
-    ).toMatchObject({ isSinceStart: true, paidInCents: 30_000, gainCents: 12_500 });
+    expect(summarizeRange(computeHistory([buildPlan()], { closes }), '1Y')).toMatchObject({
+      isSinceStart: true,
+      paidInCents: 30_000,
+      gainCents: 12_500,
+    });
   });
 });

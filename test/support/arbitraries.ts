@@ -80,18 +80,42 @@ export const portfolioArbitrary = fc
   })
   .map(buildPortfolio);
 
-const prices = {
-  closes: createSeriesArbitrary(createHundredthsArbitrary(1, 2000), 40),
-  distributions: createSeriesArbitrary(createHundredthsArbitrary(0.01, 1), 5),
-};
+/** A value every one to five days from late 2023 on, so that no price is estimated. */
+function createGaplessSeriesArbitrary(value) {
+  return fc
+    .tuple(fc.integer({ min: 1, max: 5 }), fc.array(value, { minLength: 7 }))
+    .map(([step, values]) =>
+      Object.fromEntries(
+        Array.from({ length: 950 / step }, (_, index) => [
+          new Date(Date.UTC(2023, 11, 20 + index * step)).toISOString().slice(0, 10),
+          values[index % values.length],
+        ]),
+      ),
+    );
+}
 
-/** Plans on a EUR and a USD security whose series have gaps and different trading days. */
-export const valuationInputArbitrary = fc
-  .tuple(
-    plans,
-    fc.record(prices),
-    fc.record({ ...prices, rates: createSeriesArbitrary(createHundredthsArbitrary(0.5, 2), 40) }),
-  )
-  .map(([planList, eurSecurity, usdSecurity]) =>
-    buildValuationInput(planList, eurSecurity, { ...usdSecurity, symbol: 'SPY', currency: 'USD' }),
-  );
+/** Plans on a EUR and a USD security whose series have different trading days. */
+function createValuationInputArbitrary(createSeries) {
+  const prices = {
+    closes: createSeries(createHundredthsArbitrary(1, 2000)),
+    distributions: createSeriesArbitrary(createHundredthsArbitrary(0.01, 1), 5),
+  };
+  const rates = createSeries(createHundredthsArbitrary(0.5, 2));
+  return fc
+    .tuple(plans, fc.record(prices), fc.record({ ...prices, rates }))
+    .map(([planList, eurSecurity, usdSecurity]) =>
+      buildValuationInput(planList, eurSecurity, {
+        ...usdSecurity,
+        symbol: 'SPY',
+        currency: 'USD',
+      }),
+    );
+}
+
+export const valuationInputArbitrary = createValuationInputArbitrary((value) =>
+  createSeriesArbitrary(value, 40),
+);
+
+export const gaplessValuationInputArbitrary = createValuationInputArbitrary(
+  createGaplessSeriesArbitrary,
+);

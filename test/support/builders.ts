@@ -1,4 +1,4 @@
-import type { MarketData, PriceHistory } from '@/domain/market-data';
+import type { CachedPriceHistory, MarketData } from '@/domain/market-data';
 import type { Plan } from '@/domain/plan';
 import type { Grandchild, Portfolio } from '@/domain/portfolio';
 import { buildShareLink } from '@/domain/share-link';
@@ -71,9 +71,19 @@ export function buildPriceHistory({
   currency = 'EUR',
   closes,
   distributions = {},
-}): PriceHistory {
+  staleSince = null,
+  lastRepairDate = null,
+}): CachedPriceHistory {
   return {
-    security: { symbol, name: SECURITY_NAMES[symbol] ?? symbol, currency, exchange: 'XETRA' },
+    security: {
+      symbol,
+      name: SECURITY_NAMES[symbol] ?? symbol,
+      currency,
+      exchange: 'XETRA',
+      instrument: 'fund',
+    },
+    staleSince,
+    lastRepairDate,
     points: Object.entries(closes).map(([date, close]) => ({ date, close })),
     distributions: Object.entries(distributions).map(([date, amountPerUnit]) => ({
       date,
@@ -89,9 +99,10 @@ export function buildMarketData(...securities): MarketData {
     const history = buildPriceHistory(security);
     marketData.priceHistories[history.security.symbol] = history;
     if (rates)
-      marketData.fxHistories[`${security.currency}EUR`] = Object.entries(rates).map(
-        ([date, rate]) => ({ date, rate }),
-      );
+      marketData.fxHistories[`${security.currency}EUR`] = {
+        points: Object.entries(rates).map(([date, rate]) => ({ date, rate })),
+        staleSince: null,
+      };
   }
   return marketData;
 }

@@ -20,47 +20,47 @@ function buildTestMarket() {
     {
       symbol: 'SPY',
       currency: 'USD',
-      closes: { '2026-03-16': 250, '2026-04-15': 200, '2026-06-09': 300 },
+      closes: { '2026-03-16': 250, '2026-04-15': 200, '2026-05-15': 300, '2026-06-09': 300 },
       distributions: { '2026-04-15': 10 },
-      rates: { '2026-03-16': 0.8, '2026-06-09': 0.9 },
+      rates: { '2026-03-16': 0.8, '2026-04-15': 0.8, '2026-05-15': 0.9, '2026-06-09': 0.9 },
     },
   );
 }
 
 const SYMBOLS_BY_ISIN = { IE00BK5BQT80: ['SPY', 'VWCE.DE'] };
 
-/** Tests may change `market`, and set `beforeAnswer` to delay or reject every request. */
+/** Tests may change `market`, and set `beforeResponse` to delay or reject every request. */
 export function createTestPriceSource() {
-  async function answerRequest(request, getAnswer) {
+  async function handleRequest(request, getResponse) {
     priceSource.requests.push(request);
-    await priceSource.beforeAnswer();
-    const answer = getAnswer(priceSource.market);
-    if (!answer) throw new PriceSourceError('not_found', `no series for ${request}`);
-    return JSON.parse(JSON.stringify(answer));
+    await priceSource.beforeResponse();
+    const response = getResponse(priceSource.market);
+    if (!response) throw new PriceSourceError('not_found', `no series for ${request}`);
+    return JSON.parse(JSON.stringify(response));
   }
 
   const priceSource = {
     market: buildTestMarket(),
     requests: [],
-    beforeAnswer: async () => {},
+    beforeResponse: async () => {},
     lookupSecurities: (query) =>
-      answerRequest(`lookup ${query}`, ({ priceHistories }) =>
+      handleRequest(`lookup ${query}`, ({ priceHistories }) =>
         (SYMBOLS_BY_ISIN[query] ?? [query]).flatMap((symbol) => priceHistories[symbol] ?? []),
       ),
     fetchPriceHistory: jest.fn((symbol) =>
-      answerRequest(symbol, ({ priceHistories }) => priceHistories[symbol]),
+      handleRequest(symbol, ({ priceHistories }) => priceHistories[symbol]),
     ),
-    fetchFxHistory: (pair) => answerRequest(pair, ({ fxHistories }) => fxHistories[pair]),
+    fetchFxHistory: (pair) => handleRequest(pair, ({ fxHistories }) => fxHistories[pair]?.points),
   };
   return priceSource;
 }
 
-export async function answerNormally() {}
+export async function resolveRequest() {}
 
-export async function refuseRequest() {
+export async function rejectWithRateLimit() {
   throw new PriceSourceError('http_error', 'status=429', 429);
 }
 
-export function neverAnswer() {
+export function stallRequest() {
   return new Promise(() => {});
 }

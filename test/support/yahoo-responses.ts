@@ -3,8 +3,10 @@ import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 type ChartOptions = {
   /** By the bar's UTC instant, such as '2026-03-02T08:00Z'. */
   closes?: Record<string, unknown>;
-  /** By the UTC instant of the ex-date's open. */
+  /** An amount or { amount, currency }, by the UTC instant of the ex-date's open. */
   dividends?: Record<string, unknown>;
+  /** New units per old unit, by the UTC instant of the split. */
+  splits?: Record<string, number>;
   meta?: Record<string, unknown>;
   /** Further columns of `indicators.quote`. */
   columns?: Record<string, unknown>;
@@ -28,6 +30,7 @@ export function buildJsonResponse(body: unknown, status = 200) {
 export function buildChartResponse({
   closes = buildDailyCloses(100, 101),
   dividends,
+  splits,
   meta,
   columns,
 }: ChartOptions = {}) {
@@ -44,17 +47,20 @@ export function buildChartResponse({
       ...meta,
     },
     timestamp: Object.keys(closes).length > 0 ? Object.keys(closes).map(toUnixSeconds) : undefined,
-    events: dividends && { dividends: buildDividendEvents(dividends) },
+    events: (dividends || splits) && {
+      dividends: buildEvents(dividends, (amount) => (amount?.currency ? amount : { amount })),
+      splits: buildEvents(splits, (numerator) => ({ numerator, denominator: 1 })),
+    },
     indicators: { quote: [{ close: Object.values(closes), ...columns }] },
   };
   return buildJsonResponse({ chart: { result: [chart], error: null } });
 }
 
-function buildDividendEvents(dividends: Record<string, unknown>) {
+function buildEvents(valuesByInstant = {}, buildFields) {
   return Object.fromEntries(
-    Object.entries(dividends).map(([instant, amount]) => {
+    Object.entries(valuesByInstant).map(([instant, value]) => {
       const date = toUnixSeconds(instant);
-      return [date, { amount, date }];
+      return [date, { ...buildFields(value), date }];
     }),
   );
 }

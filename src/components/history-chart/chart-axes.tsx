@@ -48,7 +48,7 @@ function chooseDateStyle(dayCount: number): DateStyle {
 }
 
 export function DateAxis({ geometry }: { geometry: ChartGeometry }): ReactNode {
-  const { t, formatDate } = useI18n();
+  const { formatDate } = useI18n();
   const { fontScale } = useTheme();
   const { firstDate, dayCount, plot } = geometry;
   const dateStyle = chooseDateStyle(dayCount);
@@ -69,7 +69,7 @@ export function DateAxis({ geometry }: { geometry: ChartGeometry }): ReactNode {
           <AxisLabel>{middleLabel}</AxisLabel>
         </Row>
       )}
-      <AxisLabel>{t('chart.today')}</AxisLabel>
+      <AxisLabel>{formatDate(addCalendarDays(firstDate, dayCount), dateStyle)}</AxisLabel>
     </Row>
   );
 }

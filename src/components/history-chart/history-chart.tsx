@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findPointOnOrBefore } from '@/domain/dated-points';
 import { getGainDirection } from '@/domain/gain';
 import {
   HISTORY_RANGES,
@@ -9,7 +10,7 @@ import {
   type RangeSummary,
 } from '@/domain/history-range';
 import type { IsoDate } from '@/domain/iso-date';
-import { findPointOnOrBefore } from '@/domain/quotes';
+import { isOutdated } from '@/domain/price-freshness';
 import type { HistoryPoint } from '@/domain/value-history';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { Localization } from '@/lib/i18n/localization';
@@ -27,17 +28,27 @@ import { ThemedText } from '../ui/themed-text';
 
 const MIN_RANGE_ROW_WIDTH = 210;
 
+function describePeriod(
+  { points, isSinceStart }: RangeSummary,
+  range: HistoryRange,
+  today: IsoDate,
+  { t, formatDate }: Localization,
+): string {
+  const firstDate = points[0]!.date;
+  const lastDate = points.at(-1)!.date;
+  if (isOutdated(lastDate, today))
+    return t('chart.between', { from: formatDate(firstDate), to: formatDate(lastDate) });
+  return range === 'All' || isSinceStart
+    ? t('chart.since', { month: formatDate(firstDate, 'monthYear') })
+    : t(`rangePeriod.${range}`);
+}
+
 function describeRange(
   summary: RangeSummary,
-  range: HistoryRange,
+  period: string,
   currency: string,
-  i18n: Localization,
+  { t, formatShortMoney }: Localization,
 ): string {
-  const { t, formatDate, formatShortMoney } = i18n;
-  const period =
-    range === 'All' || summary.isSinceStart
-      ? t('chart.since', { month: formatDate(summary.points[0]!.date, 'monthYear') })
-      : t(`rangePeriod.${range}`);
   const paidInSentence = t(summary.paidInCents > 0 ? 'chart.paidIn' : 'chart.nothingPaidIn', {
     period,
     amount: formatShortMoney(summary.paidInCents, currency),
@@ -61,10 +72,15 @@ export function HistoryChart({
   const fitsInOneRow = useLayout().cardContentWidth / useTheme().fontScale >= MIN_RANGE_ROW_WIDTH;
   const [range, setRange] = useState<HistoryRange>('All');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
-  const summary = useMemo(() => summarizeRange(history, range, today), [history, range, today]);
+  const summary = useMemo(() => summarizeRange(history, range), [history, range]);
   const selectedPoint =
     selectedDate === null ? undefined : findPointOnOrBefore(summary.points, selectedDate);
-  const sentence = describeRange(summary, range, currency, i18n);
+  const sentence = describeRange(
+    summary,
+    describePeriod(summary, range, today, i18n),
+    currency,
+    i18n,
+  );
 
   function selectRange(newRange: HistoryRange): void {
     setRange(newRange);

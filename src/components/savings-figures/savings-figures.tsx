@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { listPlans, type Grandchild, type Portfolio } from '@/domain/portfolio';
+import { hasUncountedAmounts } from '@/domain/valuation';
 import type { PriceStatus } from '@/store/use-price-status';
 import { useValuation, useValueHistory } from '@/store/valuation-hooks';
 
@@ -33,13 +34,17 @@ export function SavingsFigures({
   if (valuation.purchases.length > 0) {
     return (
       <>
-        <SummaryCard totals={valuation} currency={portfolio.currency} />
+        <SummaryCard
+          valuation={valuation}
+          currency={portfolio.currency}
+          isRefreshing={priceStatus.isRefreshing}
+        />
         {notes}
         <HistoryChart history={history} currency={portfolio.currency} />
       </>
     );
   }
-  if (valuation.unpricedAmounts.length === 0) {
+  if (!hasUncountedAmounts(valuation)) {
     const plans = grandchild?.plans ?? listPlans(portfolio.grandchildren);
     return (
       <NoPurchasesCard portfolio={portfolio} plans={plans} pendingCount={valuation.pendingCount} />

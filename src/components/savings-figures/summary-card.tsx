@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { Totals } from '@/domain/valuation';
+import type { Valuation } from '@/domain/valuation';
 import { describeGain } from '@/lib/gain-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { tones, type ColorName } from '@/theme/colors';
@@ -15,6 +15,7 @@ import { Card, Divider } from '../ui/card';
 import { FittedText } from '../ui/fitted-text';
 import { Column, Row } from '../ui/flex';
 import { ThemedText } from '../ui/themed-text';
+import { useDatedValueLabel } from '../use-value-label';
 
 type MetricProps = {
   label: string;
@@ -48,13 +49,16 @@ function Metric({
   );
 }
 
-export function SummaryCard({ totals, currency }: { totals: Totals; currency: string }): ReactNode {
+type SummaryCardProps = { valuation: Valuation; currency: string; isRefreshing: boolean };
+
+export function SummaryCard({ valuation, currency, isRefreshing }: SummaryCardProps): ReactNode {
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
   const { colors, fontScale } = useTheme();
   const { cardContentWidth, isNarrow } = useLayout();
-  const gain = describeGain(totals, currency, i18n);
-  const paidInFigure = formatMoney(totals.paidInCents, currency);
+  const valueLabel = useDatedValueLabel(valuation) ?? t('summary.currentValue');
+  const gain = describeGain(valuation, currency, i18n);
+  const paidInFigure = formatMoney(valuation.paidInCents, currency);
   const gainFigure = `${gain.arrow} ${gain.amount}`;
 
   const paidInWidth = Math.max(
@@ -69,8 +73,8 @@ export function SummaryCard({ totals, currency }: { totals: Totals; currency: st
     <Card style={styles.card}>
       <Column gap="sm">
         <Metric
-          label={t('summary.currentValue')}
-          figure={formatMoney(totals.valueCents, currency)}
+          label={valueLabel}
+          figure={formatMoney(valuation.valueCents, currency)}
           variant="display"
         />
         <View aria-hidden>
@@ -94,6 +98,14 @@ export function SummaryCard({ totals, currency }: { totals: Totals; currency: st
           spokenLabel={gain.sentence}
         />
       </Metrics>
+      {isRefreshing && (
+        <ActivityIndicator
+          accessible
+          aria-label={t('prices.loading')}
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
     </Card>
   );
 }
@@ -101,5 +113,6 @@ export function SummaryCard({ totals, currency }: { totals: Totals; currency: st
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   metric: { flexGrow: 1 },
+  spinner: { position: 'absolute', top: spacing.md, right: spacing.md },
   separator: { width: 1 },
 });

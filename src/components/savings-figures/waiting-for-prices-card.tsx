@@ -9,7 +9,7 @@ import { StatusPanel } from '../ui/status-panel';
 
 export function WaitingForPricesCard({ priceStatus }: { priceStatus: PriceStatus }): ReactNode {
   const { t } = useI18n();
-  const isOffline = priceStatus.problem === 'offline';
+  const isOffline = priceStatus.errorCode === 'offline';
   return (
     <Card>
       <StatusPanel
@@ -17,14 +17,12 @@ export function WaitingForPricesCard({ priceStatus }: { priceStatus: PriceStatus
         title={t('prices.waitingTitle')}
         message={t(isOffline ? 'prices.waitingOffline' : 'prices.waitingFailed')}
       >
-        {priceStatus.problem === 'refresh_failed' && (
-          <Button
-            label={t('common.tryAgain')}
-            icon="refresh"
-            variant="primary"
-            onPress={priceStatus.retryRefresh}
-          />
-        )}
+        <Button
+          label={t('common.tryAgain')}
+          icon="refresh"
+          variant="primary"
+          onPress={priceStatus.retryRefresh}
+        />
       </StatusPanel>
     </Card>
   );

@@ -9,13 +9,14 @@ import { Column, Row } from './flex';
 import { Icon, type IconName } from './icon';
 import { ThemedText } from './themed-text';
 
-type NoticeProps = {
+export type NoticeProps = {
   title?: string;
   message: string;
   /** Further lines below the message. Empty entries are skipped. */
-  details?: (string | undefined)[];
+  details?: (string | undefined | false)[];
   tone?: Tone;
   icon?: IconName;
+  testID?: string;
   /** Buttons for the next step. */
   children?: ReactNode;
 };
@@ -26,13 +27,18 @@ export function Notice({
   details = [],
   tone = 'accent',
   icon,
+  testID,
   children,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { content, container } = tones[tone];
   const defaultIcon = tone === 'warning' ? 'alert-outline' : 'information-outline';
   return (
-    <Column gap="md" style={[styles.notice, { backgroundColor: colors[container] }]}>
+    <Column
+      testID={testID}
+      gap="md"
+      style={[styles.notice, { backgroundColor: colors[container] }]}
+    >
       <Row gap="md" align="flex-start">
         <Icon name={icon ?? defaultIcon} color={content} />
         <Column isFlexible>

@@ -26,7 +26,8 @@ function GrandchildDetail({
 }): ReactNode {
   const { t, formatDate } = useI18n();
   const priceStatus = usePriceStatus([portfolio]);
-  const { firstPurchaseDate } = useValuation(portfolio, grandchild);
+  const valuation = useValuation(portfolio, grandchild);
+  const { firstPurchaseDate } = valuation;
   const showsPlans = useHasPainted() && grandchild.plans.length > 0;
   return (
     <Page header={<BackButton />}>
@@ -59,7 +60,7 @@ function GrandchildDetail({
         </>
       )}
       <Spacer />
-      <PriceFooter priceStatus={priceStatus} />
+      <PriceFooter valuation={valuation} priceStatus={priceStatus} />
     </Page>
   );
 }

@@ -1,12 +1,12 @@
 import { compareDates } from '@/domain/iso-date';
 import type { Purchase } from '@/domain/purchases';
-import type { Holding, UnpricedAmount, Valuation } from '@/domain/valuation';
+import type { Holding, SecurityAmount, Valuation } from '@/domain/valuation';
 
 const RECENT_PURCHASE_COUNT = 20;
 
 type RowContent =
   | { type: 'holding'; holding: Holding }
-  | { type: 'unpriced'; unpricedAmount: UnpricedAmount }
+  | { type: 'unpriced'; unpricedAmount: SecurityAmount }
   | { type: 'purchase'; purchase: Purchase };
 
 export type GroupPosition = { isFirst: boolean; isLast: boolean };

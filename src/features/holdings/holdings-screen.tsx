@@ -40,7 +40,6 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
             portfolio={portfolio}
             holding={item.holding}
             totalValueCents={valuation.valueCents}
-            isStale={priceStatus.staleSymbols.includes(item.holding.symbol)}
           />
         )}
         {item.type === 'unpriced' && (
@@ -73,7 +72,7 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
             pendingCount={valuation.pendingCount}
           />
         }
-        ListFooterComponent={<PriceFooter priceStatus={priceStatus} />}
+        ListFooterComponent={<PriceFooter valuation={valuation} priceStatus={priceStatus} />}
         ListFooterComponentStyle={styles.footer}
       />
     </PageFrame>

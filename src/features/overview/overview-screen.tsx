@@ -18,6 +18,7 @@ import { getHoldingsRoute, getPortfolioEditorRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 import { useLockState } from '@/store/store-hooks';
 import { usePriceStatus } from '@/store/use-price-status';
+import { useValuation } from '@/store/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 
 import { GrandchildList } from './components/grandchild-list';
@@ -28,6 +29,7 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
   const { openRoute } = useNavigator();
   const { isInSplitView } = useLayout();
   const priceStatus = usePriceStatus([portfolio]);
+  const valuation = useValuation(portfolio);
   const { id, origin, lastShare } = portfolio;
   const access = getEditAccess(origin, useLockState());
   const openEditor = (): void => openRoute(getPortfolioEditorRoute(id));
@@ -58,7 +60,7 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
         </GroupedList>
       )}
       <Spacer />
-      <PriceFooter priceStatus={priceStatus} note={sentNote} />
+      <PriceFooter valuation={valuation} priceStatus={priceStatus} note={sentNote} />
       {access === 'needs_pin' && (
         <Button
           label={t('common.edit')}

@@ -2,7 +2,7 @@ import type { IsoDate } from '@/domain/iso-date';
 import { getEarliestStartDate } from '@/domain/market-data';
 import { noteSchema, type Plan } from '@/domain/plan';
 import { correctPlan, needsEffectiveDate, type PlanEdit } from '@/domain/plan-edits';
-import { isTooEarlyToPrice } from '@/domain/purchases';
+import { isTooEarlyToPrice } from '@/domain/quotes';
 import type { Result } from '@/domain/result';
 import { getCurrentAmount } from '@/domain/schedule';
 import { normalizeText } from '@/domain/text';

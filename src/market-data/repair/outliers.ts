@@ -1,18 +1,43 @@
+import { isGap } from '@/domain/dated-points';
 import type { PricePoint } from '@/domain/market-data';
 
-export const PRICE_OUTLIER_FACTOR = 1.25;
-export const FX_OUTLIER_FACTOR = 1.08;
+import { MIN_GAP_SHIFT_FACTOR } from './level-shifts';
+import { getMoveFactor, keepEntries, type PriceSeries, type RepairContext } from './price-series';
 
-/** Removes each close that is above both adjacent closes, or below both, by `factor` or more. */
-export function removeOutliers(points: PricePoint[], factor: number): PricePoint[] {
-  const keptPoints: PricePoint[] = [];
-  points.forEach((point, index) => {
-    // The first and the last close are compared with themselves, so they are always kept.
-    const previousClose = (keptPoints.at(-1) ?? point).close;
-    const nextClose = (points[index + 1] ?? point).close;
-    const isAboveBoth = point.close >= Math.max(previousClose, nextClose) * factor;
-    const isBelowBoth = point.close * factor <= Math.min(previousClose, nextClose);
-    if (!isAboveBoth && !isBelowBoth) keptPoints.push(point);
+const OUTLIER_FACTORS = { fund: 1.25, share: 1.25, currency: 1.08 };
+
+function isOutlier(
+  previous: PricePoint,
+  point: PricePoint,
+  next: PricePoint,
+  factor: number,
+): boolean {
+  const { close } = point;
+  const isAboveBoth = close >= previous.close * factor && close >= next.close * factor;
+  const isBelowBoth = close * factor <= previous.close && close * factor <= next.close;
+  return (isAboveBoth || isBelowBoth) && !(isGap(previous, point) && isGap(point, next));
+}
+
+/** Removes each close that is above both adjacent closes, or below both, by the outlier factor. */
+export function removeOutliers(series: PriceSeries, { instrument }: RepairContext): PriceSeries {
+  const factor = OUTLIER_FACTORS[instrument];
+  const points: PricePoint[] = [];
+  series.points.forEach((point, index) => {
+    const previous = points[points.length - 1];
+    const next = series.points[index + 1];
+    if (!previous || !next || !isOutlier(previous, point, next, factor)) points.push(point);
   });
-  return keptPoints;
+  return keepEntries(series, { points });
+}
+
+/** Removes a latest close that moves by the outlier factor: only the next close can confirm it. */
+export function withholdUnconfirmedClose(
+  series: PriceSeries,
+  { instrument }: RepairContext,
+): PriceSeries {
+  const [previous, latest] = series.points.slice(-2);
+  if (!previous || !latest) return series;
+  const maxFactor = isGap(previous, latest) ? MIN_GAP_SHIFT_FACTOR : OUTLIER_FACTORS[instrument];
+  if (getMoveFactor(previous.close, latest.close) < maxFactor) return series;
+  return { ...series, points: series.points.slice(0, -1) };
 }

@@ -5,6 +5,7 @@ import { addCalendarDays, type IsoDate } from '@/domain/iso-date';
 import { isKnownQuoteUnit } from './quote-units';
 import type { YahooRequest } from './request';
 
+const optionalNumberSchema = z.number().optional().catch(undefined);
 const optionalTextSchema = z.string().optional().catch(undefined);
 
 /** The elements are checked where they are read: zod is too slow for 2,500 of them without a JIT. */
@@ -14,7 +15,9 @@ const metaSchema = z.object({
   currency: z.string().refine(isKnownQuoteUnit).nullish(),
   dataGranularity: z.literal('1d'),
   gmtoffset: z.number(),
-  regularMarketTime: z.number().optional().catch(undefined),
+  instrumentType: optionalTextSchema,
+  regularMarketPrice: optionalNumberSchema,
+  regularMarketTime: optionalNumberSchema,
   currentTradingPeriod: z
     .object({ regular: z.object({ start: z.number(), end: z.number() }) })
     .optional()
@@ -25,14 +28,38 @@ const metaSchema = z.object({
   exchangeName: optionalTextSchema,
 });
 
-const dividendSchema = z.object({ date: z.number(), amount: z.number().positive() });
+const dividendSchema = z.object({
+  date: z.number(),
+  amount: z.number().positive(),
+  currency: optionalTextSchema,
+});
+
+const splitSchema = z.object({
+  date: z.number(),
+  numerator: z.number().positive(),
+  denominator: z.number().positive(),
+});
+
+/** Events are keyed by timestamp. A malformed one is skipped. */
+function createEventListSchema<Event>(
+  eventSchema: z.ZodType<Event>,
+): z.ZodType<Event[] | undefined> {
+  return z
+    .record(z.string(), eventSchema.nullable().catch(null))
+    .transform((events) => Object.values(events).filter((event) => event !== null))
+    .optional()
+    .catch(undefined);
+}
 
 const chartSchema = z.object({
   meta: metaSchema,
   timestamp: columnSchema,
   indicators: z.object({ quote: z.array(z.object({ close: columnSchema })) }).optional(),
   events: z
-    .object({ dividends: z.record(z.string(), dividendSchema.nullable().catch(null)) })
+    .object({
+      dividends: createEventListSchema(dividendSchema),
+      splits: createEventListSchema(splitSchema),
+    })
     .optional()
     .catch(undefined),
 });
@@ -53,7 +80,7 @@ export function buildChartRequest(
   const period1 = toUnixSeconds(`${from.slice(0, 4)}-01-01`);
   const period2 = toUnixSeconds(addCalendarDays(to, 1));
   // `range=10y` is a moving window, and `range=max` returns monthly bars.
-  const query = `interval=1d&period1=${period1}&period2=${period2}&events=div`;
+  const query = `interval=1d&period1=${period1}&period2=${period2}&events=div,splits`;
   return {
     path: `/v8/finance/chart/${encodeURIComponent(symbol)}?${query}`,
     bodySchema: chartResponseSchema,

@@ -1,74 +1,77 @@
-import { compareDates, type IsoDate } from '@/domain/iso-date';
+import { sortByDate, type DatedPoint } from '@/domain/dated-points';
+import type { IsoDate } from '@/domain/iso-date';
 import type { Distribution, PricePoint } from '@/domain/market-data';
 
 import type { YahooChart } from './chart-request';
 import { getExchangeDate, getOpenTradingDate } from './exchange-dates';
-import { convertToMajorUnits, type QuotedSeries } from './quote-units';
-import { removeOutliers } from '../repair/outliers';
+import { parseQuoteUnit, type QuoteUnit } from './quote-units';
+import { roundPrice, type PriceSeries, type Split } from '../repair/price-series';
 
 /** A listing without history still returns its current quote as one row. */
 const MIN_POINT_COUNT = 2;
-/** Closes are 32-bit floats, so 171.9 arrives as 171.89999389648438. */
-const SIGNIFICANT_DIGITS = 7;
 
-export type SeriesOptions = { from: IsoDate; to: IsoDate; outlierFactor: number };
+export type DateRange = { from: IsoDate; to: IsoDate };
 
-/** Returns the final closes and the distributions in major units, or null without any history. */
+/** The final closes and the distributions in major units, before any repair. */
+export type QuotedSeries = { series: PriceSeries; splits: Split[]; quoteUnit: QuoteUnit };
+
+/** Returns null when `chart` has no history in the range. */
 export function readSeries(
   chart: YahooChart,
-  { from, to, outlierFactor }: SeriesOptions,
+  { from, to }: DateRange,
   now: Date,
 ): QuotedSeries | null {
-  const quotedPoints = readPoints(chart);
-  if (!chart.meta.currency || quotedPoints.length < MIN_POINT_COUNT) return null;
-
-  const series = convertToMajorUnits({
-    currency: chart.meta.currency,
-    points: quotedPoints,
-    distributions: readDistributions(chart),
-  });
+  if (!chart.meta.currency) return null;
+  const quoteUnit = parseQuoteUnit(chart.meta.currency);
   const openTradingDate = getOpenTradingDate(chart.meta, now);
-  const isIncluded = ({ date }: { date: IsoDate }): boolean =>
+  const isIncluded = ({ date }: DatedPoint): boolean =>
     date >= from && date <= to && date !== openTradingDate;
 
-  const points = removeOutliers(series.points, outlierFactor)
-    .filter(isIncluded)
-    .map(({ date, close }) => ({ date, close: roundPrice(close) }));
-  const distributions = series.distributions
-    .filter(isIncluded)
-    .map(({ date, amountPerUnit }) => ({ date, amountPerUnit: roundPrice(amountPerUnit) }));
-  return points.length === 0 ? null : { currency: series.currency, points, distributions };
+  const allPoints = readPoints(chart, quoteUnit);
+  const points = allPoints.filter(isIncluded);
+  if (allPoints.length < MIN_POINT_COUNT || points.length === 0) return null;
+  const distributions = readDistributions(chart, quoteUnit).filter(isIncluded);
+  return { series: { points, distributions }, splits: readSplits(chart), quoteUnit };
 }
 
-function readPoints({ meta, timestamp: timestamps, indicators }: YahooChart): PricePoint[] {
+function readPoints(
+  { meta, timestamp: timestamps, indicators }: YahooChart,
+  { divisor }: QuoteUnit,
+): PricePoint[] {
+  const latestTradeDate = getExchangeDate(meta.regularMarketTime, meta);
   // The last date can appear twice; the later row replaces the earlier one.
-  const closesByDate = new Map<IsoDate, number>();
-  indicators?.quote[0]?.close?.forEach((close, index) => {
+  const pointsByDate = new Map<IsoDate, PricePoint>();
+  indicators?.quote[0]?.close?.forEach((rowClose, index) => {
     const date = getExchangeDate(timestamps?.[index], meta);
-    if (date && isValidClose(close)) closesByDate.set(date, close);
+    // The latest close can be null until the next trading period opens.
+    const close = rowClose ?? (date === latestTradeDate ? meta.regularMarketPrice : null);
+    if (date && isValidClose(close))
+      pointsByDate.set(date, { date, close: roundPrice(close / divisor) });
   });
-  return sortByDate(Array.from(closesByDate, ([date, close]) => ({ date, close })));
+  return sortByDate([...pointsByDate.values()]);
 }
 
-function readDistributions({ meta, events }: YahooChart): Distribution[] {
-  const amountsByDate = new Map<IsoDate, number>();
-  for (const dividend of Object.values(events?.dividends ?? {})) {
-    const date = getExchangeDate(dividend?.date, meta);
-    if (dividend && date) amountsByDate.set(date, (amountsByDate.get(date) ?? 0) + dividend.amount);
-  }
+/** A dividend in another currency than the listing's is left out, because its rate is unknown. */
+function readDistributions({ meta, events }: YahooChart, quoteUnit: QuoteUnit): Distribution[] {
   return sortByDate(
-    Array.from(amountsByDate, ([date, amountPerUnit]) => ({ date, amountPerUnit })),
+    (events?.dividends ?? []).flatMap((dividend) => {
+      const date = getExchangeDate(dividend.date, meta);
+      const { currency, divisor } = dividend.currency
+        ? parseQuoteUnit(dividend.currency)
+        : quoteUnit;
+      if (!date || currency !== quoteUnit.currency) return [];
+      return { date, amountPerUnit: roundPrice(dividend.amount / divisor) };
+    }),
   );
+}
+
+function readSplits({ meta, events }: YahooChart): Split[] {
+  return (events?.splits ?? []).flatMap((split) => {
+    const date = getExchangeDate(split.date, meta);
+    return date ? { date, ratio: split.numerator / split.denominator } : [];
+  });
 }
 
 function isValidClose(close: unknown): close is number {
   return typeof close === 'number' && Number.isFinite(close) && close > 0;
-}
-
-function sortByDate<Entry extends { date: IsoDate }>(entries: Entry[]): Entry[] {
-  return entries.sort((left, right) => compareDates(left.date, right.date));
-}
-
-function roundPrice(price: number): number {
-  return Number(price.toPrecision(SIGNIFICANT_DIGITS));
 }

@@ -3,22 +3,24 @@ import { getHistoryStartDate, type FxPoint, type PriceHistory } from '@/domain/m
 import { normalizeSecurityQuery, SYMBOL_PATTERN } from '@/domain/security-identifiers';
 
 import { PriceSourceError, type PriceSource } from '../price-source';
-import { buildChartRequest } from './chart-request';
+import { buildChartRequest, type YahooChartMeta } from './chart-request';
 import { buildSecurity } from './chart-security';
-import { readSeries, type SeriesOptions } from './chart-series';
+import { readSeries, type DateRange, type QuotedSeries } from './chart-series';
 import { sendRequest } from './request';
 import { buildSearchRequest, selectCandidateSymbols } from './search-request';
-import { FX_OUTLIER_FACTOR, PRICE_OUTLIER_FACTOR } from '../repair/outliers';
+import { toFxPoints } from '../repair/merge-history';
+import { findLastRepairDate, repairSeries } from '../repair/repair-series';
 
 export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
-  async function fetchHistory(symbol: string, options: SeriesOptions): Promise<PriceHistory> {
-    const { from, to } = options;
+  async function fetchSeries(
+    symbol: string,
+    { from, to }: DateRange,
+  ): Promise<QuotedSeries & { meta: YahooChartMeta }> {
     const chart = await sendRequest(fetchUrl, buildChartRequest(symbol, from, to));
-    const series = readSeries(chart, options, new Date());
-    if (!series)
+    const quotedSeries = readSeries(chart, { from, to }, new Date());
+    if (!quotedSeries)
       throw new PriceSourceError('no_history', `${symbol} has no closes in ${from}..${to}`);
-    const { currency, points, distributions } = series;
-    return { security: buildSecurity(symbol, currency, chart.meta), points, distributions };
+    return { ...quotedSeries, meta: chart.meta };
   }
 
   async function fetchPriceHistory(
@@ -32,12 +34,16 @@ export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
         `symbol must match ${SYMBOL_PATTERN}, received ${symbol}`,
       );
     }
-    return fetchHistory(symbol, { from, to, outlierFactor: PRICE_OUTLIER_FACTOR });
+    const { series, splits, quoteUnit, meta } = await fetchSeries(symbol, { from, to });
+    const security = buildSecurity(symbol, quoteUnit.currency, meta);
+    const { instrument } = security;
+    const repaired = repairSeries(series, { instrument, splits, minorUnit: quoteUnit.minorUnit });
+    return { security, ...repaired, lastRepairDate: findLastRepairDate(series, repaired) };
   }
 
   async function fetchFxHistory(pair: string, from: IsoDate, to: IsoDate): Promise<FxPoint[]> {
-    const history = await fetchHistory(`${pair}=X`, { from, to, outlierFactor: FX_OUTLIER_FACTOR });
-    return history.points.map(({ date, close }) => ({ date, rate: close }));
+    const { series } = await fetchSeries(`${pair}=X`, { from, to });
+    return toFxPoints(repairSeries(series, { instrument: 'currency' }).points);
   }
 
   async function lookupSecurities(isinOrTicker: string): Promise<PriceHistory[]> {

@@ -15,7 +15,7 @@ import {
 } from '../../support/app-driver';
 import { buildPortfolio } from '../../support/builders';
 import { createDevice, readStoredPlans } from '../../support/test-device';
-import { neverAnswer, refuseRequest } from '../../support/test-market';
+import { stallRequest, rejectWithRateLimit } from '../../support/test-market';
 
 const NEW_PLAN_URL = '/edit/family/plan?grandchildId=emma';
 
@@ -65,11 +65,11 @@ describe('the lookup', () => {
   });
 
   it.each([
-    ['slow', neverAnswer, 'Searching…'],
-    ['refusing', refuseRequest, 'The search did not get through'],
-  ])('reports a %s provider', async (_name, beforeAnswer, expectedText) => {
+    ['slow', stallRequest, 'Searching…'],
+    ['refusing', rejectWithRateLimit, 'The price service is busy'],
+  ])('reports a %s provider', async (_name, beforeResponse, expectedText) => {
     const device = await openNewPlan();
-    device.priceSource.beforeAnswer = beforeAnswer;
+    device.priceSource.beforeResponse = beforeResponse;
 
     await searchFund('VWCE.DE');
 
@@ -78,7 +78,7 @@ describe('the lookup', () => {
 
   it('ignores the answer to a query that was replaced meanwhile', async () => {
     const device = await openNewPlan();
-    device.priceSource.beforeAnswer = () => new Promise((resolve) => setTimeout(resolve, 1000));
+    device.priceSource.beforeResponse = () => new Promise((resolve) => setTimeout(resolve, 1000));
     await searchFund('SPY');
     await typeText('ISIN or ticker', 'VW');
 
@@ -127,10 +127,12 @@ describe('validation', () => {
 it('previews the result before saving', async () => {
   await fillValidPlan();
 
-  await pickDate('Start date', '2026-04-01');
+  await press('Day of month: 1');
+  await press('15');
+  await pickDate('Start date', '2026-03-10');
 
   expect(screen.getByText('3 purchases so far.')).toBeOnTheScreen();
-  expect(screen.getByText('€300.00 paid in, worth €370.00 today.')).toBeOnTheScreen();
+  expect(screen.getByText('€300.00 paid in, worth €510.00.')).toBeOnTheScreen();
 });
 
 it('stores interval, occasion and reinvestment from "More options"', async () => {

@@ -2,6 +2,7 @@ import {
   buildDailyCloses,
   fetchClosesFromChart,
   fetchHistoryFromChart,
+  toUnixSeconds,
 } from '../../support/yahoo-responses';
 
 it.each([null, 0, -1, 'Infinity'])(
@@ -47,17 +48,31 @@ it.each([
   await expect(fetchHistoryFromChart(chart)).rejects.toMatchObject({ code: 'no_history' });
 });
 
-describe('outliers', () => {
+it('takes regularMarketPrice for a null close on the date of the latest trade', async () => {
+  const meta = { regularMarketPrice: 102, regularMarketTime: toUnixSeconds('2026-03-04T16:30Z') };
+
+  expect(await fetchClosesFromChart({ closes: buildDailyCloses(100, null, null), meta })).toEqual([
+    100, 102,
+  ]);
+});
+
+describe('a lasting fall by a factor of ten', () => {
+  const closes = buildDailyCloses(100, 101, 10.2, 10.3);
+  const share = { instrumentType: 'EQUITY', longName: 'Example Inc.' };
+
   it.each([
-    ['drops a close far above both adjacent closes', [95, 128, 97], [95, 97]],
-    ['drops a close far below both adjacent closes', [95, 70, 97], [95, 97]],
-    ['keeps the close between two outliers', [95, 128, 96, 129, 97], [95, 96, 97]],
-    ['keeps a one-day move below the factor 1.25', [100, 124, 100], [100, 124, 100]],
-    ['keeps a lasting fall', [100, 60, 61], [100, 60, 61]],
-    ['keeps a jump in the last close', [100, 101, 140], [100, 101, 140]],
-  ])('%s', async (_, closes, expectedCloses) => {
-    expect(await fetchClosesFromChart({ closes: buildDailyCloses(...closes) })).toEqual(
-      expectedCloses,
-    );
+    ['in a fund', { meta: { instrumentType: 'MUTUALFUND', longName: 'Example' } }],
+    ['in an ETF that is listed as EQUITY', { meta: { instrumentType: 'EQUITY' } }],
+    ['in a share with a split event', { meta: share, splits: { '2026-03-04T08:00Z': 10 } }],
+  ])('is repaired %s', async (_name, chart) => {
+    expect(await fetchClosesFromChart({ closes, ...chart })).toEqual([10, 10.1, 10.2, 10.3]);
+  });
+
+  it('is kept in a share without a split event', async () => {
+    expect(await fetchClosesFromChart({ closes, meta: share })).toEqual([100, 101, 10.2, 10.3]);
+  });
+
+  it('sets lastRepairDate to the last rescaled close', async () => {
+    expect((await fetchHistoryFromChart({ closes })).lastRepairDate).toBe('2026-03-03');
   });
 });

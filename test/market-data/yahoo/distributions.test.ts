@@ -28,12 +28,15 @@ it('rescales each dividend like the close of its date', async () => {
   ]);
 });
 
-it('adds up dividends with the same date', async () => {
+it('keeps different dividends with the same date', async () => {
   const { distributions } = await fetchHistoryFromChart({
     dividends: { '2026-03-03T08:00Z': 0.1, '2026-03-03T09:00Z': 0.2 },
   });
 
-  expect(distributions).toEqual([{ date: '2026-03-03', amountPerUnit: 0.3 }]);
+  expect(distributions).toEqual([
+    { date: '2026-03-03', amountPerUnit: 0.1 },
+    { date: '2026-03-03', amountPerUnit: 0.2 },
+  ]);
 });
 
 it.each([null, 0, 'Infinity'])('skips a dividend with the amount %p', async (amount) => {
@@ -42,4 +45,16 @@ it.each([null, 0, 'Infinity'])('skips a dividend with the amount %p', async (amo
   });
 
   expect(distributions).toEqual([{ date: '2026-03-03', amountPerUnit: 0.5 }]);
+});
+
+it.each([
+  ['reads a dividend in pounds as pounds', 'GBP', [{ date: '2026-03-03', amountPerUnit: 0.02 }]],
+  ['leaves out a dividend in another currency', 'USD', []],
+])('%s in a listing in pence', async (_name, currency, expectedDistributions) => {
+  const { distributions } = await fetchHistoryFromChart({
+    dividends: { '2026-03-03T08:00Z': { amount: 0.02, currency } },
+    meta: { currency: 'GBp' },
+  });
+
+  expect(distributions).toEqual(expectedDistributions);
 });

@@ -20,7 +20,7 @@ describe('chart request', () => {
     await requestHistory(fetchUrl, 'M&M.NS');
 
     expect(fetchUrl.mock.calls[0]?.[0]).toBe(
-      'https://query1.finance.yahoo.com/v8/finance/chart/M%26M.NS?interval=1d&period1=1451606400&period2=1775001600&events=div',
+      'https://query1.finance.yahoo.com/v8/finance/chart/M%26M.NS?interval=1d&period1=1451606400&period2=1775001600&events=div,splits',
     );
   });
 

@@ -8,6 +8,7 @@ it('describes the security under the requested symbol', async () => {
     name: 'Vanguard FTSE All-World UCITS ETF',
     currency: 'EUR',
     exchange: 'XETRA',
+    instrument: 'fund',
   });
 });
 

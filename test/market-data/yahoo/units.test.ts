@@ -22,22 +22,27 @@ it.each([
 });
 
 it.each([
-  ['rescales pounds that precede pence', 'GBp', [9.5, 9.6, 970, 980]],
-  ['rescales pence that precede pounds', 'GBP', [950, 960, 9.7, 9.8]],
-  ['rescales pounds in the middle of pence', 'GBp', [950, 9.6, 9.7, 980]],
+  ['rescales pounds that precede pence', 'GBp', [9.5, 9.6, 970, 980, 990]],
+  ['rescales pence that precede pounds', 'GBP', [950, 960, 9.7, 9.8, 9.9]],
+  ['rescales pounds in the middle of pence', 'GBp', [950, 9.6, 9.7, 980, 990]],
+  [
+    'rescales the latest closes when they are pounds labelled as pence',
+    'GBp',
+    [950, 960, 9.7, 9.8, 9.9],
+  ],
 ])('%s', async (_, currency, quotedCloses) => {
   const closes = await fetchClosesFromChart({
     closes: buildDailyCloses(...quotedCloses),
     meta: { currency },
   });
 
-  expect(closes).toEqual([9.5, 9.6, 9.7, 9.8]);
+  expect(closes).toEqual([9.5, 9.6, 9.7, 9.8, 9.9]);
 });
 
-it('does not rescale a currency that is never quoted in minor units', async () => {
+it('does not rescale a share in a currency that is never quoted in minor units', async () => {
   const closes = await fetchClosesFromChart({
     closes: buildDailyCloses(950, 9.6, 9.7),
-    meta: { currency: 'USD' },
+    meta: { currency: 'USD', longName: 'Example Inc.' },
   });
 
   expect(closes).toEqual([950, 9.6, 9.7]);

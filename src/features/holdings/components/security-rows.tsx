@@ -8,8 +8,10 @@ import { Column, WrappingRow } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { ThemedText } from '@/components/ui/themed-text';
 import { getSecurityName, type Portfolio } from '@/domain/portfolio';
-import type { Holding, UnpricedAmount } from '@/domain/valuation';
+import { isOutdated } from '@/domain/price-freshness';
+import type { Holding, SecurityAmount } from '@/domain/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useToday } from '@/store/store-hooks';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
@@ -25,17 +27,12 @@ type HoldingRowProps = {
   portfolio: Portfolio;
   holding: Holding;
   totalValueCents: number;
-  isStale: boolean;
 };
 
-export function HoldingRow({
-  portfolio,
-  holding,
-  totalValueCents,
-  isStale,
-}: HoldingRowProps): ReactNode {
+export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowProps): ReactNode {
   const { t, formatDate, formatMoney, formatShare, formatUnits } = useI18n();
   const { colors } = useTheme();
+  const today = useToday();
   const { currency } = portfolio;
   const share = totalValueCents === 0 ? 0 : holding.valueCents / totalValueCents;
   return (
@@ -67,11 +64,19 @@ export function HoldingRow({
             <Detail>{t('holdings.paidOutDetail')}</Detail>
           </Column>
         )}
-        {isStale && (
+        {holding.estimatedCents > 0 && (
+          <Detail>
+            {t('holdings.estimated', { amount: formatMoney(holding.estimatedCents, currency) })}
+          </Detail>
+        )}
+        {holding.isRepaired && <Detail>{t('holdings.repaired')}</Detail>}
+        {(holding.isStale || isOutdated(holding.priceDate, today)) && (
           <Badge
             tone="warning"
             icon="alert-outline"
-            label={t('prices.noneSince', { date: formatDate(holding.latestCloseDate) })}
+            label={t(holding.isStale ? 'prices.noneSince' : 'summary.valueOn', {
+              date: formatDate(holding.priceDate),
+            })}
           />
         )}
       </Column>
@@ -81,7 +86,7 @@ export function HoldingRow({
 
 type UnpricedRowProps = {
   portfolio: Portfolio;
-  unpricedAmount: UnpricedAmount;
+  unpricedAmount: SecurityAmount;
   isLoading: boolean;
 };
 

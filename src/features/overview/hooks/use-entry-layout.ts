@@ -1,5 +1,7 @@
 import type { Portfolio } from '@/domain/portfolio';
+import { isOutdated } from '@/domain/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useToday } from '@/store/store-hooks';
 import { useValuation } from '@/store/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
@@ -19,7 +21,9 @@ export function useEntryLayout(portfolio: Portfolio): EntryLayout {
   const { t, formatMoney } = useI18n();
   const { contentWidth, isStacked } = useLayout();
   const { fontScale } = useTheme();
-  const totalValue = formatMoney(useValuation(portfolio).valueCents, portfolio.currency);
+  const today = useToday();
+  const { valueCents, holdings } = useValuation(portfolio);
+  const totalValue = formatMoney(valueCents, portfolio.currency);
 
   const valueWidth = estimateTextWidth(totalValue, 'heading') * fontScale;
   const cardWidth = Math.min(
@@ -29,6 +33,9 @@ export function useEntryLayout(portfolio: Portfolio): EntryLayout {
   const rowWidth = contentWidth - ROW_FIXED_WIDTH;
   const fitsTwoCards = 2 * cardWidth + spacing.md <= contentWidth;
   if (fitsTwoCards || isStacked || valueWidth > rowWidth) return { type: 'card', cardWidth };
+
+  // The label of a dated value does not fit beside a name.
+  if (holdings.some(({ priceDate }) => isOutdated(priceDate, today))) return { type: 'stackedRow' };
 
   const nameWidths = portfolio.grandchildren.map(
     ({ name }) => estimateTextWidth(name, 'bodyStrong') * fontScale,

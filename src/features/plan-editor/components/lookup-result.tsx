@@ -80,13 +80,14 @@ export function LookupResult(props: LookupResultProps): ReactNode {
           message={t(`notFoundHint.${getIdentifierKind(state.query)}`)}
         />
       );
+    case 'busy':
     case 'unreachable':
       return (
         <Notice
           tone="warning"
-          icon="cloud-off-outline"
-          title={t('lookup.unreachable')}
-          message={t('lookup.unreachableMessage')}
+          icon={state.status === 'busy' ? 'timer-sand' : 'cloud-off-outline'}
+          title={t(`lookup.${state.status}`)}
+          message={t(`lookup.${state.status}Message`)}
         >
           <Button
             label={t('common.tryAgain')}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { usePlanTextContext } from '@/components/use-plan-text-context';
 import type { Plan } from '@/domain/plan';
-import { computeValuation } from '@/domain/valuation';
+import { computeValuation, hasUncountedAmounts } from '@/domain/valuation';
 import { describeFirstPurchase, describeNextPurchase } from '@/lib/plan-text';
 import { useIsRefreshing, useMarketData } from '@/store/store-hooks';
 
@@ -12,14 +12,16 @@ export function PlanPreview({ plans, currency }: { plans: Plan[]; currency: stri
   const { t, formatMoney } = context.i18n;
   const marketData = useMarketData();
   const isRefreshing = useIsRefreshing();
-  const { purchases, unpricedAmounts, pendingCount, paidInCents, valueCents } = computeValuation({
+  const valuation = computeValuation({
     plans,
     currency,
     marketData,
     today: context.today,
   });
 
-  if (unpricedAmounts.length > 0) {
+  const { purchases, pendingCount, paidInCents, valueCents } = valuation;
+
+  if (hasUncountedAmounts(valuation)) {
     return (
       <Notice
         title={t(isRefreshing ? 'prices.loading' : 'prices.unavailable')}

@@ -2,15 +2,16 @@ import { useRef, useState } from 'react';
 
 import type { PriceHistory } from '@/domain/market-data';
 import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security-identifiers';
+import { isConnectionError } from '@/market-data/price-source';
 import { useServices } from '@/services/services-context';
-import { useSession, useStores } from '@/store/store-hooks';
+import { useStores } from '@/store/store-hooks';
 
 import { preselectListing } from '../listing-choice';
 import type { Fund } from '../plan-draft';
 
 type LookupState =
   | { status: 'idle' }
-  | { status: 'searching' | 'not_found' | 'unreachable'; query: string }
+  | { status: 'searching' | 'not_found' | 'unreachable' | 'busy'; query: string }
   | { status: 'found'; query: string; listings: PriceHistory[] };
 
 export type FundLookup = {
@@ -31,7 +32,6 @@ export function useFundLookup(
 ): FundLookup {
   const { priceSource } = useServices();
   const { marketStore } = useStores();
-  const isOnline = useSession((session) => session.isOnline);
   const [text, setText] = useState(initialFund?.symbol ?? '');
   const [state, setState] = useState<LookupState>({ status: 'idle' });
   const activeQuery = useRef(text);
@@ -45,15 +45,18 @@ export function useFundLookup(
 
   async function runLookup(query: string): Promise<void> {
     if (query === '' || query === activeQuery.current) return;
-    if (!isOnline) return setState({ status: 'unreachable', query });
     activeQuery.current = query;
     setState({ status: 'searching', query });
 
-    const listings = await priceSource.lookupSecurities(query).catch(() => null);
+    const listings = await priceSource
+      .lookupSecurities(query)
+      .catch(
+        (error) => (isConnectionError(error) ? 'unreachable' : 'busy') as 'unreachable' | 'busy',
+      );
     if (activeQuery.current !== query) return;
-    if (!listings) {
+    if (typeof listings === 'string') {
       activeQuery.current = '';
-      return setState({ status: 'unreachable', query });
+      return setState({ status: listings, query });
     }
     const listing = preselectListing(listings, query, currency);
     setState(listing ? { status: 'found', query, listings } : { status: 'not_found', query });

@@ -5,15 +5,19 @@ import { useStore } from 'zustand';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { getPricesAsOf, isOutdated } from '@/domain/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { usePortfolios, useStores } from '@/store/store-hooks';
-import { usePriceStatus } from '@/store/use-price-status';
+import { usePortfolios, useStores, useToday } from '@/store/store-hooks';
+import { usePriceAges, usePriceStatus } from '@/store/use-price-status';
 import { useTheme } from '@/theme/theme-context';
 
 export function RefreshPricesRow(): ReactNode {
   const { t, formatDate } = useI18n();
   const { colors } = useTheme();
-  const { problem, pricesAsOf, isRefreshing, retryRefresh } = usePriceStatus(usePortfolios());
+  const portfolios = usePortfolios();
+  const { errorCode, isRefreshing, retryRefresh } = usePriceStatus(portfolios);
+  const priceAges = usePriceAges(portfolios);
+  const today = useToday();
   const progress = useStore(useStores().refreshStore, (state) => state.progress);
   const [wasRequested, setWasRequested] = useState(false);
 
@@ -24,10 +28,13 @@ export function RefreshPricesRow(): ReactNode {
         total: progress.totalCount,
       });
     if (isRefreshing) return t('prices.loading');
-    if (problem) return t(`priceProblem.${problem}`);
-    return pricesAsOf
-      ? t('settings.upToDate', { date: formatDate(pricesAsOf) })
-      : t('settings.noPricesNeeded');
+    if (errorCode) return t(`priceError.${errorCode}`);
+    const pricesAsOf = getPricesAsOf(priceAges);
+    if (!pricesAsOf) return t('settings.noPricesNeeded');
+    const hasStopped = priceAges.every((age) => age.isStale) || isOutdated(pricesAsOf, today);
+    return t(hasStopped ? 'prices.noneSince' : 'settings.upToDate', {
+      date: formatDate(pricesAsOf),
+    });
   }
 
   async function refreshPrices(): Promise<void> {
@@ -43,12 +50,12 @@ export function RefreshPricesRow(): ReactNode {
     <ListRow
       leading={
         <IconTile
-          icon={problem ? 'cloud-off-outline' : 'refresh'}
-          tone={problem ? 'warning' : 'accent'}
+          icon={errorCode ? 'cloud-off-outline' : 'refresh'}
+          tone={errorCode ? 'warning' : 'accent'}
         />
       }
       title={t('settings.refresh')}
-      details={[status, hasResult && t(problem ? 'settings.tryLater' : 'settings.oncePerDay')]}
+      details={[status, hasResult && t(errorCode ? 'settings.tryLater' : 'settings.oncePerDay')]}
       trailing={isRefreshing ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
       onPress={refreshPrices}
     />

@@ -46,6 +46,7 @@ export const de: Translations = {
     paidIn: 'Eingezahlt',
     gain: 'Gewinn',
     loss: 'Verlust',
+    valueOn: 'Wert am %{date}',
   },
   gainWord: {
     gain: 'Gewinn',
@@ -59,11 +60,11 @@ export const de: Translations = {
   },
   chart: {
     value: 'Wert',
-    today: 'Heute',
     range: 'Zeitraum',
     since: 'Seit %{month}',
     paidIn: '%{period} wurden %{amount} eingezahlt.',
     nothingPaidIn: '%{period} wurde nichts eingezahlt.',
+    between: 'Vom %{from} bis zum %{to}',
   },
   rangeLabel: {
     '1M': '1\u00A0M',
@@ -103,7 +104,8 @@ export const de: Translations = {
     loading: 'Kurse werden geladen …',
     waitingTitle: 'Kurse fehlen noch',
     waitingOffline: 'Der Wert erscheint, sobald dieses Gerät mit dem Internet verbunden ist.',
-    waitingFailed: 'Die Kurse konnten nicht geladen werden. Ihre Sparpläne sind gespeichert.',
+    waitingFailed:
+      'Die Kurse konnten nicht geladen werden. Ihre Einträge sind weiterhin gespeichert.',
     unavailable: 'Kurs nicht verfügbar',
     someMissing: 'Kurse fehlen',
     leftOut: 'In den Summen vorerst nicht enthalten:',
@@ -111,8 +113,13 @@ export const de: Translations = {
     noneSince: 'Keine Kurse seit dem %{date}',
     lastValueKept: '%{name} zählt mit dem letzten bekannten Wert.',
     disclaimer: 'Eine Übersicht, kein Depotauszug. Kurse ohne Gewähr. Keine Anlageberatung.',
+    outdated: 'Die Kurse sind nicht aktuell',
+    outdatedOffline: 'Neue Kurse kommen, sobald das Gerät wieder im Internet ist.',
+    overdue: '%{amount} wurden nach dem letzten Kurs fällig und sind noch nicht mitgezählt.',
+    estimated: 'Der Wert ist teilweise geschätzt',
+    estimatedMessage: 'Einige frühere Kurse fehlen. Sie sind geschätzt für:',
   },
-  priceProblem: {
+  priceError: {
     offline: 'Dieses Gerät hat keine Internetverbindung.',
     refresh_failed: 'Die neuesten Kurse konnten nicht geladen werden.',
   },
@@ -152,6 +159,8 @@ export const de: Translations = {
     paidOutDetail: 'Vom Fonds gezahlt, vor Steuern. Nicht in Wert und Gewinn enthalten.',
     leftOut: '%{amount} sind in den Summen vorerst nicht enthalten.',
     recentPurchases: 'Letzte Käufe',
+    estimated: 'Für %{amount} fehlen frühere Kurse. Sie sind geschätzt.',
+    repaired: 'Lindling hat einen Fehler in den Kursdaten dieses Fonds korrigiert.',
   },
   editor: {
     newTitle: 'Neues Depot',
@@ -234,7 +243,7 @@ export const de: Translations = {
       one: 'Bisher 1 Kauf.',
       other: 'Bisher %{count} Käufe.',
     },
-    previewResult: '%{paidIn} eingezahlt, heute %{value} wert.',
+    previewResult: '%{paidIn} eingezahlt, %{value} wert.',
     previewUnpriced: 'Sie können schon speichern. Die Zahlen folgen, sobald die Kurse da sind.',
     amountChanges: 'Änderungen des Betrags',
     firstAmount: '%{amount} zu Beginn',
@@ -285,6 +294,8 @@ export const de: Translations = {
     unreachable: 'Die Suche hat nicht geklappt',
     unreachableMessage:
       'Der Kursdienst war nicht erreichbar. Bitte prüfen Sie die Internetverbindung.',
+    busy: 'Der Kursdienst ist ausgelastet',
+    busyMessage: 'Bitte versuchen Sie es in ein paar Minuten noch einmal.',
   },
   notFoundHint: {
     isin: 'Prüfen Sie die ISIN oder versuchen Sie es mit dem Kürzel des Fonds, etwa VWCE.DE.',
@@ -557,6 +568,8 @@ export const de: Translations = {
       'Die Einstellungen waren nicht lesbar und wurden zurückgesetzt. Die Bearbeitungssperre ist aus.',
     settings_write_failed:
       'Eine Einstellung ließ sich nicht speichern. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
+    portfolio_read_failed:
+      'Ein gespeichertes Depot ließ sich gerade nicht lesen. Es wurde nicht gelöscht. Schließen Sie Lindling und öffnen Sie es erneut.',
   },
   errors: {
     notFoundTitle: 'Diese Seite gibt es nicht',

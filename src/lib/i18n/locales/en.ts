@@ -44,6 +44,7 @@ export const en = {
     paidIn: 'Paid in',
     gain: 'Gain',
     loss: 'Loss',
+    valueOn: 'Value on %{date}',
   },
   gainWord: {
     gain: 'gain',
@@ -57,11 +58,11 @@ export const en = {
   },
   chart: {
     value: 'Value',
-    today: 'Today',
     range: 'Period',
     since: 'Since %{month}',
     paidIn: '%{period}, %{amount} was paid in.',
     nothingPaidIn: '%{period}, nothing was paid in.',
+    between: 'From %{from} to %{to}',
   },
   rangeLabel: {
     '1M': '1M',
@@ -101,7 +102,7 @@ export const en = {
     loading: 'Loading prices…',
     waitingTitle: 'Waiting for prices',
     waitingOffline: 'The value appears as soon as this device is online.',
-    waitingFailed: 'The prices could not be loaded. Your savings plans are safe.',
+    waitingFailed: 'The prices could not be loaded. Your entries are still saved.',
     unavailable: 'Price unavailable',
     someMissing: 'Prices missing',
     leftOut: 'Left out of the totals for now:',
@@ -110,8 +111,13 @@ export const en = {
     lastValueKept: '%{name} counts at its last known value.',
     disclaimer:
       'An overview, not a bank statement. Prices carry no guarantee. Not investment advice.',
+    outdated: 'Prices are out of date',
+    outdatedOffline: 'New prices arrive as soon as this device is online again.',
+    overdue: '%{amount} fell due after the last price and is not counted yet.',
+    estimated: 'The value is partly estimated',
+    estimatedMessage: 'Some past prices are missing. They are estimated for:',
   },
-  priceProblem: {
+  priceError: {
     offline: 'This device is not connected to the internet.',
     refresh_failed: 'The latest prices could not be loaded.',
   },
@@ -151,6 +157,8 @@ export const en = {
     paidOutDetail: 'Paid by the fund, before tax. Not part of the value or the gain.',
     leftOut: '%{amount} is left out of the totals for now.',
     recentPurchases: 'Recent purchases',
+    estimated: 'Past prices are missing for %{amount}, so they are estimated.',
+    repaired: 'Lindling corrected an error in this fund’s price data.',
   },
   editor: {
     newTitle: 'New portfolio',
@@ -232,7 +240,7 @@ export const en = {
       one: '1 purchase so far.',
       other: '%{count} purchases so far.',
     },
-    previewResult: '%{paidIn} paid in, worth %{value} today.',
+    previewResult: '%{paidIn} paid in, worth %{value}.',
     previewUnpriced: 'You can save now. The figures follow when the prices arrive.',
     amountChanges: 'Changes to the amount',
     firstAmount: '%{amount} at the start',
@@ -281,6 +289,8 @@ export const en = {
     notFound: 'Security not found',
     unreachable: 'The search did not get through',
     unreachableMessage: 'The price service could not be reached. Check the internet connection.',
+    busy: 'The price service is busy',
+    busyMessage: 'Please try again in a few minutes.',
   },
   notFoundHint: {
     isin: 'Check the ISIN, or try the fund’s ticker, such as VWCE.DE.',
@@ -543,6 +553,8 @@ export const en = {
       'The settings could not be read and are back at their defaults. The edit lock is off.',
     settings_write_failed:
       'A setting could not be saved. Free some space on this device and try again.',
+    portfolio_read_failed:
+      'A saved portfolio could not be read just now. It has not been deleted. Close Lindling and open it again.',
   },
   errors: {
     notFoundTitle: 'This page does not exist',

@@ -1,0 +1,46 @@
+import { countDaysBetween, type IsoDate } from './iso-date';
+
+/** No exchange closes for longer, so a longer distance between two points is missing data. */
+const MAX_POINT_DISTANCE_DAYS = 10;
+
+export type DatedPoint = { date: IsoDate };
+
+/** Binary search in `points`, which ascend by date. */
+export function countPointsUntil(points: readonly DatedPoint[], date: IsoDate): number {
+  let low = 0;
+  let high = points.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (points[middle]!.date <= date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function countPointsBefore(points: readonly DatedPoint[], date: IsoDate): number {
+  const pointCount = countPointsUntil(points, date);
+  return points[pointCount - 1]?.date === date ? pointCount - 1 : pointCount;
+}
+
+export function findPointOnOrBefore<Point extends DatedPoint>(
+  points: readonly Point[],
+  date: IsoDate,
+): Point | undefined {
+  return points[countPointsUntil(points, date) - 1];
+}
+
+export function isGap(previous: DatedPoint, next: DatedPoint): boolean {
+  return countDaysBetween(previous.date, next.date) > MAX_POINT_DISTANCE_DAYS;
+}
+
+export function isWithinDays(left: DatedPoint, right: DatedPoint, dayCount: number): boolean {
+  return Math.abs(countDaysBetween(left.date, right.date)) <= dayCount;
+}
+
+/** Returns a copy in ascending order. Entries with the same date keep their order. */
+export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): Point[] {
+  return [...points].sort((left, right) => {
+    if (left.date === right.date) return 0;
+    return left.date < right.date ? -1 : 1;
+  });
+}

@@ -1,0 +1,65 @@
+import type { IsoDate } from '@/domain/iso-date';
+import type { Distribution, PricePoint } from '@/domain/market-data';
+
+/** Closes are 32-bit floats at the provider, so 171.9 arrives as 171.89999389648438. */
+const SIGNIFICANT_DIGITS = 7;
+
+/** What a repair rule works on. A rule that finds no fault returns its input, not a copy. */
+export type PriceSeries = { points: PricePoint[]; distributions: Distribution[] };
+
+/** `ratio` is the number of new units per old unit: 10 for a 10:1 split. */
+export type Split = { date: IsoDate; ratio: number };
+
+export type MinorUnit = {
+  countPerMajorUnit: number;
+  /** True when the provider labels the series with the minor unit. */
+  isQuoteUnit: boolean;
+};
+
+export type RepairContext = {
+  instrument: 'fund' | 'share' | 'currency';
+  splits?: Split[];
+  /** Set for a currency that the provider also quotes in a minor unit, such as pence. */
+  minorUnit?: MinorUnit;
+};
+
+/** Returns the larger of the two values divided by the smaller one. */
+export function getMoveFactor(left: number, right: number): number {
+  return left > right ? left / right : right / left;
+}
+
+/** Returns the candidate that is nearest to `value`, if it is within `maxFactor` of it. */
+export function findNearestValue(
+  candidates: number[],
+  value: number,
+  maxFactor: number,
+): number | undefined {
+  return candidates
+    .filter((candidate) => getMoveFactor(candidate, value) <= maxFactor)
+    .sort((left, right) => getMoveFactor(left, value) - getMoveFactor(right, value))[0];
+}
+
+export function roundPrice(price: number): number {
+  return Number(price.toPrecision(SIGNIFICANT_DIGITS));
+}
+
+export function scaleSeries(series: PriceSeries, getScale: (date: IsoDate) => number): PriceSeries {
+  return {
+    points: series.points.map(({ date, close }) => ({
+      date,
+      close: roundPrice(close * getScale(date)),
+    })),
+    distributions: series.distributions.map(({ date, amountPerUnit }) => ({
+      date,
+      amountPerUnit: roundPrice(amountPerUnit * getScale(date)),
+    })),
+  };
+}
+
+/** `subset` holds the entries that a rule keeps. Returns `series` itself if that is all of them. */
+export function keepEntries(series: PriceSeries, subset: Partial<PriceSeries>): PriceSeries {
+  const { points, distributions } = { ...series, ...subset };
+  const isComplete =
+    points.length === series.points.length && distributions.length === series.distributions.length;
+  return isComplete ? series : { points, distributions };
+}
