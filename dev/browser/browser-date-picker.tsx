@@ -1,4 +1,4 @@
-import { isoDateSchema } from '@/domain/iso-date';
+import { isoDateSchema } from '@/domain/util/iso-date';
 import type { DatePickerProps } from '@/services/app-services';
 import { useTheme } from '@/theme/theme-context';
 import { fontFamilies } from '@/theme/typography';

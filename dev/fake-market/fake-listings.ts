@@ -1,4 +1,4 @@
-import type { Security } from '@/domain/market-data';
+import type { Security } from '@/domain/valuation/market-data';
 
 import type { FakeSymbol } from './fake-series';
 

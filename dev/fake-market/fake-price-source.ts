@@ -1,6 +1,10 @@
-import { toIsoDate, type IsoDate } from '@/domain/iso-date';
-import { getHistoryStartDate, type FxPoint, type PriceHistory } from '@/domain/market-data';
-import { normalizeSecurityQuery } from '@/domain/security-identifiers';
+import { normalizeSecurityQuery } from '@/domain/security/identifiers';
+import { toIsoDate, type IsoDate } from '@/domain/util/iso-date';
+import {
+  getHistoryStartDate,
+  type FxPoint,
+  type PriceHistory,
+} from '@/domain/valuation/market-data';
 import {
   HTTP_TOO_MANY_REQUESTS,
   PriceSourceError,

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@/domain/iso-date';
-import type { Distribution, FxPoint, PricePoint } from '@/domain/market-data';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { Distribution, FxPoint, PricePoint } from '@/domain/valuation/market-data';
 
 import series from './series.json';
 

@@ -1,4 +1,4 @@
-import { toIsoDate } from '@/domain/iso-date';
+import { toIsoDate } from '@/domain/util/iso-date';
 import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 import { runLiveChecks } from './live-checks';

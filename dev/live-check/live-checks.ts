@@ -1,5 +1,5 @@
-import { addCalendarMonths, type IsoDate } from '@/domain/iso-date';
-import { isOutdated } from '@/domain/price-freshness';
+import { addCalendarMonths, type IsoDate } from '@/domain/util/iso-date';
+import { isOutdated } from '@/domain/valuation/price-freshness';
 import { PriceSourceError, type PriceSource } from '@/market-data/price-source';
 
 type CheckResult = { hasPassed: boolean; line: string };

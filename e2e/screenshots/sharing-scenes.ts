@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 
-import { serializeBackup } from '@/domain/backup';
+import { serializeBackup } from '@/domain/formats/backup';
 
 import { buildImportPath, buildOversizedPortfolio } from '../../test/support/builders';
 import { family, nanaRose, receivedFamily, updatedFamily } from '../support/portfolios';

@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FailureScreen } from '@/components/failure-screen';
-import { ScreenStack } from '@/components/screen-stack';
+import { FailureScreen } from '@/components/navigation/failure-screen';
+import { ScreenStack } from '@/components/navigation/screen-stack';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return <FailureScreen failedOperation="render" onRetry={retry} />;

@@ -1,1 +1,1 @@
-export { RestoreScreen as default } from '@/features/import/restore-screen';
+export { RestoreScreen as default } from '@/features/sharing/backup/restore-screen';

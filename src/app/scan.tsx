@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '@/features/import/scan-screen';
+export { ScanScreen as default } from '@/features/sharing/import/scan-screen';

@@ -1,14 +1,14 @@
 import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
-import { FailureScreen } from '@/components/failure-screen';
+import { FailureScreen } from '@/components/navigation/failure-screen';
 import type { AppServices } from '@/services/app-services';
 import { ServicesContext } from '@/services/services-context';
 import { loadAppStores, type AppStores } from '@/store/app-stores';
-import { StoresContext, useSettings } from '@/store/store-hooks';
-import { useAppLifecycle } from '@/store/use-app-lifecycle';
+import { StoresContext, useSettings } from '@/store/hooks/store-hooks';
 
 import { AppearanceProvider } from './appearance-provider';
+import { useAppLifecycle } from './use-app-lifecycle';
 import { useBundledFonts } from './use-bundled-fonts';
 
 function LoadedApp({ children }: { children: ReactNode }): ReactNode {

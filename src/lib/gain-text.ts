@@ -1,5 +1,5 @@
-import { getGainDirection, getGainRatio, type GainDirection } from '@/domain/gain';
-import type { Totals } from '@/domain/valuation';
+import { getGainDirection, getGainRatio, type GainDirection } from '@/domain/valuation/gain';
+import type { Totals } from '@/domain/valuation/valuation';
 
 import type { Localization } from './i18n/localization';
 

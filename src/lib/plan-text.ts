@@ -1,12 +1,12 @@
-import { findCurrentAmountStep, findPauseOn } from '@/domain/amount-changes';
-import type { IsoDate } from '@/domain/iso-date';
-import type { AmountChange, Plan } from '@/domain/plan';
+import { findCurrentAmountStep, findPauseOn } from '@/domain/plan/amount-changes';
+import type { AmountChange, Plan } from '@/domain/plan/plan';
 import {
   findNextPurchaseDate,
   getCurrentAmount,
   getCurrentAmountDate,
   hasEnded,
-} from '@/domain/schedule';
+} from '@/domain/plan/schedule';
+import type { IsoDate } from '@/domain/util/iso-date';
 
 import type { Localization } from './i18n/localization';
 

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@/domain/iso-date';
-import type { FxPoint, PriceHistory } from '@/domain/market-data';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { FxPoint, PriceHistory } from '@/domain/valuation/market-data';
 
 export const PRICE_SOURCE_ERROR_CODES = [
   'offline',

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { IsoDate } from '@/domain/iso-date';
+import type { IsoDate } from '@/domain/util/iso-date';
 import type { PriceSource } from '@/market-data/price-source';
 
 export type KeyValueStorage = {

@@ -3,9 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@/services/app-services';
 
 import { createLockStore, type LockStoreState } from './lock-store';
-import { createMarketStore, type MarketStore } from './market-store';
+import { createMarketStore, type MarketStore } from './market/market-store';
+import { createRefreshStore, type RefreshState } from './market/refresh-store';
 import { createPortfolioStore, type PortfolioStore } from './portfolio-store';
-import { createRefreshStore, type RefreshState } from './refresh-store';
 import { createSessionStore, type SessionStore } from './session-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 

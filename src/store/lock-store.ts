@@ -4,7 +4,7 @@ import {
   getRemainingLockoutMs,
   NO_FAILED_ATTEMPTS,
   recordFailedAttempt,
-} from '@/domain/pin-attempts';
+} from '@/domain/lock/pin-attempts';
 import type { CryptoService } from '@/services/app-services';
 
 import type { SessionStore } from './session-store';

@@ -1,16 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { upsertById } from '@/domain/collections';
-import { buildImportedPortfolio, previewImport } from '@/domain/import-rules';
-import { MAX_PORTFOLIO_COUNT } from '@/domain/limits';
+import { buildImportedPortfolio, previewImport } from '@/domain/portfolio/import-rules';
 import {
   findExceededLimit,
   portfolioSchema,
   type Portfolio,
   type PortfolioLimit,
-} from '@/domain/portfolio';
-import { createRevision } from '@/domain/portfolio-edits';
-import type { Result } from '@/domain/result';
+} from '@/domain/portfolio/portfolio';
+import { createRevision } from '@/domain/portfolio/portfolio-edits';
+import { upsertById } from '@/domain/util/collections';
+import { MAX_PORTFOLIO_COUNT } from '@/domain/util/limits';
+import type { Result } from '@/domain/util/result';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { AppServices } from '@/services/app-services';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Result } from '@/domain/result';
+import type { Result } from '@/domain/util/result';
 import type { KeyValueStorage } from '@/services/app-services';
 
 const RECORD_VERSION = 1;

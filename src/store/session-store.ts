@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { listUnique } from '@/domain/collections';
-import { toIsoDate, type IsoDate } from '@/domain/iso-date';
-import type { MarketData } from '@/domain/market-data';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { listUnique } from '@/domain/util/collections';
+import { toIsoDate, type IsoDate } from '@/domain/util/iso-date';
+import type { MarketData } from '@/domain/valuation/market-data';
 
 type Demo = { portfolio: Portfolio; marketData: MarketData };
 

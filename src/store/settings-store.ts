@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MAX_PIN_ATTEMPTS, NO_FAILED_ATTEMPTS } from '@/domain/pin-attempts';
+import { MAX_PIN_ATTEMPTS, NO_FAILED_ATTEMPTS } from '@/domain/lock/pin-attempts';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { KeyValueStorage } from '@/services/app-services';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { serializeBackup } from '@/domain/backup';
+import { serializeBackup } from '@/domain/formats/backup';
 
 import { blurField, enterPin, launchApp, press, typeText } from '../support/app-driver';
 import { buildPortfolio } from '../support/builders';

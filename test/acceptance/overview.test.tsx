@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as historyRange from '@/domain/history-range';
+import * as historyRange from '@/domain/valuation/history-range';
 
 import { launchApp, press, pressTwice, setWindowWidth } from '../support/app-driver';
 import { buildGrandchild, buildOneOffPlan, buildPlan, buildPortfolio } from '../support/builders';

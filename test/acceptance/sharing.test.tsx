@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import QRCode from 'react-native-qrcode-svg';
 
-import { buildShareLink } from '@/domain/share-link';
+import { buildShareLink } from '@/domain/formats/share-link';
 
 import {
   blurField,

@@ -1,4 +1,4 @@
-import { upsertPlan } from '@/domain/portfolio-edits';
+import { upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
 import { buildOneOffPlan, buildPlan, buildPortfolio, buildPriceHistory } from '../support/builders';
 import { loadStores } from '../support/load-stores';

@@ -1,4 +1,4 @@
-import { upsertGrandchild, upsertPlan } from '@/domain/portfolio-edits';
+import { upsertGrandchild, upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
 import { buildOneOffPlan, buildPortfolio } from '../support/builders';
 import { loadStores } from '../support/load-stores';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { PORTFOLIO_CURRENCIES } from '@/domain/currency';
-import { INTERVALS_IN_MONTHS } from '@/domain/plan';
-import { normalizeText } from '@/domain/text';
+import { INTERVALS_IN_MONTHS } from '@/domain/plan/plan';
+import { PORTFOLIO_CURRENCIES } from '@/domain/portfolio/currency';
+import { normalizeText } from '@/domain/util/text';
 
 import {
   buildAmountChanges,

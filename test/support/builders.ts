@@ -1,7 +1,7 @@
-import type { CachedPriceHistory, MarketData } from '@/domain/market-data';
-import type { Plan } from '@/domain/plan';
-import type { Grandchild, Portfolio } from '@/domain/portfolio';
-import { buildShareLink } from '@/domain/share-link';
+import { buildShareLink } from '@/domain/formats/share-link';
+import type { Plan } from '@/domain/plan/plan';
+import type { Grandchild, Portfolio } from '@/domain/portfolio/portfolio';
+import type { CachedPriceHistory, MarketData } from '@/domain/valuation/market-data';
 
 import { hashSha256 } from './stored-records';
 

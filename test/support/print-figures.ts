@@ -2,11 +2,11 @@
 // time zone, so a test runs this script once per zone.
 import { readFileSync } from 'node:fs';
 
-import { summarizeRange } from '../../src/domain/history-range';
-import { getHistoryStartDate } from '../../src/domain/market-data';
-import { findNextPurchaseDate } from '../../src/domain/schedule';
-import { computeValuation } from '../../src/domain/valuation';
-import { computeValueHistory } from '../../src/domain/value-history';
+import { findNextPurchaseDate } from '@/domain/plan/schedule';
+import { summarizeRange } from '@/domain/valuation/history-range';
+import { getHistoryStartDate } from '@/domain/valuation/market-data';
+import { computeValuation } from '@/domain/valuation/valuation';
+import { computeValueHistory } from '@/domain/valuation/value-history';
 
 const figures = JSON.parse(readFileSync(0, 'utf8')).map((input) => {
   const { plans, today } = input;

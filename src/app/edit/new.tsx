@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { NewPortfolioScreen } from '@/features/editor/portfolio/new-portfolio-screen';
 import { EditGuard } from '@/features/lock/edit-guard';
-import { NewPortfolioScreen } from '@/features/portfolio-editor/new-portfolio-screen';
 
 export default function NewPortfolioRoute(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ImportScreen } from '@/features/import/import-screen';
+import { ImportScreen } from '@/features/sharing/import/import-screen';
 
 export default function ImportRoute(): ReactNode {
   const { encodedPayload } = useLocalSearchParams<{ encodedPayload: string }>();

@@ -1,1 +1,1 @@
-export { UnreadableCodeScreen as default } from '@/features/import/unreadable-code-screen';
+export { UnreadableCodeScreen as default } from '@/features/sharing/import/unreadable-code-screen';

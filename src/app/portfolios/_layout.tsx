@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenStack } from '@/components/screen-stack';
+import { ScreenStack } from '@/components/navigation/screen-stack';
 import { DemoFrame } from '@/features/demo/demo-frame';
-import { SplitLayout } from '@/features/portfolio-list/split-layout';
+import { SplitLayout } from '@/features/viewer/portfolio-list/split-layout';
 
 export default function PortfoliosLayout(): ReactNode {
   return (

@@ -1,1 +1,1 @@
-export { PortfolioListScreen as default } from '@/features/portfolio-list/portfolio-list-screen';
+export { PortfolioListScreen as default } from '@/features/viewer/portfolio-list/portfolio-list-screen';

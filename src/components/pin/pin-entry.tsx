@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
-import { PIN_LENGTH } from '@/domain/pin-attempts';
+import { PIN_LENGTH } from '@/domain/lock/pin-attempts';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';

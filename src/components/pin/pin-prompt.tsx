@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { MAX_PIN_ATTEMPTS } from '@/domain/pin-attempts';
+import { MAX_PIN_ATTEMPTS } from '@/domain/lock/pin-attempts';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
-import { useSettings, useStores } from '@/store/store-hooks';
+import { useSettings, useStores } from '@/store/hooks/store-hooks';
 
-import { CancelButton } from '../header-buttons';
 import { PinEntry } from './pin-entry';
+import { CancelButton } from '../navigation/header-buttons';
 import { Button } from '../ui/button';
 import { ErrorMessage } from '../ui/error-message';
 import { Page } from '../ui/page';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { IsoDate } from '@/domain/iso-date';
+import type { IsoDate } from '@/domain/util/iso-date';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 

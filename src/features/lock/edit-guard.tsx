@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BackButton, SettingsButton } from '@/components/header-buttons';
+import { BackButton, SettingsButton } from '@/components/navigation/header-buttons';
+import { PortfolioRoute } from '@/components/navigation/portfolio-route';
 import { PinPrompt } from '@/components/pin/pin-prompt';
-import { PortfolioRoute } from '@/components/portfolio-route';
-import { StatusPage } from '@/components/status-page';
 import { HiddenScreenContext } from '@/components/ui/hidden-screen-context';
-import { getEditAccess } from '@/domain/edit-access';
-import type { Portfolio } from '@/domain/portfolio';
+import { StatusPage } from '@/components/ui/status-page';
+import { getEditAccess } from '@/domain/lock/edit-access';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { useLockState, useStores } from '@/store/store-hooks';
+import { useLockState, useStores } from '@/store/hooks/store-hooks';
 
 /**
  * Mounts `children` only once editing is allowed. When edit mode then times out, they are hidden

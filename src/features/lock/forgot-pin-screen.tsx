@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { BackButton } from '@/components/header-buttons';
+import { BackButton } from '@/components/navigation/header-buttons';
+import { useBackupExport } from '@/components/portfolio/use-backup-export';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
 import { ErrorMessage } from '@/components/ui/error-message';
@@ -9,7 +10,6 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
-import { useBackupExport } from '@/components/use-backup-export';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 const STEP_NUMBERS = [1, 2, 3] as const;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { CancelButton } from '@/components/header-buttons';
+import { CancelButton } from '@/components/navigation/header-buttons';
 import { PinEntry } from '@/components/pin/pin-entry';
 import { PinPrompt } from '@/components/pin/pin-prompt';
 import { ErrorMessage } from '@/components/ui/error-message';
@@ -8,7 +8,7 @@ import { Page } from '@/components/ui/page';
 import { ThemedText } from '@/components/ui/themed-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useNavigator } from '@/lib/use-navigator';
-import { useLockState, useSession, useStores } from '@/store/store-hooks';
+import { useLockState, useSession, useStores } from '@/store/hooks/store-hooks';
 
 /** Turns the lock on, or changes the PIN after asking for the current one. */
 export function SetPinScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useStores } from '@/store/store-hooks';
+import { useStores } from '@/store/hooks/store-hooks';
 
 import { PinProtectedAction } from './components/pin-protected-action';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Brand } from '@/components/brand';
-import { BackButton } from '@/components/header-buttons';
+import { BackButton } from '@/components/navigation/header-buttons';
 import { Badge } from '@/components/ui/badge';
+import { Brand } from '@/components/ui/brand';
 import { Card, GroupedList } from '@/components/ui/card';
 import { WrappingRow } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { BackButton } from '@/components/header-buttons';
-import { StorageNotices } from '@/components/storage-notices';
+import { BackButton } from '@/components/navigation/header-buttons';
+import { StorageNotices } from '@/components/portfolio/storage-notices';
 import { GroupedList } from '@/components/ui/card';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -11,8 +11,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
+import { useSettings, useStores } from '@/store/hooks/store-hooks';
 import { THEME_PREFERENCES } from '@/store/settings-store';
-import { useSettings, useStores } from '@/store/store-hooks';
 
 import { APP_VERSION } from './app-version';
 import { BackupSection } from './components/backup-section';

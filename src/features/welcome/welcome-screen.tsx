@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Brand } from '@/components/brand';
-import { StorageNotices } from '@/components/storage-notices';
+import { StorageNotices } from '@/components/portfolio/storage-notices';
+import { Brand } from '@/components/ui/brand';
 import { Button } from '@/components/ui/button';
 import { Column, Row, Spacer } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';

@@ -1,7 +1,7 @@
 import type { en } from './locales/en';
 
 /** English defines the shape, so a missing or surplus German text fails the type check. */
-export type Translations = typeof en;
+type Translations = typeof en;
 
 /** 'section.name', such as 'welcome.title'. */
 export type TranslationKey = {

@@ -1,5 +1,5 @@
-import { countPointsBefore, isWithinDays } from '@/domain/dated-points';
-import type { Distribution, PricePoint } from '@/domain/market-data';
+import { countPointsBefore, isWithinDays } from '@/domain/util/dated-points';
+import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import {
   getMoveFactor,

@@ -1,7 +1,7 @@
-import { sumBy } from '@/domain/collections';
-import { isGap, isWithinDays } from '@/domain/dated-points';
-import type { IsoDate } from '@/domain/iso-date';
-import type { Distribution, PricePoint } from '@/domain/market-data';
+import { sumBy } from '@/domain/util/collections';
+import { isGap, isWithinDays } from '@/domain/util/dated-points';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import {
   findNearestValue,

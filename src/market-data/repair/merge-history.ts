@@ -1,12 +1,12 @@
-import type { IsoDate } from '@/domain/iso-date';
+import type { IsoDate } from '@/domain/util/iso-date';
 import type {
   CachedFxHistory,
   CachedPriceHistory,
   FxPoint,
   PriceHistory,
   PricePoint,
-} from '@/domain/market-data';
-import { isStaleOn } from '@/domain/price-freshness';
+} from '@/domain/valuation/market-data';
+import { isStaleOn } from '@/domain/valuation/price-freshness';
 
 import { mergeSeries } from './merge-series';
 import type { PriceSeries } from './price-series';

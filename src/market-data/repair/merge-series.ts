@@ -1,6 +1,6 @@
-import { countPointsUntil, sortByDate } from '@/domain/dated-points';
-import { countDaysBetween, type IsoDate } from '@/domain/iso-date';
-import type { Distribution, PricePoint } from '@/domain/market-data';
+import { countPointsUntil, sortByDate } from '@/domain/util/dated-points';
+import { countDaysBetween, type IsoDate } from '@/domain/util/iso-date';
+import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import { isDuplicate } from './distributions';
 import { scaleSeries, type PriceSeries, type RepairContext } from './price-series';

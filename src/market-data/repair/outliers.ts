@@ -1,5 +1,5 @@
-import { isGap } from '@/domain/dated-points';
-import type { PricePoint } from '@/domain/market-data';
+import { isGap } from '@/domain/util/dated-points';
+import type { PricePoint } from '@/domain/valuation/market-data';
 
 import { MIN_GAP_SHIFT_FACTOR } from './level-shifts';
 import { getMoveFactor, keepEntries, type PriceSeries, type RepairContext } from './price-series';

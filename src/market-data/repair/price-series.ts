@@ -1,5 +1,5 @@
-import type { IsoDate } from '@/domain/iso-date';
-import type { Distribution, PricePoint } from '@/domain/market-data';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 /** Closes are 32-bit floats at the provider, so 171.9 arrives as 171.89999389648438. */
 const SIGNIFICANT_DIGITS = 7;

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@/domain/iso-date';
-import type { PricePoint } from '@/domain/market-data';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { PricePoint } from '@/domain/valuation/market-data';
 
 import { getMoveFactor, type PriceSeries } from './price-series';
 

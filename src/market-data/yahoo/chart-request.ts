@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { addCalendarDays, type IsoDate } from '@/domain/iso-date';
+import { addCalendarDays, type IsoDate } from '@/domain/util/iso-date';
 
 import { isKnownQuoteUnit } from './quote-units';
 import type { YahooRequest } from './request';

@@ -1,6 +1,6 @@
-import { MAX_SECURITY_NAME_LENGTH } from '@/domain/limits';
-import type { Security } from '@/domain/market-data';
-import { normalizeText } from '@/domain/text';
+import { MAX_SECURITY_NAME_LENGTH } from '@/domain/util/limits';
+import { normalizeText } from '@/domain/util/text';
+import type { Security } from '@/domain/valuation/market-data';
 
 import type { YahooChartMeta } from './chart-request';
 

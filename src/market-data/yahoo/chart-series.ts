@@ -1,6 +1,6 @@
-import { sortByDate, type DatedPoint } from '@/domain/dated-points';
-import type { IsoDate } from '@/domain/iso-date';
-import type { Distribution, PricePoint } from '@/domain/market-data';
+import { sortByDate, type DatedPoint } from '@/domain/util/dated-points';
+import type { IsoDate } from '@/domain/util/iso-date';
+import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import type { YahooChart } from './chart-request';
 import { getExchangeDate, getOpenTradingDate } from './exchange-dates';

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/domain/iso-date';
+import type { IsoDate } from '@/domain/util/iso-date';
 
 import type { YahooChartMeta } from './chart-request';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { getIdentifierKind, SYMBOL_PATTERN } from '@/domain/security-identifiers';
+import { getIdentifierKind, SYMBOL_PATTERN } from '@/domain/security/identifiers';
 
 import type { YahooRequest } from './request';
 

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { toIsoDate, toLocalDate } from '@/domain/iso-date';
-import { MAX_DATE, MIN_DATE } from '@/domain/limits';
+import { toIsoDate, toLocalDate } from '@/domain/util/iso-date';
+import { MAX_DATE, MIN_DATE } from '@/domain/util/limits';
 import { useTheme } from '@/theme/theme-context';
 
 import type { DatePickerProps, DatePickerService } from '../app-services';

@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@/domain/iso-date';
-import { computeValuation } from '@/domain/valuation';
+import { addCalendarDays } from '@/domain/util/iso-date';
+import { computeValuation } from '@/domain/valuation/valuation';
 import { buildDemoMarketData } from '@/features/demo/demo-market-data';
 import { buildDemoPortfolio } from '@/features/demo/demo-portfolio';
 import { createTranslator } from '@/lib/i18n/translator';

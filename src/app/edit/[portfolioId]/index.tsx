@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { PortfolioEditorScreen } from '@/features/editor/portfolio/portfolio-editor-screen';
 import { EditRoute } from '@/features/lock/edit-guard';
-import { PortfolioEditorScreen } from '@/features/portfolio-editor/portfolio-editor-screen';
 
 export default function PortfolioEditorRoute(): ReactNode {
   return <EditRoute>{(portfolio) => <PortfolioEditorScreen portfolio={portfolio} />}</EditRoute>;

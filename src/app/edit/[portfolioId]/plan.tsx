@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PlanEditorScreen } from '@/features/editor/plan/plan-editor-screen';
 import { EditRoute } from '@/features/lock/edit-guard';
-import { PlanEditorScreen } from '@/features/plan-editor/plan-editor-screen';
 import type { PlanEditorParams } from '@/lib/routes';
 
 export default function PlanEditorRoute(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EditRoute } from '@/features/lock/edit-guard';
-import { ShareScreen } from '@/features/share/share-screen';
+import { ShareScreen } from '@/features/sharing/share/share-screen';
 
 export default function ShareRoute(): ReactNode {
   return <EditRoute>{(portfolio) => <ShareScreen portfolio={portfolio} />}</EditRoute>;

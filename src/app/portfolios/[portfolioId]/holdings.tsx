@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { PortfolioRoute } from '@/components/portfolio-route';
-import { HoldingsScreen } from '@/features/holdings/holdings-screen';
+import { PortfolioRoute } from '@/components/navigation/portfolio-route';
+import { HoldingsScreen } from '@/features/viewer/holdings/holdings-screen';
 
 export default function HoldingsRoute(): ReactNode {
   return <PortfolioRoute>{(portfolio) => <HoldingsScreen portfolio={portfolio} />}</PortfolioRoute>;

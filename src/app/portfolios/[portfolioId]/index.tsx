@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { PortfolioRoute } from '@/components/portfolio-route';
-import { OverviewScreen } from '@/features/overview/overview-screen';
+import { PortfolioRoute } from '@/components/navigation/portfolio-route';
+import { OverviewScreen } from '@/features/viewer/overview/overview-screen';
 
 export default function OverviewRoute(): ReactNode {
   return (

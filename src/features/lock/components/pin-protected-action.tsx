@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { PinPrompt } from '@/components/pin/pin-prompt';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
-import { useLockState } from '@/store/store-hooks';
+import { useLockState } from '@/store/hooks/store-hooks';
 
 /** Asks for the PIN, runs `action` and goes back. */
 export function PinProtectedAction({ action }: { action: () => unknown }): ReactNode {

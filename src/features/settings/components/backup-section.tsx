@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useBackupExport } from '@/components/portfolio/use-backup-export';
 import { GroupedList } from '@/components/ui/card';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { SectionHeading } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { useBackupExport } from '@/components/use-backup-export';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';

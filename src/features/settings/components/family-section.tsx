@@ -5,11 +5,11 @@ import { SectionHeading } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { isLocked } from '@/domain/edit-access';
+import { isLocked } from '@/domain/lock/edit-access';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
-import { useLockState, useStores } from '@/store/store-hooks';
+import { useLockState, useStores } from '@/store/hooks/store-hooks';
 
 export function FamilySection(): ReactNode {
   const { t } = useI18n();

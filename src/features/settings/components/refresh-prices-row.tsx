@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { getPricesAsOf, isOutdated } from '@/domain/price-freshness';
+import { getPricesAsOf, isOutdated } from '@/domain/valuation/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { usePortfolios, useStores, useToday } from '@/store/store-hooks';
-import { usePriceAges, usePriceStatus } from '@/store/use-price-status';
+import { usePortfolios, useStores, useToday } from '@/store/hooks/store-hooks';
+import { usePriceAges, usePriceStatus } from '@/store/hooks/use-price-status';
 import { useTheme } from '@/theme/theme-context';
 
 export function RefreshPricesRow(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
-import { LEAF_PATH } from '@/components/brand';
+import { LEAF_PATH } from '@/components/ui/brand';
 import { fixedColors, illustrationColors } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { radii } from '@/theme/metrics';

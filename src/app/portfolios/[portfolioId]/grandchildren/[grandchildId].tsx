@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PortfolioRoute } from '@/components/portfolio-route';
-import { GrandchildScreen } from '@/features/grandchild/grandchild-screen';
+import { PortfolioRoute } from '@/components/navigation/portfolio-route';
+import { GrandchildScreen } from '@/features/viewer/grandchild/grandchild-screen';
 
 export default function GrandchildRoute(): ReactNode {
   const { grandchildId } = useLocalSearchParams<{ grandchildId: string }>();

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { routes } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+
+import { Button, type ButtonProps } from '../ui/button';
+
+export function HeaderButton(props: ButtonProps): ReactNode {
+  return <Button variant="quiet" isCompact {...props} />;
+}
+
+export function BackButton(): ReactNode {
+  const { t } = useI18n();
+  return (
+    <HeaderButton label={t('common.back')} icon="arrow-left" onPress={useNavigator().goBack} />
+  );
+}
+
+export function CancelButton(): ReactNode {
+  const { t } = useI18n();
+  return <HeaderButton label={t('common.cancel')} icon="close" onPress={useNavigator().goBack} />;
+}
+
+export function SettingsButton(): ReactNode {
+  const { t } = useI18n();
+  const { openRoute } = useNavigator();
+  return (
+    <HeaderButton
+      label={t('settings.title')}
+      icon="cog-outline"
+      onPress={() => openRoute(routes.settings)}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { listPortfolioChanges } from './differences';
+import { getSecurityName, listPlans, listSymbols, type Portfolio } from './portfolio';
+import type { Plan } from '../plan/plan';
+import { upsertById } from '../util/collections';
+
+/** Returns an unsaved portfolio. Its first edit makes it revision 1. */
+export function createPortfolio(
+  fields: Pick<Portfolio, 'id' | 'shareId' | 'name' | 'currency' | 'updatedAt'>,
+): Portfolio {
+  return {
+    ...fields,
+    origin: 'own',
+    revision: 0,
+    lastShare: null,
+    securityNames: {},
+    grandchildren: [],
+  };
+}
+
+/** Renames the grandchild with `grandchildId`, or adds one. */
+export function upsertGrandchild(
+  portfolio: Portfolio,
+  grandchildId: string,
+  name: string,
+): Portfolio {
+  const plans = portfolio.grandchildren.find(({ id }) => id === grandchildId)?.plans ?? [];
+  const grandchildren = upsertById(portfolio.grandchildren, { id: grandchildId, name, plans });
+  return { ...portfolio, grandchildren };
+}
+
+export function removeGrandchild(portfolio: Portfolio, grandchildId: string): Portfolio {
+  const grandchildren = portfolio.grandchildren.filter(({ id }) => id !== grandchildId);
+  return { ...portfolio, grandchildren };
+}
+
+/** Stores `plan` under `grandchildId` and removes it from any other grandchild. */
+export function upsertPlan(portfolio: Portfolio, grandchildId: string, plan: Plan): Portfolio {
+  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+    ...grandchild,
+    plans:
+      grandchild.id === grandchildId
+        ? upsertById(grandchild.plans, plan)
+        : grandchild.plans.filter(({ id }) => id !== plan.id),
+  }));
+  return { ...portfolio, grandchildren };
+}
+
+export function removePlan(portfolio: Portfolio, planId: string): Portfolio {
+  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+    ...grandchild,
+    plans: grandchild.plans.filter(({ id }) => id !== planId),
+  }));
+  return { ...portfolio, grandchildren };
+}
+
+export function setSecurityName(portfolio: Portfolio, symbol: string, name: string): Portfolio {
+  return { ...portfolio, securityNames: { ...portfolio.securityNames, [symbol]: name } };
+}
+
+/** Returns `edited` as the next revision, or `previous` itself when the content is unchanged. */
+export function createRevision(
+  previous: Portfolio,
+  edited: Portfolio,
+  updatedAt: string,
+): Portfolio {
+  if (listPortfolioChanges(previous, edited).length === 0) return previous;
+  const usedSymbols = listSymbols(listPlans(edited.grandchildren));
+  const securityNames = Object.fromEntries(
+    usedSymbols.map((symbol) => [symbol, getSecurityName(edited, symbol)]),
+  );
+  return { ...edited, securityNames, revision: previous.revision + 1, updatedAt };
+}

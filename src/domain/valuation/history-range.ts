@@ -1,0 +1,44 @@
+import type { HistoryPoint } from './value-history';
+import { countPointsUntil } from '../util/dated-points';
+import { addCalendarMonths } from '../util/iso-date';
+
+export const HISTORY_RANGES = ['1M', '6M', '1Y', 'All'] as const;
+
+export type HistoryRange = (typeof HISTORY_RANGES)[number];
+
+const MONTH_COUNTS = { '1M': 1, '6M': 6, '1Y': 12 };
+
+export type RangeSummary = {
+  points: HistoryPoint[];
+  /** True when the first purchase is inside the range. */
+  isSinceStart: boolean;
+  /** Paid in during the range. */
+  paidInCents: number;
+  /** The change in value minus paidInCents, so that a deposit never counts as a gain. */
+  gainCents: number;
+};
+
+function buildSummary(points: HistoryPoint[], baseline?: HistoryPoint): RangeSummary {
+  const lastPoint = points.at(-1);
+  const paidInCents = (lastPoint?.paidInCents ?? 0) - (baseline?.paidInCents ?? 0);
+  const valueChangeCents = (lastPoint?.valueCents ?? 0) - (baseline?.valueCents ?? 0);
+  return {
+    points,
+    isSinceStart: !baseline,
+    paidInCents,
+    gainCents: valueChangeCents - paidInCents,
+  };
+}
+
+/** A range ends at the last point of `history`, which must not be empty. */
+export function summarizeRange(history: HistoryPoint[], range: HistoryRange): RangeSummary {
+  if (range === 'All') return buildSummary(history);
+  const startDate = addCalendarMonths(history.at(-1)!.date, -MONTH_COUNTS[range]);
+  const earlierPointCount = countPointsUntil(history, startDate);
+  const baseline = history[earlierPointCount - 1];
+  if (!baseline) return buildSummary(history);
+  return buildSummary(
+    [{ ...baseline, date: startDate }, ...history.slice(earlierPointCount)],
+    baseline,
+  );
+}

@@ -1,0 +1,89 @@
+import { useRef, useState } from 'react';
+
+import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security/identifiers';
+import type { PriceHistory } from '@/domain/valuation/market-data';
+import { isConnectionError } from '@/market-data/price-source';
+import { useServices } from '@/services/services-context';
+import { useStores } from '@/store/hooks/store-hooks';
+
+import { preselectListing } from './listing-choice';
+import type { Fund } from '../plan/plan-draft';
+
+type LookupState =
+  | { status: 'idle' }
+  | { status: 'searching' | 'not_found' | 'unreachable' | 'busy'; query: string }
+  | { status: 'found'; query: string; listings: PriceHistory[] };
+
+export type FundLookup = {
+  text: string;
+  state: LookupState;
+  changeText: (text: string) => void;
+  /** Does nothing when the text has been looked up already, unless that lookup failed. */
+  searchFund: () => void;
+  selectListing: (listing: PriceHistory, query: string) => void;
+  selectKnownFund: (fund: Fund) => void;
+};
+
+/** A lookup costs up to six requests, so it waits for the user or for a complete ISIN. */
+export function useFundLookup(
+  initialFund: Fund | null,
+  currency: string,
+  onFundChange: (fund: Fund | null) => void,
+): FundLookup {
+  const { priceSource } = useServices();
+  const { marketStore } = useStores();
+  const [text, setText] = useState(initialFund?.symbol ?? '');
+  const [state, setState] = useState<LookupState>({ status: 'idle' });
+  const activeQuery = useRef(text);
+
+  function selectListing(listing: PriceHistory, query: string): void {
+    const { symbol, name } = listing.security;
+    void marketStore.getState().cacheLookupResult(listing);
+    if (symbol === initialFund?.symbol) onFundChange(initialFund);
+    else onFundChange({ symbol, isin: getIdentifierKind(query) === 'isin' ? query : null, name });
+  }
+
+  async function runLookup(query: string): Promise<void> {
+    if (query === '' || query === activeQuery.current) return;
+    activeQuery.current = query;
+    setState({ status: 'searching', query });
+
+    const listings = await priceSource
+      .lookupSecurities(query)
+      .catch(
+        (error) => (isConnectionError(error) ? 'unreachable' : 'busy') as 'unreachable' | 'busy',
+      );
+    if (activeQuery.current !== query) return;
+    if (typeof listings === 'string') {
+      activeQuery.current = '';
+      return setState({ status: listings, query });
+    }
+    const listing = preselectListing(listings, query, currency);
+    setState(listing ? { status: 'found', query, listings } : { status: 'not_found', query });
+    if (listing) selectListing(listing, query);
+  }
+
+  function resetLookup(fund: Fund | null): void {
+    activeQuery.current = fund?.symbol ?? '';
+    setState({ status: 'idle' });
+    onFundChange(fund);
+  }
+
+  return {
+    text,
+    state,
+    changeText: (newText) => {
+      setText(newText);
+      const query = normalizeSecurityQuery(newText);
+      if (query === normalizeSecurityQuery(text)) return;
+      resetLookup(null);
+      if (getIdentifierKind(query) === 'isin') void runLookup(query);
+    },
+    searchFund: () => void runLookup(normalizeSecurityQuery(text)),
+    selectListing,
+    selectKnownFund: (fund) => {
+      setText(fund.symbol);
+      resetLookup(fund);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ChoiceList } from '@/components/ui/choice-list';
+import { Paragraph } from '@/components/ui/paragraph';
+import { PickerField } from '@/components/ui/picker-field';
+import { Sheet } from '@/components/ui/sheet';
+import { PORTFOLIO_CURRENCIES, type PortfolioCurrency } from '@/domain/portfolio/currency';
+import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
+
+export function CurrencyField({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t, formatShortMoney } = useI18n();
+  const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
+  const [isOpen, setIsOpen] = useState(false);
+  const [unconfirmedCurrency, setUnconfirmedCurrency] = useState<PortfolioCurrency | null>(null);
+  const [firstPlan] = listPlans(portfolio.grandchildren);
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    setUnconfirmedCurrency(null);
+  }
+
+  function saveCurrency(currency: PortfolioCurrency): void {
+    closeSheet();
+    void saveEdit((current) => ({ ...current, currency }));
+  }
+
+  function selectCurrency(currency: PortfolioCurrency): void {
+    if (firstPlan && currency !== portfolio.currency) setUnconfirmedCurrency(currency);
+    else saveCurrency(currency);
+  }
+
+  const sheet =
+    firstPlan && unconfirmedCurrency ? (
+      <Sheet
+        title={t('editor.changeCurrencyTitle')}
+        onClose={closeSheet}
+        actions={
+          <Button
+            label={t('editor.changeCurrency')}
+            icon="check"
+            variant="primary"
+            onPress={() => saveCurrency(unconfirmedCurrency)}
+          />
+        }
+      >
+        <Paragraph>
+          {t('editor.changeCurrencyMessage', {
+            previous: formatShortMoney(firstPlan.amountCents, portfolio.currency),
+            amount: formatShortMoney(firstPlan.amountCents, unconfirmedCurrency),
+          })}
+        </Paragraph>
+      </Sheet>
+    ) : (
+      <Sheet title={t('editor.currency')} onClose={closeSheet}>
+        <ChoiceList
+          label={t('editor.currency')}
+          options={PORTFOLIO_CURRENCIES.map((value) => ({ value, label: t(`currency.${value}`) }))}
+          value={portfolio.currency}
+          onChange={selectCurrency}
+        />
+      </Sheet>
+    );
+
+  return (
+    <PickerField
+      label={t('editor.currency')}
+      valueText={t(`currency.${portfolio.currency}`)}
+      error={errorMessage}
+      onOpen={() => setIsOpen(true)}
+    >
+      {isOpen && sheet}
+    </PickerField>
+  );
+}

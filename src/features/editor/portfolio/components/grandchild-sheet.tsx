@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ErrorMessage } from '@/components/ui/error-message';
+import { Paragraph } from '@/components/ui/paragraph';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import {
+  findGrandchildByName,
+  type Grandchild,
+  type Portfolio,
+} from '@/domain/portfolio/portfolio';
+import { removeGrandchild, upsertGrandchild } from '@/domain/portfolio/portfolio-edits';
+import { MAX_GRANDCHILD_NAME_LENGTH } from '@/domain/util/limits';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useServices } from '@/services/services-context';
+
+import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
+import { validateName } from '../../input/name-validation';
+
+type GrandchildSheetProps = {
+  portfolio: Portfolio;
+  /** Without one, the sheet adds a grandchild. */
+  grandchild?: Grandchild;
+  onClose: () => void;
+};
+
+export function GrandchildSheet({
+  portfolio,
+  grandchild,
+  onClose,
+}: GrandchildSheetProps): ReactNode {
+  const { t } = useI18n();
+  const { crypto } = useServices();
+  const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
+  const [grandchildId] = useState(() => grandchild?.id ?? crypto.createUuid());
+  const [text, setText] = useState(grandchild?.name ?? '');
+  const [nameError, setNameError] = useState<string>();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setNameError(undefined);
+  }
+
+  async function saveName(): Promise<void> {
+    const name = validateName(text, MAX_GRANDCHILD_NAME_LENGTH, t);
+    if (!name.ok) return setNameError(name.error);
+    const duplicate = findGrandchildByName(portfolio.grandchildren, name.value);
+    if (duplicate && duplicate.id !== grandchildId)
+      return setNameError(t('editor.nameTaken', { name: duplicate.name }));
+    if (await saveEdit((current) => upsertGrandchild(current, grandchildId, name.value))) onClose();
+  }
+
+  async function deleteGrandchild(): Promise<void> {
+    if (await saveEdit((current) => removeGrandchild(current, grandchildId))) onClose();
+  }
+
+  if (grandchild && isConfirmingDeletion) {
+    return (
+      <Sheet
+        title={t('editor.deleteNamed', { name: grandchild.name })}
+        onClose={onClose}
+        actions={
+          <Button
+            label={t('common.delete')}
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={deleteGrandchild}
+          />
+        }
+      >
+        <Paragraph>
+          {t('editor.deleteGrandchildMessage', { count: grandchild.plans.length })}
+        </Paragraph>
+        <ErrorMessage message={errorMessage} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t(grandchild ? 'editor.changeGrandchild' : 'editor.addGrandchild')}
+      onClose={onClose}
+      actions={
+        <Button label={t('common.save')} icon="check" variant="primary" onPress={saveName} />
+      }
+    >
+      <TextField
+        label={t('editor.firstName')}
+        value={text}
+        error={nameError ?? errorMessage}
+        onChangeText={changeText}
+        onSubmitEditing={saveName}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!grandchild}
+      />
+      {grandchild && (
+        <Button
+          label={t('editor.deleteGrandchild')}
+          icon="trash-can-outline"
+          variant="danger"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+
+import { HeaderButton } from '@/components/navigation/header-buttons';
+import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
+import { UnsharedChangesNotice } from '@/components/portfolio/unshared-changes-notice';
+import { Divider } from '@/components/ui/card';
+import { Spacer } from '@/components/ui/flex';
+import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { Page } from '@/components/ui/page';
+import { Paragraph } from '@/components/ui/paragraph';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { getShareRoute } from '@/lib/routes';
+import { useHasPainted } from '@/lib/use-has-painted';
+import { useNavigator } from '@/lib/use-navigator';
+import { useStores } from '@/store/hooks/store-hooks';
+
+import { DeleteButton } from '../components/delete-button';
+import { CurrencyField } from './components/currency-field';
+import { GrandchildCard } from './components/grandchild-card';
+import { GrandchildSheet } from './components/grandchild-sheet';
+import { PortfolioNameField } from './components/portfolio-name-field';
+
+/** Every change is stored at once, so the screen has no save button. */
+export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t } = useI18n();
+  const { goBack, openRoute, resetToStart } = useNavigator();
+  const { portfolioStore } = useStores();
+  const [isAddingGrandchild, setIsAddingGrandchild] = useState(false);
+  const { id, name, grandchildren } = portfolio;
+  const isStored = portfolio.revision > 0;
+  const hasGrandchildren = grandchildren.length > 0;
+  // The other cards start below the first screenful, so a large family does not delay the tap.
+  const renderedGrandchildren = useHasPainted() ? grandchildren : grandchildren.slice(0, 2);
+
+  async function deletePortfolio(): Promise<boolean> {
+    const isDeleted = await portfolioStore.getState().deletePortfolio(id);
+    if (isDeleted) resetToStart();
+    return isDeleted;
+  }
+
+  const header = (
+    <>
+      <HeaderButton
+        label={t(isStored ? 'common.done' : 'common.back')}
+        icon={isStored ? 'check' : 'arrow-left'}
+        onPress={goBack}
+      />
+      {hasGrandchildren && (
+        <HeaderButton
+          label={t('share.title')}
+          icon="qrcode"
+          variant="primary"
+          onPress={() => openRoute(getShareRoute(id))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page header={header}>
+      <PageTitle>{t(isStored ? 'editor.editTitle' : 'editor.newTitle')}</PageTitle>
+      <PortfolioNameField portfolio={portfolio} />
+      <CurrencyField portfolio={portfolio} />
+      <UnsharedChangesNotice portfolio={portfolio} />
+      <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
+      {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
+      {renderedGrandchildren.map((grandchild, index) => (
+        <GrandchildCard
+          key={grandchild.id}
+          portfolio={portfolio}
+          grandchild={grandchild}
+          sortOrder={index}
+        />
+      ))}
+      <LimitedAddButton
+        label={t('editor.addGrandchild')}
+        icon="account-plus-outline"
+        variant={hasGrandchildren ? 'outlined' : 'primary'}
+        limit="grandchild_limit"
+        currentCount={grandchildren.length}
+        onPress={() => setIsAddingGrandchild(true)}
+      />
+      {isAddingGrandchild && (
+        <GrandchildSheet portfolio={portfolio} onClose={() => setIsAddingGrandchild(false)} />
+      )}
+      {isStored && (
+        <>
+          <Spacer />
+          <Divider />
+          <DeleteButton
+            label={t('editor.deletePortfolio')}
+            question={t('editor.deleteNamed', { name })}
+            consequence={t('editor.deletePortfolioMessage')}
+            onDelete={deletePortfolio}
+          />
+        </>
+      )}
+    </Page>
+  );
+}

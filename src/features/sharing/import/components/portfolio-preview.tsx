@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+
+import { AvatarRow } from '@/components/portfolio/avatar';
+import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
+import { Card, GroupedList } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
+import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Paragraph } from '@/components/ui/paragraph';
+import type { ImportPreview } from '@/domain/portfolio/import-rules';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { toIsoDate } from '@/domain/util/iso-date';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { describeChange } from '../change-text';
+
+function ActionNotice({
+  preview: { action, incoming, stored },
+}: {
+  preview: ImportPreview;
+}): ReactNode {
+  const { t, formatDate } = useI18n();
+  const formatShareDate = ({ lastShare, updatedAt }: Portfolio): string =>
+    formatDate(lastShare?.date ?? toIsoDate(new Date(updatedAt)));
+
+  if (action === 'up_to_date')
+    return (
+      <Notice
+        tone="gain"
+        icon="check-circle-outline"
+        title={t('import.upToDateTitle')}
+        message={t('import.upToDateMessage')}
+      />
+    );
+  if (action === 'replace_own')
+    return <Notice tone="warning" title={t('import.ownTitle')} message={t('import.ownMessage')} />;
+  if (action === 'replace_newer' && stored) {
+    const dates = { incomingDate: formatShareDate(incoming), storedDate: formatShareDate(stored) };
+    return (
+      <Notice
+        tone="warning"
+        title={t('import.olderTitle')}
+        message={t('import.olderMessage', dates)}
+      />
+    );
+  }
+  return null;
+}
+
+export function PortfolioPreview({ preview }: { preview: ImportPreview }): ReactNode {
+  const { t, formatDate } = useI18n();
+  const { action, incoming, stored, changes } = preview;
+  const context = usePlanTextContext(incoming.currency);
+  const securityNames = { ...stored?.securityNames, ...incoming.securityNames };
+  return (
+    <>
+      <Card>
+        <Column gap="md">
+          <AvatarRow grandchildren={incoming.grandchildren} size={64} isCentered />
+          <PageTitle isCentered>{incoming.name}</PageTitle>
+          <Column>
+            <Paragraph isCentered>
+              {t('import.grandchildCount', { count: incoming.grandchildren.length })}
+            </Paragraph>
+            {incoming.lastShare && (
+              <Paragraph isCentered>
+                {t('import.sharedOn', { date: formatDate(incoming.lastShare.date) })}
+              </Paragraph>
+            )}
+          </Column>
+        </Column>
+      </Card>
+      <ActionNotice preview={preview} />
+      {changes.length > 0 && (
+        <>
+          <SectionHeading>
+            {t(action === 'update' ? 'import.whatIsNew' : 'import.whatWouldChange')}
+          </SectionHeading>
+          <GroupedList>
+            {changes.map((change, index) => {
+              const { icon, tone, title, details } = describeChange(change, securityNames, context);
+              return (
+                <ListRow
+                  key={index}
+                  leading={<IconTile icon={icon} tone={tone} />}
+                  title={title}
+                  details={details}
+                />
+              );
+            })}
+          </GroupedList>
+        </>
+      )}
+    </>
+  );
+}

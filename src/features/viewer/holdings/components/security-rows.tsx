@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { FittedText } from '@/components/ui/fitted-text';
+import { Column, WrappingRow } from '@/components/ui/flex';
+import { ListRow } from '@/components/ui/list-row';
+import { ThemedText } from '@/components/ui/themed-text';
+import { getSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
+import { isOutdated } from '@/domain/valuation/price-freshness';
+import type { Holding, SecurityAmount } from '@/domain/valuation/valuation';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useToday } from '@/store/hooks/store-hooks';
+import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+
+import { GainLabel } from '../../labels/gain-label';
+
+function Detail({ children }: { children: string }): ReactNode {
+  return (
+    <ThemedText variant="label" color="onSurfaceVariant">
+      {children}
+    </ThemedText>
+  );
+}
+
+type HoldingRowProps = {
+  portfolio: Portfolio;
+  holding: Holding;
+  totalValueCents: number;
+};
+
+export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowProps): ReactNode {
+  const { t, formatDate, formatMoney, formatShare, formatUnits } = useI18n();
+  const { colors } = useTheme();
+  const today = useToday();
+  const { currency } = portfolio;
+  const share = totalValueCents === 0 ? 0 : holding.valueCents / totalValueCents;
+  return (
+    <ListRow title={getSecurityName(portfolio, holding.symbol)}>
+      <Column gap="sm" style={styles.body}>
+        <WrappingRow gap="sm" justify="space-between">
+          <FittedText variant="heading">{formatMoney(holding.valueCents, currency)}</FittedText>
+          <GainLabel totals={holding} currency={currency} figure="amount" />
+        </WrappingRow>
+        <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
+          <View
+            style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors.accent }]}
+          />
+        </View>
+        <WrappingRow gap="sm" justify="space-between">
+          <Detail>{t('holdings.units', { units: formatUnits(holding.units) })}</Detail>
+          <Detail>{t('holdings.share', { share: formatShare(share) })}</Detail>
+        </WrappingRow>
+        {holding.reinvestedUnits > 0 && (
+          <Detail>
+            {t('holdings.reinvested', { units: formatUnits(holding.reinvestedUnits) })}
+          </Detail>
+        )}
+        {holding.paidOutCents > 0 && (
+          <Column>
+            <ThemedText variant="labelStrong">
+              {t('holdings.paidOut', { amount: formatMoney(holding.paidOutCents, currency) })}
+            </ThemedText>
+            <Detail>{t('holdings.paidOutDetail')}</Detail>
+          </Column>
+        )}
+        {holding.estimatedCents > 0 && (
+          <Detail>
+            {t('holdings.estimated', { amount: formatMoney(holding.estimatedCents, currency) })}
+          </Detail>
+        )}
+        {holding.isRepaired && <Detail>{t('holdings.repaired')}</Detail>}
+        {(holding.isStale || isOutdated(holding.priceDate, today)) && (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t(holding.isStale ? 'prices.noneSince' : 'summary.valueOn', {
+              date: formatDate(holding.priceDate),
+            })}
+          />
+        )}
+      </Column>
+    </ListRow>
+  );
+}
+
+type UnpricedRowProps = {
+  portfolio: Portfolio;
+  unpricedAmount: SecurityAmount;
+  isLoading: boolean;
+};
+
+export function UnpricedRow({ portfolio, unpricedAmount, isLoading }: UnpricedRowProps): ReactNode {
+  const { t, formatShortMoney } = useI18n();
+  return (
+    <ListRow title={getSecurityName(portfolio, unpricedAmount.symbol)}>
+      <Column gap="sm" style={styles.body}>
+        <Badge
+          tone="warning"
+          icon="alert-outline"
+          label={t(isLoading ? 'prices.loading' : 'prices.unavailable')}
+        />
+        <Detail>
+          {t('holdings.leftOut', {
+            amount: formatShortMoney(unpricedAmount.amountCents, portfolio.currency),
+          })}
+        </Detail>
+      </Column>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { marginTop: spacing.xs },
+  bar: { height: 8, borderRadius: radii.round },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+
+import { StorageNotices } from '@/components/portfolio/storage-notices';
+import { UnsharedChangesNotice } from '@/components/portfolio/unshared-changes-notice';
+import { Button } from '@/components/ui/button';
+import { GroupedList } from '@/components/ui/card';
+import { Spacer } from '@/components/ui/flex';
+import { PageTitle } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { getEditAccess } from '@/domain/lock/edit-access';
+import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { getHoldingsRoute, getPortfolioEditorRoute } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+import { useLockState } from '@/store/hooks/store-hooks';
+import { usePriceStatus } from '@/store/hooks/use-price-status';
+import { useValuation } from '@/store/hooks/valuation-hooks';
+import { useLayout } from '@/theme/layout';
+
+import { PriceFooter } from '../labels/price-footer';
+import { SavingsFigures } from '../savings-figures/savings-figures';
+import { GrandchildList } from './components/grandchild-list';
+import { OverviewHeader } from './components/overview-header';
+
+export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  const { t, formatDate } = useI18n();
+  const { openRoute } = useNavigator();
+  const { isInSplitView } = useLayout();
+  const priceStatus = usePriceStatus([portfolio]);
+  const valuation = useValuation(portfolio);
+  const { id, origin, lastShare } = portfolio;
+  const access = getEditAccess(origin, useLockState());
+  const openEditor = (): void => openRoute(getPortfolioEditorRoute(id));
+  const sentNote =
+    origin === 'imported' && lastShare
+      ? t('overview.sentOn', { date: formatDate(lastShare.date) })
+      : undefined;
+
+  return (
+    <Page
+      header={
+        <OverviewHeader portfolio={portfolio} canEdit={access === 'granted'} onEdit={openEditor} />
+      }
+    >
+      {!isInSplitView && <PageTitle>{portfolio.name}</PageTitle>}
+      <StorageNotices />
+      <SavingsFigures portfolio={portfolio} priceStatus={priceStatus} />
+      {access === 'granted' && <UnsharedChangesNotice portfolio={portfolio} />}
+      <GrandchildList portfolio={portfolio} />
+      {listPlans(portfolio.grandchildren).length > 0 && (
+        <GroupedList>
+          <ListRow
+            leading={<IconTile icon="chart-donut" />}
+            title={t('holdings.title')}
+            details={[t('overview.holdingsDetail')]}
+            onPress={() => openRoute(getHoldingsRoute(id))}
+          />
+        </GroupedList>
+      )}
+      <Spacer />
+      <PriceFooter valuation={valuation} priceStatus={priceStatus} note={sentNote} />
+      {access === 'needs_pin' && (
+        <Button
+          label={t('common.edit')}
+          icon="lock-outline"
+          variant="plain"
+          isCompact
+          onPress={openEditor}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { listPlans, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
+import { hasUncountedAmounts } from '@/domain/valuation/valuation';
+import type { PriceStatus } from '@/store/hooks/use-price-status';
+import { useValuation, useValueHistory } from '@/store/hooks/valuation-hooks';
+
+import { FiguresSkeleton } from './figures-skeleton';
+import { NoPurchasesCard } from './no-purchases-card';
+import { PriceNotes } from './price-notes';
+import { SummaryCard } from './summary-card';
+import { WaitingForPricesCard } from './waiting-for-prices-card';
+import { HistoryChart } from '../history-chart/history-chart';
+
+type SavingsFiguresProps = {
+  portfolio: Portfolio;
+  /** Limits the figures to this grandchild's plans. */
+  grandchild?: Grandchild;
+  priceStatus: PriceStatus;
+};
+
+/** The summary and the chart, or the state that explains why there are none yet. */
+export function SavingsFigures({
+  portfolio,
+  grandchild,
+  priceStatus,
+}: SavingsFiguresProps): ReactNode {
+  const valuation = useValuation(portfolio, grandchild);
+  const history = useValueHistory(portfolio, grandchild);
+  const notes = (
+    <PriceNotes portfolio={portfolio} valuation={valuation} priceStatus={priceStatus} />
+  );
+
+  if (valuation.purchases.length > 0) {
+    return (
+      <>
+        <SummaryCard
+          valuation={valuation}
+          currency={portfolio.currency}
+          isRefreshing={priceStatus.isRefreshing}
+        />
+        {notes}
+        <HistoryChart history={history} currency={portfolio.currency} />
+      </>
+    );
+  }
+  if (!hasUncountedAmounts(valuation)) {
+    const plans = grandchild?.plans ?? listPlans(portfolio.grandchildren);
+    return (
+      <NoPurchasesCard portfolio={portfolio} plans={plans} pendingCount={valuation.pendingCount} />
+    );
+  }
+  if (priceStatus.isRefreshing) return <FiguresSkeleton />;
+  return (
+    <>
+      <WaitingForPricesCard priceStatus={priceStatus} />
+      {notes}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type { settingsTexts as englishTexts } from '../en/settings';
+
+export const settingsTexts: typeof englishTexts = {
+  settings: {
+    title: 'Einstellungen',
+    appearance: 'Darstellung',
+    prices: 'Kurse',
+    refresh: 'Kurse jetzt aktualisieren',
+    refreshProgress: '%{current} von %{total} wird geladen …',
+    upToDate: 'Aktuell: %{date}',
+    noPricesNeeded: 'Es gibt noch keine Kurse zu laden.',
+    oncePerDay: 'Heute geprüft. Neue Kurse gibt es einmal am Tag.',
+    tryLater: 'Bitte versuchen Sie es später noch einmal.',
+    family: 'Für die Familie',
+    editMode: 'Bearbeiten erlauben',
+    editModeOnDetail: 'An, bis Sie die App für 5 Minuten verlassen',
+    editModeOffDetail: 'Um ein erhaltenes Depot zu ändern',
+    asksForPin: 'Fragt nach der PIN',
+    editLock: 'Bearbei\u00ADtungs\u00ADsperre',
+    lockOn: 'An',
+    lockOff: 'Änderungen mit einer PIN schützen',
+    changePin: 'PIN ändern',
+    about: 'Über die App',
+  },
+  theme: {
+    system: 'System',
+    light: 'Hell',
+    dark: 'Dunkel',
+  },
+  pin: {
+    enter: 'PIN eingeben',
+    choose: 'Neue PIN wählen',
+    repeat: 'Neue PIN wiederholen',
+    purpose: 'Vier Ziffern schützen die Sparpläne vor Änderungen.',
+    mismatch: 'Die PINs sind verschieden. Bitte noch einmal.',
+    wrong: {
+      one: 'Falsche PIN. Noch 1 Versuch.',
+      other: 'Falsche PIN. Noch %{count} Versuche.',
+    },
+    lockout: {
+      one: 'Zu viele Fehlversuche.\nBitte 1 Sekunde warten.',
+      other: 'Zu viele Fehlversuche.\nBitte %{count} Sekunden warten.',
+    },
+    progress: '%{entered} von %{total} Ziffern eingegeben',
+    backspace: 'Letzte Ziffer löschen',
+    forgot: 'PIN vergessen?',
+  },
+  forgotPin: {
+    intro:
+      'Niemand kann die PIN nachschlagen. Eine Neuinstallation entfernt sie, zusammen mit den Depots.',
+    step1: 'Zuerst eine Sicherung speichern',
+    step1Detail:
+      'Senden Sie sich die Datei oder legen Sie sie in Ihren Dateien ab. Sie enthält keine PIN.',
+    step2: 'Lindling neu installieren',
+    step2Detail: 'Löschen Sie die App und laden Sie sie neu aus Ihrem App-Store.',
+    step3: 'Sicherung laden',
+    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung laden“.',
+  },
+  lock: {
+    readOnlyTitle: 'Nur zum Ansehen',
+    readOnlyMessage:
+      'Um ein erhaltenes Depot zu ändern, schalten Sie in den Einstellungen „Bearbeiten erlauben“ ein.',
+  },
+  about: {
+    title: 'Infos und Hinweise',
+    version: 'Version %{version}',
+    disclaimer: 'Eine Übersicht, kein Depotauszug',
+    disclaimerDetail:
+      'Lindling ist mit keiner Bank und keinem Broker verbunden. Die Zahlen können von echten Auszügen abweichen. Kurse sind ohne Gewähr, und nichts hier ist eine Anlageberatung.',
+    calculation: 'So entstehen die Zahlen',
+    purchases: 'Käufe',
+    purchasesDetail:
+      'Mit jeder Einzahlung werden Fondsanteile zum Schlusskurs des Tages gekauft. An Wochenenden und Feiertagen zählt der nächste Börsentag.',
+    value: 'Aktueller Wert',
+    valueDetail:
+      'Alle Anteile zum letzten Schlusskurs. Fonds in anderer Währung werden zum Tageskurs umgerechnet.',
+    gain: 'Gewinn oder Verlust',
+    gainDetail: 'Der aktuelle Wert abzüglich aller Einzahlungen.',
+    payouts: 'Ausschüttungen',
+    payoutsDetail:
+      'Manche Fonds schütten Geld aus. Es wird getrennt gezeigt oder wieder angelegt, wenn der Sparplan das vorsieht. Beides vor Steuern.',
+    notIncluded: 'Nicht enthalten',
+    notIncludedDetail: 'Gebühren, Steuern und Verkäufe.',
+    privacy: 'Was dieses Gerät verlässt',
+    priceRequests: 'Kursabfragen',
+    priceRequestsDetail:
+      'Yahoo Finance erhält die gesuchte ISIN oder das Kürzel, die Kürzel Ihrer Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge Ihrer Familie erhält es nie.',
+    sharing: 'Was Sie selbst senden',
+    sharingDetail:
+      'Code, Link und Sicherung enthalten Namen, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
+    nothingElse: 'Sonst nichts',
+    nothingElseDetail:
+      'Lindling hat kein Konto, keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',
+  },
+};

@@ -1,0 +1,132 @@
+import type { sharingTexts as englishTexts } from '../en/sharing';
+
+export const sharingTexts: typeof englishTexts = {
+  share: {
+    title: 'Teilen',
+    instructions:
+      'Öffnen Sie Lindling auf dem Gerät der Großeltern und tippen Sie auf „Code scannen“.',
+    codeLabel: 'QR-Code dieses Depots',
+    revision: 'Version %{revision} · %{date}',
+    link: 'Link teilen',
+    picture: 'Code als Bild senden',
+    privacy: 'Wer den Code oder den Link hat, kann Namen und Beträge sehen.',
+    message:
+      'Hier ist das Depot „%{name}“ für die App Lindling. Tipp einfach auf den Link.\nWenn er sich nicht öffnet: Kopiere die ganze Nachricht, öffne Lindling, tipp auf „Code scannen“ und dann auf „Einfügen“.\n\n%{link}',
+    linkOnlyTitle: 'Bitte als Link teilen',
+    linkOnlyMessage:
+      'Dieses Depot ist zu groß für einen Code, den eine Kamera lesen kann. Der Link enthält alles.',
+    failed: 'Das Teilen hat nicht geklappt. Bitte versuchen Sie es erneut.',
+    notRecorded: 'Sie können teilen, aber dieses Gerät konnte das nicht vermerken.',
+    unsharedTitle: 'Änderungen noch nicht geteilt',
+    unsharedMessage: 'Die Großeltern sehen noch den früheren Stand.',
+    again: 'Erneut teilen',
+  },
+  scan: {
+    title: 'Code scannen',
+    whyCamera: 'Lindling braucht die Kamera nur, um den Code Ihrer Familie zu lesen.',
+    turnOnCamera: 'Kamera einschalten',
+    aim: 'Richten Sie die Kamera auf den Code Ihrer Familie.',
+    viewfinder: 'Kamerabild',
+    deniedTitle: 'Die Kamera ist aus',
+    openSettings: 'Einstellungen öffnen',
+    noCameraTitle: 'Keine Kamera verfügbar',
+    noCameraMessage: 'Bitten Sie Ihre Familie, Ihnen den Link oder ein Bild des Codes zu schicken.',
+    or: 'oder',
+    pasteLink: 'Link einfügen',
+    pastePlaceholder: 'Link Ihrer Familie',
+    paste: 'Einfügen',
+    choosePicture: 'Bild auswählen',
+    textTooLong: 'Der Text ist länger als 64 KB. Kopieren Sie nur die Nachricht mit dem Link.',
+  },
+  noLink: {
+    camera:
+      'Er stammt nicht von Lindling. Bitten Sie Ihre Familie, in der App auf „Teilen“ zu tippen.',
+    text: 'In diesem Text steht kein Lindling-Link. Kopieren Sie die ganze Nachricht Ihrer Familie und tippen Sie auf „Einfügen“.',
+    picture:
+      'In diesem Bild wurde kein Lindling-Code gefunden. Wählen Sie das Bild Ihrer Familie oder bitten Sie um den Link.',
+  },
+  import: {
+    grandchildCount: {
+      zero: 'Noch keine Enkelkinder',
+      one: '1 Enkelkind',
+      other: '%{count} Enkelkinder',
+    },
+    sharedOn: 'Geteilt am %{date}',
+    whatIsNew: 'Das ist neu',
+    whatWouldChange: 'Das würde sich ändern',
+    upToDateTitle: 'Schon auf dem neuesten Stand',
+    upToDateMessage: 'Dieses Gerät hat bereits dieselben Sparpläne.',
+    ownTitle: 'Das ist Ihr eigenes Depot',
+    ownMessage: 'Beim Ersetzen wird überschrieben, was Sie auf diesem Gerät eingegeben haben.',
+    olderTitle: 'Das scheint ein älterer Stand zu sein',
+    olderMessage:
+      'Er wurde am %{incomingDate} geteilt, Ihrer am %{storedDate}. Fragen Sie im Zweifel zuerst Ihre Familie.',
+    unreadableTitle: 'Dieser Code konnte nicht gelesen werden',
+    unreadableMessage:
+      'Vielleicht fehlt ein Teil davon. Es wurde nichts verändert. Bitten Sie Ihre Familie, ihn noch einmal zu senden.',
+    newerTitle: 'Bitte Lindling aktualisieren',
+    newerMessage:
+      'Dieser Code stammt aus einer neueren Version. Aktualisieren Sie die App in Ihrem App-Store und öffnen Sie den Code dann noch einmal.',
+  },
+  importAction: {
+    import: 'Übernehmen',
+    up_to_date: 'Öffnen',
+    replace_own: 'Ersetzen',
+    update: 'Aktualisieren',
+    replace_newer: 'Ersetzen',
+  },
+  change: {
+    renamed: 'Neuer Name: %{name}',
+    currency: 'Neue Währung: %{currency}',
+    before: 'Vorher: %{previous}',
+    grandchildAdded: 'Neu dabei: %{name}',
+    grandchildRemoved: '%{name} steht nicht mehr in der Liste',
+    withPlans: {
+      one: 'Mit 1 Sparplan',
+      other: 'Mit %{count} Sparplänen',
+    },
+    amount: 'Betrag von %{previous} auf %{amount} korrigiert',
+    withdrawn: 'Gilt nicht mehr: %{change}',
+    interval: 'Jetzt %{amount}',
+    day: 'Jetzt am %{day}. des Monats',
+    noEnd: 'Kein Enddatum mehr',
+    note: 'Anlass: %{note}',
+    noNote: 'Anlass entfernt',
+    reinvests: 'Ausschüttungen werden wieder angelegt',
+    paysOut: 'Ausschüttungen werden nicht wieder angelegt',
+    isin: 'Fondsnummer korrigiert',
+  },
+  planAdded: {
+    monthly: 'Neuer Sparplan für %{name}',
+    oneoff: 'Neues Geschenk für %{name}',
+  },
+  planChanged: {
+    monthly: 'Sparplan für %{name} geändert',
+    oneoff: 'Geschenk für %{name} geändert',
+  },
+  planRemoved: {
+    monthly: 'Sparplan für %{name} entfernt',
+    oneoff: 'Geschenk für %{name} entfernt',
+  },
+  backup: {
+    title: 'Sicherung',
+    save: 'Sicherung speichern',
+    saveDetail: 'Eine Datei mit allen Depots',
+    restore: 'Sicherung laden',
+    restoreDetail: 'Kann Depots auf diesem Gerät ersetzen',
+    chooseMessage: 'Sie sehen, was in der Datei steht, bevor sich etwas ändert.',
+    choose: 'Datei auswählen',
+    createdOn: 'Sicherung vom %{date}',
+    confirm: 'Übernehmen',
+  },
+  backupError: {
+    backup_too_large: 'Eine Sicherung darf höchstens 5 MB groß sein. Diese Datei ist größer.',
+    not_a_backup:
+      'Diese Datei ist keine vollständige Lindling-Sicherung. Wählen Sie die Originaldatei mit dem Namen „lindling-backup“.',
+    newer_backup:
+      'Diese Sicherung stammt aus einer neueren Version. Bitte aktualisieren Sie Lindling.',
+    damaged_backup:
+      'Diese Sicherung ist beschädigt. Es wurde nichts verändert. Versuchen Sie eine andere.',
+    read_failed: 'Die Datei ließ sich nicht öffnen. Bitte versuchen Sie es erneut.',
+  },
+};

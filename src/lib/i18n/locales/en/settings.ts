@@ -1,0 +1,91 @@
+export const settingsTexts = {
+  settings: {
+    title: 'Settings',
+    appearance: 'Appearance',
+    prices: 'Prices',
+    refresh: 'Refresh prices now',
+    refreshProgress: 'Loading %{current} of %{total}…',
+    upToDate: 'Up to date: %{date}',
+    noPricesNeeded: 'There are no prices to load yet.',
+    oncePerDay: 'Checked today. New prices come once a day.',
+    tryLater: 'Please try again later.',
+    family: 'For the family',
+    editMode: 'Edit mode',
+    editModeOnDetail: 'On until you leave the app for 5 minutes',
+    editModeOffDetail: 'To change a received portfolio',
+    asksForPin: 'Asks for the PIN',
+    editLock: 'Edit lock',
+    lockOn: 'On',
+    lockOff: 'Protect changes with a PIN',
+    changePin: 'Change PIN',
+    about: 'About',
+  },
+  theme: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  pin: {
+    enter: 'Enter the PIN',
+    choose: 'Choose a new PIN',
+    repeat: 'Repeat the new PIN',
+    purpose: 'Four digits that protect the plans from changes.',
+    mismatch: 'The two PINs differ. Start again.',
+    wrong: {
+      one: 'Wrong PIN. 1 try left.',
+      other: 'Wrong PIN. %{count} tries left.',
+    },
+    lockout: {
+      one: 'Too many wrong tries.\nWait 1 second.',
+      other: 'Too many wrong tries.\nWait %{count} seconds.',
+    },
+    progress: '%{entered} of %{total} digits entered',
+    backspace: 'Delete last digit',
+    forgot: 'Forgot the PIN?',
+  },
+  forgotPin: {
+    intro:
+      'Nobody can look the PIN up. Installing the app again removes it, along with the portfolios.',
+    step1: 'First, save a backup',
+    step1Detail: 'Send the file to yourself or keep it in your files. It holds no PIN.',
+    step2: 'Install Lindling again',
+    step2Detail: 'Delete the app, then get it from your app store.',
+    step3: 'Restore the backup',
+    step3Detail: 'Tap “Scan a code”, then “Restore a backup”.',
+  },
+  lock: {
+    readOnlyTitle: 'For viewing only',
+    readOnlyMessage: 'To change a portfolio that you received, turn on edit mode in Settings.',
+  },
+  about: {
+    title: 'About and disclaimer',
+    version: 'Version %{version}',
+    disclaimer: 'An overview, not a bank statement',
+    disclaimerDetail:
+      'Lindling is not linked to a bank or broker. Its figures may differ from real statements. Prices carry no guarantee, and nothing here is investment advice.',
+    calculation: 'How the figures are worked out',
+    purchases: 'Purchases',
+    purchasesDetail:
+      'Each payment buys units of the fund at that day’s closing price. On weekends and holidays, the next trading day counts.',
+    value: 'Current value',
+    valueDetail:
+      'All units at the latest closing price. A fund in another currency is converted at the day’s exchange rate.',
+    gain: 'Gain or loss',
+    gainDetail: 'The current value minus everything that was paid in.',
+    payouts: 'Payouts',
+    payoutsDetail:
+      'Some funds pay money out. It is shown separately, or buys more units if the plan says so. Both are before tax.',
+    notIncluded: 'Not included',
+    notIncludedDetail: 'Fees, taxes and sales.',
+    privacy: 'What leaves this device',
+    priceRequests: 'Price requests',
+    priceRequestsDetail:
+      'Yahoo Finance receives the ISIN or ticker that you search for, the tickers of your funds, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives your family’s names or amounts.',
+    sharing: 'What you send yourself',
+    sharingDetail:
+      'A code, a link or a backup holds names, funds, amounts and dates, and is not encrypted. It goes only where you send it.',
+    nothingElse: 'Nothing else',
+    nothingElseDetail:
+      'Lindling has no account, server, advertising or tracking. A backup or transfer of the whole device, if you make one, can include its data.',
+  },
+};

@@ -1,0 +1,75 @@
+import { findNextPurchase, listScheduledPurchases } from '@/domain/plan/schedule';
+
+import { buildAmountChanges, buildOneOffPlan, buildPlan } from '../../support/builders';
+
+function listDates(plan, untilDate = '2026-06-10') {
+  return listScheduledPurchases(plan, untilDate).map(({ date }) => date);
+}
+
+it('starts in the next month when the day has passed at the start', () => {
+  expect(listDates(buildPlan({ startDate: '2026-04-16' }))).toEqual(['2026-05-15']);
+});
+
+it('includes the start date and the end date', () => {
+  expect(listDates(buildPlan({ startDate: '2025-12-15', endDate: '2026-01-15' }))).toEqual([
+    '2025-12-15',
+    '2026-01-15',
+  ]);
+});
+
+it('includes today', () => {
+  expect(listDates(buildOneOffPlan({ startDate: '2026-06-10' }))).toEqual(['2026-06-10']);
+});
+
+it('has no purchase before a future start', () => {
+  expect(listDates(buildOneOffPlan({ startDate: '2026-06-11' }))).toEqual([]);
+});
+
+it.each([
+  [1, '2024-05-15'],
+  [2, '2024-06-15'],
+  [3, '2024-07-15'],
+  [6, '2024-10-15'],
+  [12, '2025-04-15'],
+])(
+  'counts an interval of %i months from the first scheduled date',
+  (intervalMonths, expectedSecondDate) => {
+    expect(listDates(buildPlan({ startDate: '2024-03-20', intervalMonths })).slice(0, 2)).toEqual([
+      '2024-04-15',
+      expectedSecondDate,
+    ]);
+  },
+);
+
+it('uses the last amount change on or before the scheduled date', () => {
+  const plan = buildPlan({
+    amountChanges: buildAmountChanges({ '2026-04-15': 5000, '2026-04-16': 7500 }),
+  });
+
+  expect(listScheduledPurchases(plan, '2026-06-10').map(({ amountCents }) => amountCents)).toEqual([
+    10_000, 5000, 7500,
+  ]);
+});
+
+it('skips the dates of a pause', () => {
+  const plan = buildPlan({
+    amountChanges: buildAmountChanges({ '2026-04-01': 0, '2026-05-01': 10_000 }),
+  });
+
+  expect(listDates(plan)).toEqual(['2026-03-15', '2026-05-15']);
+});
+
+describe('the next purchase', () => {
+  it('follows a pause of several years', () => {
+    const plan = buildPlan({
+      intervalMonths: 12,
+      amountChanges: buildAmountChanges({ '2026-04-01': 0, '2030-03-16': 5000 }),
+    });
+
+    expect(findNextPurchase(plan, '2026-06-10')).toEqual({ date: '2031-03-15', amountCents: 5000 });
+  });
+
+  it('does not exist after the end', () => {
+    expect(findNextPurchase(buildPlan({ endDate: '2026-06-14' }), '2026-06-10')).toBeUndefined();
+  });
+});

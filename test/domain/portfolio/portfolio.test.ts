@@ -1,0 +1,97 @@
+import { findExceededLimit, portfolioSchema } from '@/domain/portfolio/portfolio';
+import {
+  createRevision,
+  removePlan,
+  upsertGrandchild,
+  upsertPlan,
+} from '@/domain/portfolio/portfolio-edits';
+
+import {
+  buildAmountChanges,
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+} from '../../support/builders';
+
+const NOW = '2026-06-10T12:00:00.000Z';
+
+function buildList(length, buildItem) {
+  return Array.from({ length }, (_, index) => buildItem(index));
+}
+
+describe('the schema', () => {
+  it('accepts a plan that started more than ten years ago', () => {
+    expect(
+      portfolioSchema.safeParse(buildPortfolio({ plans: [buildPlan({ startDate: '1990-01-01' })] }))
+        .success,
+    ).toBe(true);
+  });
+
+  it.each([
+    ['an amount below 1', { plans: [buildPlan({ amountCents: 99 })] }],
+    ['day 29', { plans: [buildPlan({ dayOfMonth: 29 })] }],
+    ['an impossible date', { plans: [buildPlan({ startDate: '2026-02-30' })] }],
+    ['a date before 1990', { plans: [buildPlan({ startDate: '1989-12-31' })] }],
+    ['an end before the start', { plans: [buildPlan({ endDate: '2026-03-09' })] }],
+    ['an interval of zero', { plans: [buildPlan({ intervalMonths: 0 })] }],
+    ['a one-off purchase with a day', { plans: [buildOneOffPlan({ dayOfMonth: 1 })] }],
+    ['a symbol that is a path', { plans: [buildPlan({ symbol: '../A' })] }],
+    [
+      'unsorted amount changes',
+      {
+        plans: [
+          buildPlan({ amountChanges: buildAmountChanges({ '2026-05-01': 0, '2026-04-01': 100 }) }),
+        ],
+      },
+    ],
+    ['a blank name', { name: ' \n' }],
+    [
+      'two grandchildren with one name',
+      { grandchildren: [buildGrandchild('Emma'), buildGrandchild('EMMA')] },
+    ],
+    ['a security without a name', { securityNames: {} }],
+    ['the demo', { origin: 'demo' }],
+  ])('rejects %s', (_name, fields) => {
+    expect(portfolioSchema.safeParse(buildPortfolio(fields)).success).toBe(false);
+  });
+});
+
+it.each([
+  ['grandchild_limit', { grandchildren: buildList(21, (index) => buildGrandchild(`${index}`)) }],
+  ['plan_limit', { plans: buildList(301, () => buildPlan()) }],
+  ['security_limit', { plans: buildList(31, (index) => buildPlan({ symbol: `S${index}` })) }],
+  ['amount_change_limit', { plans: [buildPlan({ amountChanges: buildList(1001, () => ({})) })] }],
+  [null, { plans: buildList(300, (index) => buildPlan({ symbol: `S${index % 30}` })) }],
+])('finds the exceeded limit %s', (expectedLimit, fields) => {
+  expect(findExceededLimit(buildPortfolio(fields).grandchildren)).toBe(expectedLimit);
+});
+
+describe('an edit', () => {
+  const portfolio = buildPortfolio({
+    grandchildren: [buildGrandchild('Emma', [buildPlan()]), buildGrandchild('Noah')],
+  });
+
+  it('increments the revision, even for a change of letter case', () => {
+    expect(
+      createRevision(portfolio, upsertGrandchild(portfolio, 'emma', 'EMMA'), NOW),
+    ).toMatchObject({ revision: 2, updatedAt: NOW });
+  });
+
+  it('keeps the revision when it changes nothing', () => {
+    expect(createRevision(portfolio, upsertPlan(portfolio, 'emma', buildPlan()), NOW)).toBe(
+      portfolio,
+    );
+  });
+
+  it('drops the name of a security that is no longer used', () => {
+    expect(createRevision(portfolio, removePlan(portfolio, 'plan'), NOW).securityNames).toEqual({});
+  });
+
+  it('moves a plan to another grandchild', () => {
+    expect(upsertPlan(portfolio, 'noah', buildPlan()).grandchildren).toMatchObject([
+      { plans: [] },
+      { plans: [{ id: 'plan' }] },
+    ]);
+  });
+});
