@@ -52,8 +52,14 @@ const hermesRestrictions = [
   },
 ];
 
+const storeRestriction = {
+  selector: 'MemberExpression[property.name="setState"]',
+  message: 'Change a store through one of its named actions.',
+};
+const sourceRestrictions = [...hermesRestrictions, storeRestriction];
+
 const TEXT_PROPS =
-  '/^(label|spokenLabel|title|message|detail|placeholder|question|consequence|explanation|closeLabel|aria-label|accessibilityLabel|accessibilityHint)$/';
+  '/^(label|spokenLabel|title|message|detail|placeholder|confirmLabel|closeLabel|aria-label|accessibilityLabel|accessibilityHint)$/';
 const screenRestrictions = [
   {
     selector:
@@ -104,16 +110,16 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       'no-console': 'error',
-      'no-restricted-syntax': ['error', ...hermesRestrictions],
+      'no-restricted-syntax': ['error', ...sourceRestrictions],
     },
   },
   {
     files: ['src/{app,bootstrap,components,features}/**/*.{ts,tsx}'],
-    rules: { 'no-restricted-syntax': ['error', ...hermesRestrictions, ...screenRestrictions] },
+    rules: { 'no-restricted-syntax': ['error', ...sourceRestrictions, ...screenRestrictions] },
   },
   {
     files: ['src/domain/**/*.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...hermesRestrictions, ...clockRestrictions] },
+    rules: { 'no-restricted-syntax': ['error', ...sourceRestrictions, ...clockRestrictions] },
   },
   {
     files: ['src/{domain,market-data}/**/*.ts'],

@@ -13,7 +13,7 @@ function Viewfinder({ onUnavailable }: ViewfinderProps): ReactNode {
   return null;
 }
 
-async function scanPicture(): Promise<string[] | null> {
+async function scanImage(): Promise<string[] | null> {
   const file = await chooseFile('image/*');
   if (!file) return null;
   const bitmap = await createImageBitmap(file);
@@ -34,7 +34,7 @@ export function createBrowserScanner(): ScannerService {
     },
     openSystemSettings: () =>
       Promise.resolve(window.alert('A phone opens its system settings here.')),
-    scanPicture,
+    scanImage,
     Viewfinder,
   };
 }

@@ -40,11 +40,11 @@ test('imports a read-only copy from a screenshot of the QR code', async ({
 test('imports from the picture that the parent sent', async ({ app: parent, launchDevice }) => {
   await openShareScreen(parent);
   const download = parent.page.waitForEvent('download');
-  await parent.press('share.picture');
+  await parent.press('share.image');
 
   const grandparent = await launchDevice();
   await grandparent.open('/scan');
-  await grandparent.chooseFile('scan.choosePicture', await (await download).path());
+  await grandparent.chooseFile('scan.chooseImage', await (await download).path());
   await grandparent.press('importAction.import');
 
   await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();

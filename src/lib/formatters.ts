@@ -25,7 +25,7 @@ export type Formatters = {
   /** +26.9% */
   formatSignedPercent: (ratio: number) => string;
   /** 76% */
-  formatShare: (ratio: number) => string;
+  formatRatio: (ratio: number) => string;
   formatUnits: (units: number) => string;
   formatDate: (date: IsoDate, style?: DateStyle) => string;
   /** Leaves out the year when it is that of `today`. */
@@ -94,7 +94,7 @@ export function createFormatters(locale: string): Formatters {
       getSign(cents) + formatCurrency(Math.abs(cents), currency),
     formatSignedPercent: (ratio) =>
       getSign(ratio) + formatNumber(Math.abs(ratio), 1, { style: 'percent' }),
-    formatShare: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
+    formatRatio: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
     formatUnits: (units) => formatNumber(units, 4),
     formatDate,
     formatNearDate: (date, today) =>

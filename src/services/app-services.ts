@@ -44,8 +44,8 @@ export type ScannerService = {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   openSystemSettings(): Promise<void>;
-  /** Resolves to the texts of the codes in a picture that the user chooses; null on cancel. */
-  scanPicture(): Promise<string[] | null>;
+  /** Resolves to the texts of the codes in an image that the user chooses; null on cancel. */
+  scanImage(): Promise<string[] | null>;
   Viewfinder: ComponentType<ViewfinderProps>;
 };
 

@@ -26,7 +26,7 @@ export async function loadAppStores(services: StoreServices): Promise<AppStores>
   const settingsStore = createSettingsStore(services.storage, sessionStore);
   const lockStore = createLockStore(services.crypto, settingsStore, sessionStore);
   const portfolioStore = createPortfolioStore(services, sessionStore);
-  const marketStore = createMarketStore(services.storage, portfolioStore, sessionStore);
+  const marketStore = createMarketStore(services, portfolioStore, sessionStore);
   const refreshStore = createRefreshStore(services.priceSource, {
     portfolioStore,
     marketStore,
@@ -39,7 +39,7 @@ export async function loadAppStores(services: StoreServices): Promise<AppStores>
     portfolioStore.getState().loadPortfolios(),
     marketStore.getState().loadSeries(),
   ]);
-  sessionStore.setState({ isOnline });
+  sessionStore.getState().setIsOnline(isOnline);
   const { acknowledgedKeys } = settingsStore.getState().settings;
   for (const { key, error } of portfolioStore.getState().unreadableRecords) {
     if (!acknowledgedKeys.includes(key)) sessionStore.getState().reportFault(`portfolio_${error}`);

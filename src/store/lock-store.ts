@@ -28,20 +28,12 @@ export function createLockStore(
   settingsStore: SettingsStore,
   session: SessionStore,
 ): StoreApi<LockStoreState> {
-  const { updateSettings } = settingsStore.getState();
+  const { updateSettings, replacePin } = settingsStore.getState();
   const getSettings = (): Settings => settingsStore.getState().settings;
   const hashPin = (pin: string, salt: string): Promise<string> =>
     crypto.hashSha256(`${salt}:${pin}`);
   const getSecondsUntilDeadline = (): number =>
     Math.ceil(getRemainingLockoutMs(getSettings(), Date.now()) / 1000);
-
-  /** Rolls back after a failed write, so that the PIN in force is the same after a restart. */
-  async function replacePin(pin: Settings['pin']): Promise<boolean> {
-    const previousSettings = getSettings();
-    const isSaved = await updateSettings({ pin, ...NO_FAILED_ATTEMPTS });
-    if (!isSaved) settingsStore.setState({ settings: previousSettings });
-    return isSaved;
-  }
 
   return createStore<LockStoreState>((set, get) => ({
     lockoutSeconds: 0,
@@ -74,7 +66,7 @@ export function createLockStore(
       const wasLockOff = getSettings().pin === null;
       const salt = crypto.createUuid();
       const isSaved = await replacePin({ hash: await hashPin(pin, salt), salt });
-      if (isSaved && wasLockOff) session.setState({ isEditMode: false });
+      if (isSaved && wasLockOff) session.getState().endEditMode();
       return isSaved;
     },
 

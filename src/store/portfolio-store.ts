@@ -98,7 +98,7 @@ export function createPortfolioStore(
 
       importPortfolio: (incoming) =>
         enqueueWrite(async () => {
-          session.setState({ demo: null });
+          session.getState().endDemo();
           const preview = previewImport(incoming, get().portfolios);
           const imported = buildImportedPortfolio(preview, crypto.createUuid);
           return imported === preview.stored

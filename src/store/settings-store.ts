@@ -30,6 +30,8 @@ type SettingsState = {
   loadSettings: () => Promise<void>;
   /** Applies `changes` in memory at once. Resolves to false when the write fails. */
   updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
+  /** Rolls back after a failed write, so that the PIN in force is the same after a restart. */
+  replacePin: (pin: Settings['pin']) => Promise<boolean>;
 };
 
 export type SettingsStore = StoreApi<SettingsState>;
@@ -55,6 +57,13 @@ export function createSettingsStore(
       set({ settings: { ...get().settings, ...changes } });
       const isSaved = await enqueueWrite(() => saveRecord(storage, SETTINGS_KEY, get().settings));
       if (!isSaved) session.getState().reportFault('settings_write_failed');
+      return isSaved;
+    },
+
+    replacePin: async (pin) => {
+      const { settings, updateSettings } = get();
+      const isSaved = await updateSettings({ pin, ...NO_FAILED_ATTEMPTS });
+      if (!isSaved) set({ settings });
       return isSaved;
     },
   }));

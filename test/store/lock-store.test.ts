@@ -50,7 +50,7 @@ describe('the lockout', () => {
 
 it('ends edit mode when the lock is turned on', async () => {
   const { lockStore, sessionStore } = await loadStores(createDevice());
-  sessionStore.setState({ isEditMode: true });
+  sessionStore.getState().startEditMode();
 
   await lockStore.getState().setPin('2468');
 

@@ -106,7 +106,7 @@ it('publishes the market data once for a refresh of several series', async () =>
   );
   const publishedData = new Set([marketStore.getState().marketData]);
   marketStore.subscribe(({ marketData }) => publishedData.add(marketData));
-  sessionStore.setState({ isOnline: true });
+  sessionStore.getState().setIsOnline(true);
 
   await refreshStore.getState().refreshPrices();
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { INTERVALS_IN_MONTHS } from '@/domain/plan/plan';
 import { PORTFOLIO_CURRENCIES } from '@/domain/portfolio/currency';
-import { normalizeText } from '@/domain/util/text';
+import { sanitizeLine } from '@/domain/util/text';
 
 import {
   buildAmountChanges,
@@ -29,7 +29,7 @@ function createSeriesArbitrary(value, maxKeys) {
 function createTextArbitrary(maxLength) {
   return fc
     .string({ unit: 'grapheme', minLength: 1 })
-    .map(normalizeText)
+    .map(sanitizeLine)
     .filter((text) => text !== '' && text.length <= maxLength);
 }
 

@@ -53,7 +53,7 @@ export function createDevice({
       getPermission: jest.fn(async () => cameraPermission),
       requestPermission: jest.fn(async () => 'granted'),
       openSystemSettings: jest.fn(async () => {}),
-      scanPicture: jest.fn(async () => null),
+      scanImage: jest.fn(async () => null),
       Viewfinder: () => null,
     },
     datePicker: { presentation: 'dialog', Picker: () => null },

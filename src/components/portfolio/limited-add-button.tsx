@@ -9,7 +9,7 @@ import { ErrorMessage } from '../ui/error-message';
 
 type LimitedAddButtonProps = ButtonProps & { limit: SaveError; currentCount: number };
 
-/** At the limit it names that limit, before the user has filled in a form in vain. */
+/** At the limit, a press shows the limit's error message instead of calling `onPress`. */
 export function LimitedAddButton({
   limit,
   currentCount,
@@ -17,12 +17,12 @@ export function LimitedAddButton({
   ...buttonProps
 }: LimitedAddButtonProps): ReactNode {
   const i18n = useI18n();
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasRejected, setWasRejected] = useState(false);
   const isAtLimit = currentCount >= (LIMITS[limit] ?? Infinity);
   return (
     <>
-      {isAtLimit && wasRefused && <ErrorMessage message={describeSaveError(limit, i18n)} />}
-      <Button {...buttonProps} onPress={isAtLimit ? () => setWasRefused(true) : onPress} />
+      {isAtLimit && wasRejected && <ErrorMessage message={describeSaveError(limit, i18n)} />}
+      <Button {...buttonProps} onPress={isAtLimit ? () => setWasRejected(true) : onPress} />
     </>
   );
 }

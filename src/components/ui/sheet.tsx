@@ -1,8 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -19,7 +17,7 @@ import { useTheme } from '@/theme/theme-context';
 import { Button } from './button';
 import { Column } from './flex';
 import { PageTitle } from './heading';
-import { HiddenScreenContext } from './hidden-screen-context';
+import { SheetModal } from './sheet-modal';
 
 type SheetProps = {
   title: string;
@@ -31,17 +29,12 @@ type SheetProps = {
   children?: ReactNode;
 };
 
-/**
- * A bottom sheet on a phone and a centred dialog on a tablet. It is open while it is mounted.
- * iOS cannot open a modal while another one closes, so a follow-up question reuses the same Sheet.
- */
+/** A bottom sheet on a phone and a centred dialog on a tablet. It is open while it is mounted. */
 export function Sheet({ title, onClose, closeLabel, actions, children }: SheetProps): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width > sizes.maxSheetWidth;
-  const isScreenHidden = use(HiddenScreenContext);
-  const isScreenFocused = useIsFocused();
   const { isShort } = useLayout();
   const buttons = (
     <Column gap="sm">
@@ -51,16 +44,7 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
   );
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isScreenFocused && !isScreenHidden}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -91,7 +75,7 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
           {!isShort && <View style={styles.actions}>{buttons}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Composes accents, replaces each run of whitespace or control characters by a space, and trims. */
-export function normalizeText(text: string): string {
+export function sanitizeLine(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
@@ -9,7 +9,7 @@ export function normalizeText(text: string): string {
 }
 
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().overwrite(normalizeText).min(1).max(maxLength);
+  return z.string().overwrite(sanitizeLine).min(1).max(maxLength);
 }
 
 export function isSameName(left: string, right: string): boolean {

@@ -37,7 +37,7 @@ export function EditGuard({
         </View>
       )}
       {access === 'needs_pin' && (
-        <PinPrompt onVerified={() => sessionStore.setState({ isEditMode: true })} />
+        <PinPrompt onVerified={() => sessionStore.getState().startEditMode()} />
       )}
       {access === 'read_only' && (
         <StatusPage

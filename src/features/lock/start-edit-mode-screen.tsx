@@ -6,5 +6,5 @@ import { PinProtectedAction } from './components/pin-protected-action';
 
 export function StartEditModeScreen(): ReactNode {
   const { sessionStore } = useStores();
-  return <PinProtectedAction action={() => sessionStore.setState({ isEditMode: true })} />;
+  return <PinProtectedAction action={() => sessionStore.getState().startEditMode()} />;
 }

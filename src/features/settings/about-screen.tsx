@@ -13,7 +13,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { APP_VERSION } from './app-version';
 
-const CALCULATION_TOPICS = ['purchases', 'value', 'gain', 'payouts', 'notIncluded'] as const;
+const CALCULATION_TOPICS = ['purchases', 'value', 'gain', 'distributions', 'notIncluded'] as const;
 const PRIVACY_TOPICS = ['priceRequests', 'sharing', 'nothingElse'] as const;
 
 type Topic = (typeof CALCULATION_TOPICS | typeof PRIVACY_TOPICS)[number];

@@ -1,5 +1,5 @@
 import { MAX_SECURITY_NAME_LENGTH } from '@/domain/util/limits';
-import { normalizeText } from '@/domain/util/text';
+import { sanitizeLine } from '@/domain/util/text';
 import type { Security } from '@/domain/valuation/market-data';
 
 import type { YahooChartMeta } from './chart-request';
@@ -25,7 +25,7 @@ export function buildSecurity(symbol: string, currency: string, meta: YahooChart
 }
 
 function normalizeName(name = ''): string {
-  return normalizeText(name)
+  return sanitizeLine(name)
     .slice(0, MAX_SECURITY_NAME_LENGTH)
     .replace(TRAILING_HIGH_SURROGATE_PATTERN, '')
     .trimEnd();

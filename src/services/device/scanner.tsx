@@ -29,7 +29,7 @@ export const deviceScanner: ScannerService = {
     Camera.requestCameraPermissionsAsync().then(({ granted }) => (granted ? 'granted' : 'denied')),
   openSystemSettings: openSettings,
 
-  async scanPicture() {
+  async scanImage() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     const uri = assets?.[0]?.uri;
     if (!uri) return null;

@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Result } from '@/domain/util/result';
 import {
   getHistoryStartDate,
   type MarketData,
   type PriceHistory,
 } from '@/domain/valuation/market-data';
-import type { KeyValueStorage } from '@/services/app-services';
+import { isConnectionError } from '@/market-data/price-source';
+import type { AppServices } from '@/services/app-services';
 
 import type { PortfolioStore } from '../portfolio-store';
 import { loadRecords, removeRecord, saveRecord, type RecordError } from '../records';
@@ -28,6 +30,8 @@ import {
 import { listRequirements, listSecurityUsages } from './series-requirements';
 import type { SessionStore } from '../session-store';
 
+export type LookupError = 'unreachable' | 'busy';
+
 type MarketState = {
   cache: SeriesCache;
   /** The data of `cache` as of the last publishMarketData. */
@@ -40,6 +44,8 @@ type MarketState = {
   recordSkippedRequest: (id: SeriesId) => void;
   /** Replaces marketData if any prices changed. Every valuation is then computed again. */
   publishMarketData: () => void;
+  /** Asks the provider for the listings that match `query`. Caches nothing. */
+  lookupSecurities: (query: string) => Promise<Result<PriceHistory[], LookupError>>;
   /** Caches the result of a lookup as today's fetch of its symbol. */
   cacheLookupResult: (history: PriceHistory) => Promise<void>;
 };
@@ -56,7 +62,7 @@ function canReplaceRow(loadError: RecordError | undefined, { data }: Series): bo
 }
 
 export function createMarketStore(
-  storage: KeyValueStorage,
+  { storage, priceSource }: Pick<AppServices, 'storage' | 'priceSource'>,
   portfolioStore: PortfolioStore,
   session: SessionStore,
 ): MarketStore {
@@ -117,6 +123,14 @@ export function createMarketStore(
           shallow(marketData.priceHistories, published.priceHistories) &&
           shallow(marketData.fxHistories, published.fxHistories);
         if (!isUnchanged) set({ marketData });
+      },
+
+      lookupSecurities: async (query) => {
+        try {
+          return { ok: true, value: await priceSource.lookupSecurities(query) };
+        } catch (error) {
+          return { ok: false, error: isConnectionError(error) ? 'unreachable' : 'busy' };
+        }
       },
 
       cacheLookupResult: async (history) => {

@@ -1,25 +1,18 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ErrorMessage } from '@/components/ui/error-message';
-import { Paragraph } from '@/components/ui/paragraph';
-import { Sheet } from '@/components/ui/sheet';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 type DeleteButtonProps = {
   label: string;
-  question: string;
-  consequence: string;
+  title: string;
+  message: string;
   /** Resolves to false when the deletion could not be stored. */
   onDelete: () => Promise<boolean>;
 };
 
-export function DeleteButton({
-  label,
-  question,
-  consequence,
-  onDelete,
-}: DeleteButtonProps): ReactNode {
+export function DeleteButton({ label, title, message, onDelete }: DeleteButtonProps): ReactNode {
   const { t } = useI18n();
   const [step, setStep] = useState<'closed' | 'confirming' | 'failed'>('closed');
 
@@ -36,21 +29,15 @@ export function DeleteButton({
         onPress={() => setStep('confirming')}
       />
       {step !== 'closed' && (
-        <Sheet
-          title={question}
+        <ConfirmationSheet
+          title={title}
+          message={message}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          errorMessage={step === 'failed' ? t('saveError.write_failed') : undefined}
+          onConfirm={confirmDeletion}
           onClose={() => setStep('closed')}
-          actions={
-            <Button
-              label={t('common.delete')}
-              icon="trash-can-outline"
-              variant="danger"
-              onPress={confirmDeletion}
-            />
-          }
-        >
-          <Paragraph>{consequence}</Paragraph>
-          {step === 'failed' && <ErrorMessage message={t('saveError.write_failed')} />}
-        </Sheet>
+        />
       )}
     </>
   );

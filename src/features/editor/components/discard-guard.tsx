@@ -3,13 +3,11 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { use, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { HiddenScreenContext } from '@/components/ui/hidden-screen-context';
-import { Paragraph } from '@/components/ui/paragraph';
-import { Sheet } from '@/components/ui/sheet';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-/** Asks before any way of leaving the screen: a button, the back gesture or Android's back button. */
+/** Requires a confirmation for any navigation that removes the screen: a button, the back gesture or Android's back button. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
@@ -20,7 +18,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   usePreventRemove(hasUnsavedInput && !isScreenHidden, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
-    // An import that a deep link opened on top is clearing the history: show the question instead.
+    // An import that a deep link opened on top is clearing the history: show the sheet instead.
     if (!navigation.isFocused()) router.back();
   });
 
@@ -32,20 +30,14 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   }
 
   return (
-    <Sheet
+    <ConfirmationSheet
       title={t('editor.discardTitle')}
+      message={t('editor.discardMessage')}
+      confirmLabel={t('editor.discard')}
       closeLabel={t('editor.keepEditing')}
+      isDestructive
+      onConfirm={() => discardInput(blockedAction)}
       onClose={() => setBlockedAction(null)}
-      actions={
-        <Button
-          label={t('editor.discard')}
-          icon="trash-can-outline"
-          variant="danger"
-          onPress={() => discardInput(blockedAction)}
-        />
-      }
-    >
-      <Paragraph>{t('editor.discardMessage')}</Paragraph>
-    </Sheet>
+    />
   );
 }

@@ -2,8 +2,6 @@ import { useRef, useState } from 'react';
 
 import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security/identifiers';
 import type { PriceHistory } from '@/domain/valuation/market-data';
-import { isConnectionError } from '@/market-data/price-source';
-import { useServices } from '@/services/services-context';
 import { useStores } from '@/store/hooks/store-hooks';
 
 import { preselectListing } from './listing-choice';
@@ -30,7 +28,6 @@ export function useFundLookup(
   currency: string,
   onFundChange: (fund: Fund | null) => void,
 ): FundLookup {
-  const { priceSource } = useServices();
   const { marketStore } = useStores();
   const [text, setText] = useState(initialFund?.symbol ?? '');
   const [state, setState] = useState<LookupState>({ status: 'idle' });
@@ -48,16 +45,13 @@ export function useFundLookup(
     activeQuery.current = query;
     setState({ status: 'searching', query });
 
-    const listings = await priceSource
-      .lookupSecurities(query)
-      .catch(
-        (error) => (isConnectionError(error) ? 'unreachable' : 'busy') as 'unreachable' | 'busy',
-      );
+    const result = await marketStore.getState().lookupSecurities(query);
     if (activeQuery.current !== query) return;
-    if (typeof listings === 'string') {
+    if (!result.ok) {
       activeQuery.current = '';
-      return setState({ status: listings, query });
+      return setState({ status: result.error, query });
     }
+    const listings = result.value;
     const listing = preselectListing(listings, query, currency);
     setState(listing ? { status: 'found', query, listings } : { status: 'not_found', query });
     if (listing) selectListing(listing, query);

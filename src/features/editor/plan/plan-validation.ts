@@ -3,7 +3,7 @@ import { correctPlan, needsEffectiveDate, type PlanEdit } from '@/domain/plan/pl
 import { getCurrentAmount } from '@/domain/plan/schedule';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { Result } from '@/domain/util/result';
-import { normalizeText } from '@/domain/util/text';
+import { sanitizeLine } from '@/domain/util/text';
 import { getEarliestStartDate } from '@/domain/valuation/market-data';
 import { isTooEarlyToPrice } from '@/domain/valuation/quotes';
 
@@ -64,7 +64,7 @@ function buildPlan(draft: PlanDraft, fund: Fund, amountCents: number, id: string
     endDate: isRecurring ? draft.endDate : null,
     intervalMonths: isRecurring ? draft.intervalMonths : 1,
     amountChanges: isRecurring ? draft.amountChanges : [],
-    note: normalizeText(draft.noteText) || null,
+    note: sanitizeLine(draft.noteText) || null,
     reinvestsDistributions: draft.reinvestsDistributions,
   };
 }
@@ -93,7 +93,7 @@ export function validatePlanDraft(
 ): Result<ValidatedDraft, PlanErrors> {
   const { fund, kind, startDate, endDate } = draft;
   const amount = parseAmountInput(draft.amountText, context);
-  const note = normalizeText(draft.noteText);
+  const note = sanitizeLine(draft.noteText);
   const validated =
     fund && amount.ok
       ? compareWithStoredPlan(buildPlan(draft, fund, amount.value, context.planId), context)

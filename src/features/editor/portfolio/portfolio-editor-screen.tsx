@@ -90,8 +90,8 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
           <Divider />
           <DeleteButton
             label={t('editor.deletePortfolio')}
-            question={t('editor.deleteNamed', { name })}
-            consequence={t('editor.deletePortfolioMessage')}
+            title={t('editor.deleteNamed', { name })}
+            message={t('editor.deletePortfolioMessage')}
             onDelete={deletePortfolio}
           />
         </>

@@ -17,11 +17,12 @@ export function FamilySection(): ReactNode {
   const { sessionStore } = useStores();
   const lockState = useLockState();
   const { isLockOn, isEditMode } = lockState;
-  const editModeOffDetail = t(isLockOn ? 'settings.asksForPin' : 'settings.editModeOffDetail');
+  const editModeOffDetail = t(isLockOn ? 'settings.needsPin' : 'settings.editModeOffDetail');
 
   function toggleEditMode(): void {
     if (isLocked(lockState)) openRoute(routes.startEditMode);
-    else sessionStore.setState({ isEditMode: !isEditMode });
+    else if (isEditMode) sessionStore.getState().endEditMode();
+    else sessionStore.getState().startEditMode();
   }
 
   return (

@@ -11,7 +11,7 @@ import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 
 import { CameraSection } from './components/camera-section';
-import { ChoosePictureButton } from './components/choose-picture-button';
+import { ChooseImageButton } from './components/choose-image-button';
 import { PasteLinkField } from './components/paste-link-field';
 import { useCameraStatus } from './hooks/use-camera-status';
 
@@ -36,7 +36,7 @@ export function ScanScreen(): ReactNode {
         </Column>
       </Row>
       <PasteLinkField />
-      <ChoosePictureButton />
+      <ChooseImageButton />
       <Button
         label={t('backup.restore')}
         icon="backup-restore"

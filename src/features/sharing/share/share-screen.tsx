@@ -21,7 +21,7 @@ import { useSharing } from './hooks/use-sharing';
 export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatDate } = useI18n();
   const today = useToday();
-  const { link, hasQrCode, setCodeSvg, shareLink, sharePicture, errorMessage } =
+  const { link, hasQrCode, setCodeSvg, shareLink, shareImage, errorMessage } =
     useSharing(portfolio);
   const revisionBadge = (
     <Badge label={t('share.revision', { revision: portfolio.revision, date: formatDate(today) })} />
@@ -57,9 +57,7 @@ export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode 
           variant="primary"
           onPress={shareLink}
         />
-        {hasQrCode && (
-          <Button label={t('share.picture')} icon="image-outline" onPress={sharePicture} />
-        )}
+        {hasQrCode && <Button label={t('share.image')} icon="image-outline" onPress={shareImage} />}
         <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
           {t('share.privacy')}
         </ThemedText>

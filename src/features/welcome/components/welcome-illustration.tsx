@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/theme-context';
 
 const VIEW_BOX = { width: 358, height: 226 };
 const LEAF_DISTANCE = 18;
-/** What the texts and the three buttons need. The picture gives way on a short screen. */
+/** The height of the texts and the three buttons. The image shrinks to fit the remaining height. */
 const RESERVED_HEIGHT = 560;
 const MIN_HEIGHT = 110;
 

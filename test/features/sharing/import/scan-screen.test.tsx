@@ -104,7 +104,7 @@ it('names the limit for an oversized paste', async () => {
 
 it('opens the preview from a picture', async () => {
   const device = await openScan();
-  device.scanner.scanPicture.mockResolvedValue([link]);
+  device.scanner.scanImage.mockResolvedValue([link]);
 
   await press('Choose a picture');
 
@@ -113,7 +113,7 @@ it('opens the preview from a picture', async () => {
 
 it('explains a picture that cannot be decoded', async () => {
   const device = await openScan();
-  device.scanner.scanPicture.mockRejectedValue(new Error('decoder unavailable'));
+  device.scanner.scanImage.mockRejectedValue(new Error('decoder unavailable'));
 
   await press('Choose a picture');
 

@@ -44,10 +44,8 @@ export function StoredPlanActions({
       <Divider />
       <DeleteButton
         label={t('planEditor.delete')}
-        question={t('planEditor.deleteQuestion')}
-        consequence={t(
-          isRecurring ? 'planEditor.deleteRecurringMessage' : 'planEditor.deleteMessage',
-        )}
+        title={t('planEditor.deleteTitle')}
+        message={t(isRecurring ? 'planEditor.deleteRecurringMessage' : 'planEditor.deleteMessage')}
         onDelete={onDelete}
       />
     </>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { ChoiceList } from '@/components/ui/choice-list';
-import { Paragraph } from '@/components/ui/paragraph';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { PickerField } from '@/components/ui/picker-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetModal } from '@/components/ui/sheet-modal';
 import { PORTFOLIO_CURRENCIES, type PortfolioCurrency } from '@/domain/portfolio/currency';
 import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -35,25 +35,16 @@ export function CurrencyField({ portfolio }: { portfolio: Portfolio }): ReactNod
 
   const sheet =
     firstPlan && unconfirmedCurrency ? (
-      <Sheet
+      <ConfirmationSheet
         title={t('editor.changeCurrencyTitle')}
+        message={t('editor.changeCurrencyMessage', {
+          previous: formatShortMoney(firstPlan.amountCents, portfolio.currency),
+          amount: formatShortMoney(firstPlan.amountCents, unconfirmedCurrency),
+        })}
+        confirmLabel={t('editor.changeCurrency')}
+        onConfirm={() => saveCurrency(unconfirmedCurrency)}
         onClose={closeSheet}
-        actions={
-          <Button
-            label={t('editor.changeCurrency')}
-            icon="check"
-            variant="primary"
-            onPress={() => saveCurrency(unconfirmedCurrency)}
-          />
-        }
-      >
-        <Paragraph>
-          {t('editor.changeCurrencyMessage', {
-            previous: formatShortMoney(firstPlan.amountCents, portfolio.currency),
-            amount: formatShortMoney(firstPlan.amountCents, unconfirmedCurrency),
-          })}
-        </Paragraph>
-      </Sheet>
+      />
     ) : (
       <Sheet title={t('editor.currency')} onClose={closeSheet}>
         <ChoiceList
@@ -72,7 +63,11 @@ export function CurrencyField({ portfolio }: { portfolio: Portfolio }): ReactNod
       error={errorMessage}
       onOpen={() => setIsOpen(true)}
     >
-      {isOpen && sheet}
+      {isOpen && (
+        <SheetModal label={t('editor.currency')} onClose={closeSheet}>
+          {sheet}
+        </SheetModal>
+      )}
     </PickerField>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ErrorMessage } from '@/components/ui/error-message';
-import { Paragraph } from '@/components/ui/paragraph';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetModal } from '@/components/ui/sheet-modal';
 import { TextField } from '@/components/ui/text-field';
 import {
   findGrandchildByName,
@@ -38,6 +38,8 @@ export function GrandchildSheet({
   const [nameError, setNameError] = useState<string>();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
+  const title = t(grandchild ? 'editor.changeGrandchild' : 'editor.addGrandchild');
+
   function changeText(newText: string): void {
     setText(newText);
     setNameError(undefined);
@@ -58,51 +60,47 @@ export function GrandchildSheet({
 
   if (grandchild && isConfirmingDeletion) {
     return (
-      <Sheet
-        title={t('editor.deleteNamed', { name: grandchild.name })}
-        onClose={onClose}
-        actions={
-          <Button
-            label={t('common.delete')}
-            icon="trash-can-outline"
-            variant="danger"
-            onPress={deleteGrandchild}
-          />
-        }
-      >
-        <Paragraph>
-          {t('editor.deleteGrandchildMessage', { count: grandchild.plans.length })}
-        </Paragraph>
-        <ErrorMessage message={errorMessage} />
-      </Sheet>
+      <SheetModal label={title} onClose={onClose}>
+        <ConfirmationSheet
+          title={t('editor.deleteNamed', { name: grandchild.name })}
+          message={t('editor.deleteGrandchildMessage', { count: grandchild.plans.length })}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          errorMessage={errorMessage}
+          onConfirm={deleteGrandchild}
+          onClose={onClose}
+        />
+      </SheetModal>
     );
   }
   return (
-    <Sheet
-      title={t(grandchild ? 'editor.changeGrandchild' : 'editor.addGrandchild')}
-      onClose={onClose}
-      actions={
-        <Button label={t('common.save')} icon="check" variant="primary" onPress={saveName} />
-      }
-    >
-      <TextField
-        label={t('editor.firstName')}
-        value={text}
-        error={nameError ?? errorMessage}
-        onChangeText={changeText}
-        onSubmitEditing={saveName}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus={!grandchild}
-      />
-      {grandchild && (
-        <Button
-          label={t('editor.deleteGrandchild')}
-          icon="trash-can-outline"
-          variant="danger"
-          onPress={() => setIsConfirmingDeletion(true)}
+    <SheetModal label={title} onClose={onClose}>
+      <Sheet
+        title={title}
+        onClose={onClose}
+        actions={
+          <Button label={t('common.save')} icon="check" variant="primary" onPress={saveName} />
+        }
+      >
+        <TextField
+          label={t('editor.firstName')}
+          value={text}
+          error={nameError ?? errorMessage}
+          onChangeText={changeText}
+          onSubmitEditing={saveName}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={!grandchild}
         />
-      )}
-    </Sheet>
+        {grandchild && (
+          <Button
+            label={t('editor.deleteGrandchild')}
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </Sheet>
+    </SheetModal>
   );
 }

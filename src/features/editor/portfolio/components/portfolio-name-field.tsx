@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -14,7 +14,7 @@ import { validateName } from '../../input/name-validation';
 export function PortfolioNameField({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useI18n();
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
-  const isScreenFocused = useIsFocused();
+  const navigation = useNavigation();
   // Null until the user types, so that an untouched field never overwrites an imported name.
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? portfolio.name;
@@ -30,11 +30,14 @@ export function PortfolioNameField({ portfolio }: { portfolio: Portfolio }): Rea
   const saveLatestName = useEffectEvent(() => void saveName());
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => saveLatestName());
+    const removeBlurListener = navigation.addListener('blur', () => saveLatestName());
+    const removeCloseListener = navigation.addListener('beforeRemove', () => saveLatestName());
     return () => {
       subscription.remove();
-      saveLatestName();
+      removeBlurListener();
+      removeCloseListener();
     };
-  }, [isScreenFocused]);
+  }, [navigation]);
 
   const error = name.ok ? errorMessage : name.error;
   return (

@@ -25,17 +25,17 @@ export function ImportReview({ source, portfolios, heading }: ImportReviewProps)
   const i18n = useI18n();
   const { isLockOn } = useLockState();
   const { previews, isOverLimit, error, runImport } = useImport(portfolios);
-  const [isAskingForPin, setIsAskingForPin] = useState(false);
+  const [isPinPromptVisible, setIsPinPromptVisible] = useState(false);
   const actions = previews.map((preview) => preview.action);
   const needsPin = isLockOn && (source === 'backup' || actions.includes('replace_own'));
   const isDestructive = actions.includes('replace_own') || actions.includes('replace_newer');
 
   async function importAfterPin(): Promise<void> {
     await runImport();
-    setIsAskingForPin(false);
+    setIsPinPromptVisible(false);
   }
 
-  if (isAskingForPin) return <PinPrompt onVerified={importAfterPin} />;
+  if (isPinPromptVisible) return <PinPrompt onVerified={importAfterPin} />;
 
   const footer = (
     <>
@@ -45,7 +45,7 @@ export function ImportReview({ source, portfolios, heading }: ImportReviewProps)
           label={i18n.t(source === 'backup' ? 'backup.confirm' : `importAction.${actions[0]!}`)}
           icon={isDestructive ? 'swap-horizontal' : 'check'}
           variant={isDestructive ? 'danger' : 'primary'}
-          onPress={needsPin ? () => setIsAskingForPin(true) : runImport}
+          onPress={needsPin ? () => setIsPinPromptVisible(true) : runImport}
         />
       )}
     </>

@@ -12,7 +12,7 @@ type LinkOpener = {
   errorMessage: string | undefined;
 };
 
-export function useLinkOpener(source: 'camera' | 'text' | 'picture'): LinkOpener {
+export function useLinkOpener(source: 'camera' | 'text' | 'image'): LinkOpener {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -13,7 +13,7 @@ type Sharing = {
   hasQrCode: boolean;
   setCodeSvg: (svg: Svg | null) => void;
   shareLink: () => Promise<void>;
-  sharePicture: () => Promise<void>;
+  shareImage: () => Promise<void>;
   errorMessage: string | undefined;
 };
 
@@ -49,7 +49,7 @@ export function useSharing(portfolio: Portfolio): Sharing {
     await share().then(recordShare, () => setErrorMessage(t('share.failed')));
   }
 
-  async function sendPicture(): Promise<void> {
+  async function sendImage(): Promise<void> {
     if (!codeSvg) throw new Error('codeSvg is null: the QR code is not mounted');
     const base64 = await new Promise<string>((resolve) => codeSvg.toDataURL(resolve));
     await shareSheet.shareFile({
@@ -65,7 +65,7 @@ export function useSharing(portfolio: Portfolio): Sharing {
     setCodeSvg,
     shareLink: () =>
       runShare(() => shareSheet.shareText(t('share.message', { name: portfolio.name, link }))),
-    sharePicture: () => runShare(sendPicture),
+    shareImage: () => runShare(sendImage),
     errorMessage,
   };
 }

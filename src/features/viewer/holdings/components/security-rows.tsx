@@ -31,7 +31,7 @@ type HoldingRowProps = {
 };
 
 export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowProps): ReactNode {
-  const { t, formatDate, formatMoney, formatShare, formatUnits } = useI18n();
+  const { t, formatDate, formatMoney, formatRatio, formatUnits } = useI18n();
   const { colors } = useTheme();
   const today = useToday();
   const { currency } = portfolio;
@@ -50,7 +50,7 @@ export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowPr
         </View>
         <WrappingRow gap="sm" justify="space-between">
           <Detail>{t('holdings.units', { units: formatUnits(holding.units) })}</Detail>
-          <Detail>{t('holdings.share', { share: formatShare(share) })}</Detail>
+          <Detail>{t('holdings.share', { share: formatRatio(share) })}</Detail>
         </WrappingRow>
         {holding.reinvestedUnits > 0 && (
           <Detail>

@@ -96,7 +96,7 @@ export const editorTexts: typeof englishTexts = {
       'Speichern Sie zuerst Ihre Änderungen. Danach können Sie den Sparplan kopieren.',
     save: 'Sparplan speichern',
     delete: 'Sparplan löschen',
-    deleteQuestion: 'Diesen Sparplan löschen?',
+    deleteTitle: 'Diesen Sparplan löschen?',
     deleteMessage: 'Seine Käufe zählen dann nicht mehr mit.',
     deleteRecurringMessage:
       'Seine bisherigen Käufe zählen dann nicht mehr mit. Wenn Sie ihn nur beenden möchten, setzen Sie stattdessen ein Enddatum.',

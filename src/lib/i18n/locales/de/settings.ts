@@ -15,7 +15,7 @@ export const settingsTexts: typeof englishTexts = {
     editMode: 'Bearbeiten erlauben',
     editModeOnDetail: 'An, bis Sie die App für 5 Minuten verlassen',
     editModeOffDetail: 'Um ein erhaltenes Depot zu ändern',
-    asksForPin: 'Fragt nach der PIN',
+    needsPin: 'Fragt nach der PIN',
     editLock: 'Bearbei\u00ADtungs\u00ADsperre',
     lockOn: 'An',
     lockOff: 'Änderungen mit einer PIN schützen',
@@ -76,8 +76,8 @@ export const settingsTexts: typeof englishTexts = {
       'Alle Anteile zum letzten Schlusskurs. Fonds in anderer Währung werden zum Tageskurs umgerechnet.',
     gain: 'Gewinn oder Verlust',
     gainDetail: 'Der aktuelle Wert abzüglich aller Einzahlungen.',
-    payouts: 'Ausschüttungen',
-    payoutsDetail:
+    distributions: 'Ausschüttungen',
+    distributionsDetail:
       'Manche Fonds schütten Geld aus. Es wird getrennt gezeigt oder wieder angelegt, wenn der Sparplan das vorsieht. Beides vor Steuern.',
     notIncluded: 'Nicht enthalten',
     notIncludedDetail: 'Gebühren, Steuern und Verkäufe.',

@@ -8,7 +8,7 @@ export const sharingTexts: typeof englishTexts = {
     codeLabel: 'QR-Code dieses Depots',
     revision: 'Version %{revision} · %{date}',
     link: 'Link teilen',
-    picture: 'Code als Bild senden',
+    image: 'Code als Bild senden',
     privacy: 'Wer den Code oder den Link hat, kann Namen und Beträge sehen.',
     message:
       'Hier ist das Depot „%{name}“ für die App Lindling. Tipp einfach auf den Link.\nWenn er sich nicht öffnet: Kopiere die ganze Nachricht, öffne Lindling, tipp auf „Code scannen“ und dann auf „Einfügen“.\n\n%{link}',
@@ -35,14 +35,14 @@ export const sharingTexts: typeof englishTexts = {
     pasteLink: 'Link einfügen',
     pastePlaceholder: 'Link Ihrer Familie',
     paste: 'Einfügen',
-    choosePicture: 'Bild auswählen',
+    chooseImage: 'Bild auswählen',
     textTooLong: 'Der Text ist länger als 64 KB. Kopieren Sie nur die Nachricht mit dem Link.',
   },
   noLink: {
     camera:
       'Er stammt nicht von Lindling. Bitten Sie Ihre Familie, in der App auf „Teilen“ zu tippen.',
     text: 'In diesem Text steht kein Lindling-Link. Kopieren Sie die ganze Nachricht Ihrer Familie und tippen Sie auf „Einfügen“.',
-    picture:
+    image:
       'In diesem Bild wurde kein Lindling-Code gefunden. Wählen Sie das Bild Ihrer Familie oder bitten Sie um den Link.',
   },
   import: {

@@ -92,7 +92,7 @@ export const editorTexts = {
     saveBeforeCopy: 'Save your changes to this plan first. Then you can copy it.',
     save: 'Save plan',
     delete: 'Delete plan',
-    deleteQuestion: 'Delete this plan?',
+    deleteTitle: 'Delete this plan?',
     deleteMessage: 'Its purchases no longer count in the figures.',
     deleteRecurringMessage:
       'Its past purchases no longer count in the figures. To stop the plan and keep them, set an end date instead.',

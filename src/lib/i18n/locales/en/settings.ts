@@ -13,7 +13,7 @@ export const settingsTexts = {
     editMode: 'Edit mode',
     editModeOnDetail: 'On until you leave the app for 5 minutes',
     editModeOffDetail: 'To change a received portfolio',
-    asksForPin: 'Asks for the PIN',
+    needsPin: 'Asks for the PIN',
     editLock: 'Edit lock',
     lockOn: 'On',
     lockOff: 'Protect changes with a PIN',
@@ -72,8 +72,8 @@ export const settingsTexts = {
       'All units at the latest closing price. A fund in another currency is converted at the day’s exchange rate.',
     gain: 'Gain or loss',
     gainDetail: 'The current value minus everything that was paid in.',
-    payouts: 'Payouts',
-    payoutsDetail:
+    distributions: 'Payouts',
+    distributionsDetail:
       'Some funds pay money out. It is shown separately, or buys more units if the plan says so. Both are before tax.',
     notIncluded: 'Not included',
     notIncludedDetail: 'Fees, taxes and sales.',

@@ -5,7 +5,7 @@ export const sharingTexts = {
     codeLabel: 'QR code of this portfolio',
     revision: 'Version %{revision} · %{date}',
     link: 'Share link',
-    picture: 'Send code as a picture',
+    image: 'Send code as a picture',
     privacy: 'Anyone with the code or link can see the names and amounts.',
     message:
       'Here are the savings in “%{name}” for the Lindling app. Tap the link.\nIf it does not open, copy this whole message, open Lindling, tap “Scan a code” and then “Paste”.\n\n%{link}',
@@ -32,13 +32,13 @@ export const sharingTexts = {
     pasteLink: 'Paste link',
     pastePlaceholder: 'Link from your family',
     paste: 'Paste',
-    choosePicture: 'Choose a picture',
+    chooseImage: 'Choose a picture',
     textTooLong: 'The text is longer than 64 KB. Copy only the message with the link.',
   },
   noLink: {
     camera: 'It is not from Lindling. Ask your family to tap “Share” in the app.',
     text: 'There is no Lindling link in this text. Copy your family’s whole message, then tap “Paste”.',
-    picture:
+    image:
       'No Lindling code was found in this picture. Choose the picture that your family sent, or ask for the link.',
   },
   import: {

@@ -7,20 +7,20 @@ import { useServices } from '@/services/services-context';
 import { UnreadableNotice } from './unreadable-notice';
 import { useLinkOpener } from '../hooks/use-link-opener';
 
-export function ChoosePictureButton(): ReactNode {
+export function ChooseImageButton(): ReactNode {
   const { t } = useI18n();
   const { scanner } = useServices();
-  const { openLink, errorMessage } = useLinkOpener('picture');
+  const { openLink, errorMessage } = useLinkOpener('image');
 
-  async function choosePicture(): Promise<void> {
-    // A picture that cannot be decoded needs the same next step as one without a code.
-    const codeTexts = await scanner.scanPicture().catch(() => []);
+  async function chooseImage(): Promise<void> {
+    // An image that cannot be decoded needs the same next step as one without a code.
+    const codeTexts = await scanner.scanImage().catch(() => []);
     if (codeTexts) openLink(codeTexts.join('\n'));
   }
 
   return (
     <>
-      <Button label={t('scan.choosePicture')} icon="image-outline" onPress={choosePicture} />
+      <Button label={t('scan.chooseImage')} icon="image-outline" onPress={chooseImage} />
       <UnreadableNotice message={errorMessage} />
     </>
   );

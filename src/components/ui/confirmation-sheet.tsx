@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './button';
+import { ErrorMessage } from './error-message';
+import { Paragraph } from './paragraph';
+import { Sheet } from './sheet';
+import type { PressHandler } from './touchable';
+
+type ConfirmationSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  closeLabel?: string;
+  isDestructive?: boolean;
+  /** Why the last confirmation failed. */
+  errorMessage?: string;
+  onConfirm: PressHandler;
+  onClose: () => void;
+};
+
+export function ConfirmationSheet({
+  message,
+  confirmLabel,
+  isDestructive,
+  errorMessage,
+  onConfirm,
+  ...sheetProps
+}: ConfirmationSheetProps): ReactNode {
+  const confirmButton = (
+    <Button
+      label={confirmLabel}
+      icon={isDestructive ? 'trash-can-outline' : 'check'}
+      variant={isDestructive ? 'danger' : 'primary'}
+      onPress={onConfirm}
+    />
+  );
+  return (
+    <Sheet {...sheetProps} actions={confirmButton}>
+      <Paragraph>{message}</Paragraph>
+      <ErrorMessage message={errorMessage} />
+    </Sheet>
+  );
+}
