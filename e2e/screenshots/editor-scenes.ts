@@ -5,7 +5,7 @@ function openEditor(app) {
 }
 
 function openPlan(app, query) {
-  return app.open('/edit/family/plan', { portfolios: [family], query });
+  return app.open('/edit/family/plans/new', { portfolios: [family], query });
 }
 
 function pressInEditor(key, values?) {
@@ -22,11 +22,19 @@ function searchInNewPlan(text, prices = 'normal') {
   };
 }
 
-function changeAmountAndPress(key) {
+/** Opens Emma's plan, or one of its forms, and presses the buttons with `keys`. */
+function showStoredPlan(path, { query, keys = [] } = {}) {
   return async (app) => {
-    await openPlan(app, { planId: 'plan' });
+    await app.open(`/edit/family/plans/plan${path}`, { portfolios: [family], query });
+    for (const key of keys) await app.press(key);
+  };
+}
+
+function changeAmountAndPress(...keys) {
+  return async (app) => {
+    await showStoredPlan('', { keys: ['planActionTitle.change'] })(app);
     await app.fill('planEditor.amount', '80');
-    await app.press(key);
+    for (const key of keys) await app.press(key);
   };
 }
 
@@ -60,13 +68,19 @@ export const editorScenes = {
     await app.fill('planEditor.amount', '0');
     await app.press('planEditor.save');
   },
-  'plan-stored': (app) => openPlan(app, { planId: 'plan' }),
+  'plan-history': showStoredPlan(''),
+  'plan-history-ended': showStoredPlan('', { keys: ['planHistory.end', 'planActionSave.end'] }),
+  'plan-history-paused': showStoredPlan('', {
+    keys: ['planHistory.pause', 'planActionSave.pause'],
+  }),
+  'plan-start': showStoredPlan('/start'),
+  'plan-change': changeAmountAndPress('planEditor.moreOptions'),
+  'plan-change-correction': showStoredPlan('/change', { query: { month: '2025-03' } }),
   'plan-day-of-month': changeAmountAndPress('planEditor.dayOfMonth'),
-  'plan-from-when': changeAmountAndPress('planEditor.save'),
-  'plan-pause': changeAmountAndPress('planEditor.pause'),
-  'plan-copy': async (app) => {
-    await openPlan(app, { planId: 'plan' });
-    await app.press('planEditor.copy');
-  },
+  'plan-month': showStoredPlan('/pause', { keys: ['planHistory.firstPausedMonth'] }),
+  'plan-pause': showStoredPlan('/pause'),
+  'plan-resume': showStoredPlan('/resume'),
+  'plan-end': showStoredPlan('/end'),
+  'plan-copy': showStoredPlan('', { keys: ['planEditor.copy'] }),
   'plan-discard': changeAmountAndPress('common.cancel'),
 };

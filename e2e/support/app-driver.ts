@@ -6,7 +6,9 @@ import { buildStorageEntries } from '../../test/support/stored-records';
 export function createAppDriver(page, { locale, fontScale = 1 }) {
   const t = createTranslator(locale.startsWith('de') ? 'de' : 'en');
   const getControl = (role, namePrefix) =>
-    page.getByRole(role, { name: new RegExp(`^${namePrefix.replace(/[.?()]/g, '\\$&')}`) }).last();
+    page
+      .getByRole(role, { name: new RegExp(`^${namePrefix.replace(/[.?()]/g, '\\$&')}(?![a-z])`) })
+      .last();
 
   const app = {
     page,

@@ -16,7 +16,8 @@ const emma = buildGrandchild('Emma', [
     amountCents: 5000,
     dayOfMonth: 1,
     startDate: '2021-03-01',
-    amountChanges: [{ effectiveDate: '2025-03-01', amountCents: 7500 }],
+    changes: [{ effectiveMonth: '2025-03', amountCents: 7500 }],
+    pauses: [{ firstMonth: '2023-06', lastMonth: '2023-08' }],
   }),
   buildOneOffPlan({ amountCents: 67_500, startDate: '2024-09-09', note: 'First day of school' }),
 ]);
@@ -44,7 +45,11 @@ export const updatedFamily = {
     {
       ...noah,
       plans: [
-        { ...noah.plans[0], amountChanges: [{ effectiveDate: '2027-01-15', amountCents: 6000 }] },
+        {
+          ...noah.plans[0],
+          changes: [{ effectiveMonth: '2027-01', amountCents: 6000 }],
+          pauses: [{ firstMonth: '2027-06', lastMonth: '2027-08' }],
+        },
       ],
     },
     {

@@ -1,10 +1,12 @@
 import type { IsoDate } from '@/domain/util/iso-date';
+import { memoize } from '@/domain/util/memoize';
 
 const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'long' },
   shortDayMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   shortMonthYear: { month: 'short', year: 'numeric' },
   shortMonth: { month: 'short' },
@@ -28,23 +30,14 @@ export type Formatters = {
   formatRatio: (ratio: number) => string;
   formatUnits: (units: number) => string;
   formatDate: (date: IsoDate, style?: DateStyle) => string;
+  /** 1.5% */
+  formatBasisPoints: (basisPoints: number) => string;
+  /** March 2025 */
+  formatMonth: (monthOrDate: string) => string;
   /** Leaves out the year when it is that of `today`. */
   formatNearDate: (date: IsoDate, today: IsoDate) => string;
   getCurrencySymbol: (currency: string) => string;
 };
-
-/** Constructing an Intl formatter is slow on Hermes, so each set of options is built once. */
-function memoizeByOptions<Options, Value>(
-  create: (options: Options) => Value,
-): (options: Options) => Value {
-  const values = new Map<string, Value>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const value = values.get(key) ?? create(options);
-    values.set(key, value);
-    return value;
-  };
-}
 
 /** Hermes on iOS has no signDisplay option. */
 function getSign(value: number): string {
@@ -53,10 +46,13 @@ function getSign(value: number): string {
 }
 
 export function createFormatters(locale: string): Formatters {
-  const getNumberFormat = memoizeByOptions(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  // Constructing an Intl formatter is slow on Hermes, so each set of options is built once.
+  const buildNumberFormat = memoize(
+    (json: string) => new Intl.NumberFormat(locale, JSON.parse(json)),
   );
-  const getDateFormat = memoizeByOptions(
+  const getNumberFormat = (options: Intl.NumberFormatOptions): Intl.NumberFormat =>
+    buildNumberFormat(JSON.stringify(options));
+  const getDateFormat = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
@@ -97,6 +93,9 @@ export function createFormatters(locale: string): Formatters {
     formatRatio: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
     formatUnits: (units) => formatNumber(units, 4),
     formatDate,
+    formatBasisPoints: (basisPoints) =>
+      getNumberFormat({ style: 'percent', maximumFractionDigits: 2 }).format(basisPoints / 10_000),
+    formatMonth: (monthOrDate) => formatDate(`${monthOrDate.slice(0, 7)}-01`, 'monthYear'),
     formatNearDate: (date, today) =>
       formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'long'),
     getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),

@@ -1,9 +1,9 @@
-import { findCurrentAmountStep, findPauseOn } from '@/domain/plan/amount-changes';
-import type { AmountChange, Plan } from '@/domain/plan/plan';
+import { findPauseInMonth, type Plan, type RecurringPlan } from '@/domain/plan/plan';
 import {
+  findNextPurchase,
   findNextPurchaseDate,
-  getCurrentAmount,
-  getCurrentAmountDate,
+  getCurrentTerms,
+  getFirstOpenMonth,
   hasEnded,
 } from '@/domain/plan/schedule';
 import type { IsoDate } from '@/domain/util/iso-date';
@@ -14,42 +14,56 @@ export type PlanTextContext = { currency: string; today: IsoDate; i18n: Localiza
 
 /** "€50 a month", "€300 once" */
 export function describeAmount(plan: Plan, { currency, today, i18n }: PlanTextContext): string {
-  const amount = i18n.formatShortMoney(getCurrentAmount(plan, today), currency);
-  return i18n.t(plan.kind === 'oneoff' ? 'plan.once' : `planAmount.${plan.intervalMonths}`, {
-    amount,
-  });
+  const { t, formatShortMoney } = i18n;
+  if (plan.kind === 'oneoff')
+    return t('plan.once', { amount: formatShortMoney(plan.amountCents, currency) });
+  const { amountCents, intervalMonths } = getCurrentTerms(plan, today);
+  return t(`planAmount.${intervalMonths}`, { amount: formatShortMoney(amountCents, currency) });
 }
 
-/** "since March 2025, before that €25" */
-export function describePreviousAmount(
-  plan: Plan,
-  { currency, today, i18n }: PlanTextContext,
+/** "Since March 2022", "12 May 2026" */
+export function describeStart({ kind, startDate }: Plan, { today, i18n }: PlanTextContext): string {
+  const { t, formatDate, formatMonth } = i18n;
+  if (startDate > today)
+    return t(kind === 'oneoff' ? 'plan.plannedFor' : 'plan.startsOn', {
+      date: formatDate(startDate),
+    });
+  return kind === 'oneoff'
+    ? formatDate(startDate)
+    : t('plan.since', { month: formatMonth(startDate) });
+}
+
+export function describeEnd(
+  plan: RecurringPlan,
+  { today, i18n }: PlanTextContext,
 ): string | undefined {
-  const step = findCurrentAmountStep(plan, today);
-  if (!step) return undefined;
-  return i18n.t(step.effectiveDate > today ? 'plan.amountFrom' : 'plan.amountSince', {
-    month: i18n.formatDate(step.effectiveDate, 'monthYear'),
-    amount: i18n.formatShortMoney(step.previousAmountCents, currency),
+  if (plan.endDate === null) return undefined;
+  return i18n.t(hasEnded(plan, today) ? 'plan.endedOn' : 'plan.endsOn', {
+    date: i18n.formatDate(plan.endDate),
   });
 }
 
-/** "€50 from 15 March 2025", "Paused from 1 May 2026" */
-export function describeAmountChange(
-  change: AmountChange,
-  { currency, i18n }: PlanTextContext,
-): string {
-  return i18n.t(change.amountCents === 0 ? 'plan.pausedFrom' : 'plan.changedFrom', {
-    date: i18n.formatDate(change.effectiveDate),
-    amount: i18n.formatShortMoney(change.amountCents, currency),
-  });
+/** Returns undefined unless `plan` has ended, or its next purchase day is in a pause. */
+export function describeInactivity(plan: Plan, context: PlanTextContext): string | undefined {
+  const { today, i18n } = context;
+  if (plan.kind === 'oneoff') return undefined;
+  if (hasEnded(plan, today)) return describeEnd(plan, context);
+  const pause = findPauseInMonth(plan, getFirstOpenMonth(plan, today));
+  if (!pause) return undefined;
+  return pause.lastMonth
+    ? i18n.t('plan.pausedUntil', { month: i18n.formatMonth(pause.lastMonth) })
+    : i18n.t('planHistory.paused');
 }
 
-/** "Started on 1 March 2022", "On 12 May 2026" */
-export function describeStart(plan: Plan, { today, i18n }: PlanTextContext): string {
-  const date = i18n.formatDate(plan.startDate);
-  const isFuture = plan.startDate > today;
-  if (plan.kind === 'oneoff') return i18n.t(isFuture ? 'plan.plannedFor' : 'plan.on', { date });
-  return i18n.t(isFuture ? 'plan.startsOn' : 'plan.startedOn', { date });
+/** "Next on 1 February", or the reason why there is no next purchase. */
+export function describeOutlook(plan: Plan, context: PlanTextContext): string {
+  const { today, i18n } = context;
+  if (plan.kind === 'oneoff') return describeStart(plan, context);
+  const inactivity = describeInactivity(plan, context);
+  if (inactivity) return inactivity;
+  const nextDate = findNextPurchase(plan, today)?.date;
+  if (nextDate) return i18n.t('plan.nextOn', { date: i18n.formatNearDate(nextDate, today) });
+  return describeEnd(plan, context) ?? i18n.t('planHistory.paused');
 }
 
 export function describeNextPurchase(
@@ -57,10 +71,7 @@ export function describeNextPurchase(
   { today, i18n }: PlanTextContext,
 ): string | undefined {
   const date = findNextPurchaseDate(plans, today);
-  if (!date) return undefined;
-  return i18n.t('plan.nextPurchase', {
-    date: i18n.formatNearDate(date, today),
-  });
+  return date && i18n.t('plan.nextPurchase', { date: i18n.formatNearDate(date, today) });
 }
 
 /** Explains why `plans` have no executed purchase yet. */
@@ -74,33 +85,4 @@ export function describeFirstPurchase(
   return date
     ? i18n.t('empty.firstPurchaseOn', { date: i18n.formatDate(date) })
     : i18n.t('empty.nothingScheduled');
-}
-
-export function describeEnd(plan: Plan, { today, i18n }: PlanTextContext): string | undefined {
-  if (plan.endDate === null) return undefined;
-  return i18n.t(hasEnded(plan, today) ? 'plan.endedOn' : 'plan.endsOn', {
-    date: i18n.formatDate(plan.endDate),
-  });
-}
-
-/** Describes a running pause, the next amount change and the end, as far as they exist. */
-export function listStatusLines(plan: Plan, context: PlanTextContext): (string | undefined)[] {
-  const { today, i18n } = context;
-  if (hasEnded(plan, today)) return [describeEnd(plan, context)];
-
-  const currentAmountDate = getCurrentAmountDate(plan, today);
-  const pause = findPauseOn(plan, today);
-  const upcomingChange = plan.amountChanges.find(
-    ({ effectiveDate, amountCents }) =>
-      effectiveDate > (amountCents === 0 ? today : currentAmountDate),
-  );
-  return [
-    pause
-      ? i18n.t('plan.pausedSince', {
-          month: i18n.formatDate(pause.effectiveDate, 'monthYear'),
-        })
-      : undefined,
-    upcomingChange && describeAmountChange(upcomingChange, context),
-    describeEnd(plan, context),
-  ];
 }

@@ -1,7 +1,13 @@
 import type { Href } from 'expo-router';
 
-/** Either planId, or grandchildId with an optional copyOfPlanId. */
-export type PlanEditorParams = { planId?: string; grandchildId?: string; copyOfPlanId?: string };
+export type NewPlanParams = { grandchildId: string; copyOfPlanId?: string };
+
+export type PlanActionParams = {
+  planId: string;
+  action: 'start' | 'change' | 'pause' | 'resume' | 'end';
+  /** Identifies the stored change or pause to correct. */
+  month?: string;
+};
 
 export const routes = {
   start: '/',
@@ -36,8 +42,19 @@ export function getPortfolioEditorRoute(portfolioId: string): Href {
   return { pathname: '/edit/[portfolioId]', params: { portfolioId } };
 }
 
-export function getPlanEditorRoute(portfolioId: string, params: PlanEditorParams): Href {
-  return { pathname: '/edit/[portfolioId]/plan', params: { portfolioId, ...params } };
+export function getNewPlanRoute(portfolioId: string, params: NewPlanParams): Href {
+  return { pathname: '/edit/[portfolioId]/plans/new', params: { portfolioId, ...params } };
+}
+
+export function getPlanRoute(portfolioId: string, planId: string): Href {
+  return { pathname: '/edit/[portfolioId]/plans/[planId]', params: { portfolioId, planId } };
+}
+
+export function getPlanActionRoute(portfolioId: string, params: PlanActionParams): Href {
+  return {
+    pathname: '/edit/[portfolioId]/plans/[planId]/[action]',
+    params: { portfolioId, ...params },
+  };
 }
 
 export function getShareRoute(portfolioId: string): Href {

@@ -26,6 +26,11 @@ export class PriceSourceError extends Error {
   }
 }
 
+/** True for a response that says that the provider has no such series. */
+export function isMissingSeriesCode(code: PriceSourceErrorCode): boolean {
+  return code === 'not_found' || code === 'no_history';
+}
+
 /** False when the provider responded, even with a refusal. */
 export function isConnectionError(error: unknown): boolean {
   return (

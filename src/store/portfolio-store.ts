@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { migratePortfolio, PORTFOLIO_VERSION } from '@/domain/formats/migrations';
 import { buildImportedPortfolio, previewImport } from '@/domain/portfolio/import-rules';
 import {
   findExceededLimit,
@@ -18,6 +19,8 @@ import { loadRecords, removeRecord, saveRecord, type RecordError } from './recor
 import type { SessionStore } from './session-store';
 
 const KEY_PREFIX = 'portfolio:';
+/** An older row is migrated in memory, and rewritten only by the next save. */
+const PORTFOLIO_FORMAT = { version: PORTFOLIO_VERSION, parseData: migratePortfolio };
 
 export type SaveError = PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'write_failed';
 type SaveResult = Result<Portfolio, SaveError>;
@@ -67,7 +70,12 @@ export function createPortfolioStore(
       if (!portfolioSchema.safeParse(portfolio).success)
         return { ok: false, error: 'invalid_portfolio' };
 
-      const isSaved = await saveRecord(storage, KEY_PREFIX + portfolio.id, portfolio);
+      const isSaved = await saveRecord(
+        storage,
+        KEY_PREFIX + portfolio.id,
+        PORTFOLIO_FORMAT,
+        portfolio,
+      );
       if (!isSaved) return { ok: false, error: 'write_failed' };
       set({ portfolios: sortByName(portfolios) });
       return { ok: true, value: portfolio };
@@ -78,7 +86,7 @@ export function createPortfolioStore(
       unreadableRecords: [],
 
       loadPortfolios: async () => {
-        const records = await loadRecords(storage, KEY_PREFIX, portfolioSchema);
+        const records = await loadRecords(storage, KEY_PREFIX, PORTFOLIO_FORMAT);
         set({
           portfolios: sortByName(records.flatMap((record) => (record.ok ? record.value : []))),
           unreadableRecords: records.filter((record) => !record.ok),

@@ -3,7 +3,12 @@ import * as z from 'zod';
 import type { Result } from '@/domain/util/result';
 import type { KeyValueStorage } from '@/services/app-services';
 
-const RECORD_VERSION = 1;
+/** Each kind of record has its own version, so that raising one leaves the others readable. */
+export type RecordFormat<Data> = {
+  version: number;
+  /** Reads `data` of any version up to the current one. Returns undefined if it is invalid. */
+  parseData: (data: unknown, version: number) => Data | undefined;
+};
 
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 
@@ -16,12 +21,13 @@ export type LoadedRecord<Data> = Result<Data, RecordError> & { key: string };
 
 export function parseRecord<Data>(
   text: string,
-  schema: z.ZodType<Data>,
+  format: RecordFormat<Data>,
 ): Result<Data, RecordError> {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    if (version > RECORD_VERSION) return { ok: false, error: 'newer_version' };
-    return { ok: true, value: schema.parse(data) };
+    if (version > format.version) return { ok: false, error: 'newer_version' };
+    const value = format.parseData(data, version);
+    return value ? { ok: true, value } : { ok: false, error: 'unreadable' };
   } catch {
     return { ok: false, error: 'unreadable' };
   }
@@ -30,11 +36,11 @@ export function parseRecord<Data>(
 async function loadRecord<Data>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Data>,
+  format: RecordFormat<Data>,
 ): Promise<LoadedRecord<Data>> {
   for (let attemptIndex = 0; attemptIndex < READ_ATTEMPT_COUNT; attemptIndex += 1) {
     const text = await storage.getItem(key).catch(() => null);
-    if (text !== null) return { key, ...parseRecord(text, schema) };
+    if (text !== null) return { key, ...parseRecord(text, format) };
   }
   return { key, ok: false, error: 'read_failed' };
 }
@@ -43,10 +49,10 @@ async function loadRecord<Data>(
 export async function loadRecords<Data>(
   storage: KeyValueStorage,
   keyPrefix: string,
-  schema: z.ZodType<Data>,
+  format: RecordFormat<Data>,
 ): Promise<LoadedRecord<Data>[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  return Promise.all(keys.map((key) => loadRecord(storage, key, schema)));
+  return Promise.all(keys.map((key) => loadRecord(storage, key, format)));
 }
 
 function hasSucceeded(write: Promise<void>): Promise<boolean> {
@@ -57,8 +63,13 @@ function hasSucceeded(write: Promise<void>): Promise<boolean> {
 }
 
 /** Resolves to false when the write fails. */
-export function saveRecord(storage: KeyValueStorage, key: string, data: unknown): Promise<boolean> {
-  return hasSucceeded(storage.setItem(key, JSON.stringify({ version: RECORD_VERSION, data })));
+export function saveRecord<Data>(
+  storage: KeyValueStorage,
+  key: string,
+  { version }: RecordFormat<Data>,
+  data: Data,
+): Promise<boolean> {
+  return hasSucceeded(storage.setItem(key, JSON.stringify({ version, data })));
 }
 
 /** Resolves to false when the removal fails. */

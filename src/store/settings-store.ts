@@ -5,7 +5,7 @@ import { MAX_PIN_ATTEMPTS, NO_FAILED_ATTEMPTS } from '@/domain/lock/pin-attempts
 import { createTaskQueue } from '@/lib/task-queue';
 import type { KeyValueStorage } from '@/services/app-services';
 
-import { parseRecord, saveRecord } from './records';
+import { parseRecord, saveRecord, type RecordFormat } from './records';
 import type { SessionStore } from './session-store';
 
 const SETTINGS_KEY = 'settings';
@@ -23,6 +23,11 @@ const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+const SETTINGS_FORMAT: RecordFormat<Settings> = {
+  version: 1,
+  parseData: (data) => settingsSchema.safeParse(data).data,
+};
 
 type SettingsState = {
   settings: Settings;
@@ -48,14 +53,16 @@ export function createSettingsStore(
     loadSettings: async () => {
       const text = await storage.getItem(SETTINGS_KEY);
       if (text === null) return;
-      const record = parseRecord(text, settingsSchema);
+      const record = parseRecord(text, SETTINGS_FORMAT);
       if (record.ok) set({ settings: record.value });
       else session.getState().reportFault('settings_unreadable');
     },
 
     updateSettings: async (changes) => {
       set({ settings: { ...get().settings, ...changes } });
-      const isSaved = await enqueueWrite(() => saveRecord(storage, SETTINGS_KEY, get().settings));
+      const isSaved = await enqueueWrite(() =>
+        saveRecord(storage, SETTINGS_KEY, SETTINGS_FORMAT, get().settings),
+      );
       if (!isSaved) session.getState().reportFault('settings_write_failed');
       return isSaved;
     },

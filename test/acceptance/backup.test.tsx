@@ -48,7 +48,7 @@ it('holds the portfolios and no PIN', async () => {
 
   expect(JSON.parse(Buffer.from(bytes).toString())).toEqual({
     format: 'lindling-backup',
-    version: 1,
+    version: 2,
     createdOn: '2026-06-10',
     portfolios: [portfolio],
   });

@@ -65,7 +65,7 @@ describe('while locked', () => {
   it.each([
     '/edit/new',
     '/edit/family',
-    '/edit/family/plan?planId=plan',
+    '/edit/family/plans/plan',
     '/edit/family/share',
     '/lock/set-pin',
     '/lock/turn-off',
@@ -132,7 +132,7 @@ describe('edit mode', () => {
   });
 
   it('keeps unsaved input across a timeout', async () => {
-    await launchLocked('/edit/family/plan?grandchildId=emma');
+    await launchLocked('/edit/family/plans/new?grandchildId=emma');
     await enterPin(TEST_PIN);
     await typeText('Amount', '75');
     await returnFromBackgroundAfter(5);

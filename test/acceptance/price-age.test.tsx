@@ -156,8 +156,12 @@ describe.each([
 });
 
 it('shows the value of the summary for the latest close in the chart', async () => {
-  const gifts = ['first', 'second', 'third'].map((id) => buildOneOffPlan({ id }));
-  await launchWithHistory(gifts, { closes: { '2026-03-10': 30, '2026-06-09': 31 } });
+  const grandchildren = ['Emma', 'Noah', 'Lina'].map((id) =>
+    buildGrandchild(id, [buildOneOffPlan({ id })]),
+  );
+  const device = createDevice({ portfolios: [buildPortfolio({ grandchildren })] });
+  serveHistory(device, { closes: { '2026-03-10': 30, '2026-06-09': 31 } });
+  await launchApp(device);
 
   fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 400 } });
 
@@ -201,7 +205,7 @@ it('mentions a repair in Holdings', async () => {
 it('calls the service busy when it refuses a lookup', async () => {
   const device = createDevice({ portfolios: [buildPortfolio({ plans: [] })] });
   device.priceSource.beforeResponse = rejectWithRateLimit;
-  await launchApp(device, { url: '/edit/family/plan?grandchildId=emma' });
+  await launchApp(device, { url: '/edit/family/plans/new?grandchildId=emma' });
 
   await searchFund('SPY');
 

@@ -62,7 +62,7 @@ describe('two devices', () => {
     const [parent, grandparent] = [createParentDevice(), createDevice()];
     await scanFromDevice(parent, grandparent);
     await press('Import');
-    await launchApp(parent, { url: '/edit/family/plan?grandchildId=emma' });
+    await launchApp(parent, { url: '/edit/family/plans/new?grandchildId=emma' });
     await press('World ETF');
     await press('One-off');
     await typeText('Amount', '50');

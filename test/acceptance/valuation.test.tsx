@@ -15,7 +15,7 @@ function openHoldings(device) {
 const usdGift = buildOneOffPlan({ symbol: 'SPY', startDate: '2026-03-16' });
 
 it('values a USD security in EUR, with units from the rate of the purchase date', async () => {
-  await launchApp(createDeviceWith(), { url: '/edit/family/plan?grandchildId=emma' });
+  await launchApp(createDeviceWith(), { url: '/edit/family/plans/new?grandchildId=emma' });
   await searchFund('SPY');
   await press('One-off');
   await typeText('Amount', '100');

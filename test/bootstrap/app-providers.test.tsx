@@ -52,7 +52,7 @@ it.each([
   ['a corrupt portfolio', { 'portfolio:other': '{"vers' }, /A saved portfolio could not be opened/],
   [
     'a portfolio from a newer version',
-    { 'portfolio:other': serializeRecord({}, 2) },
+    { 'portfolio:other': serializeRecord({}, 3) },
     /saved by a newer version/,
   ],
   ['a corrupt series', { 'series:price:VWCE.DE': '[' }, /Some saved prices could not be read/],

@@ -73,8 +73,8 @@ describe('requests', () => {
   });
 
   it.each([
-    ['2026-03-10', '2016-05-27'],
-    ['2010-02-01', '2010-01-18'],
+    ['2026-03-10', '2007-05-27'],
+    ['2005-02-01', '2005-01-18'],
   ])('for a plan from %s start on %s', async (startDate, expectedFrom) => {
     const device = createDeviceWith([buildPlan({ startDate })]);
 
@@ -89,7 +89,7 @@ describe('requests', () => {
 
   it.each([
     ['a new symbol', { symbol: 'IQQH.DE' }, ['VWCE.DE', 'IQQH.DE']],
-    ['an earlier start', { startDate: '2010-02-01' }, ['VWCE.DE', 'VWCE.DE']],
+    ['an earlier start', { startDate: '2005-02-01' }, ['VWCE.DE', 'VWCE.DE']],
     ['a start that is covered', { startDate: '2020-02-01' }, ['VWCE.DE']],
   ])('follow a plan with %s', async (_name, fields, expectedRequests) => {
     const device = createDeviceWith();

@@ -39,7 +39,7 @@ describe('a read that fails', () => {
 
 it.each([
   ['corrupt', '{"version":1,"da'],
-  ['newer', serializeRecord(portfolio, 2)],
+  ['newer', serializeRecord(portfolio, 3)],
 ])(
   'never overwrites a %s record, even when the same portfolio is restored',
   async (_name, text) => {
@@ -183,7 +183,7 @@ it('keeps both of two edits that overlap in time', async () => {
 
   await Promise.all([
     editPortfolio(portfolio, (current) => ({ ...current, name: 'Oma' })),
-    editPortfolio(portfolio, (current) => upsertGrandchild(current, 'noah', 'Noah')),
+    editPortfolio(portfolio, (current) => upsertGrandchild(current, { id: 'noah', name: 'Noah' })),
   ]);
 
   expect(readStoredPortfolios(device)).toMatchObject([

@@ -128,3 +128,11 @@ export async function searchFund(query) {
   await typeText('ISIN or ticker', query);
   await press('Search');
 }
+
+/** `monthText` is as the field shows it, such as "March 2027". */
+export async function pickMonth(label, monthText) {
+  await press(new RegExp(`^${label}: `));
+  await press(/^Year: /);
+  await press(monthText.slice(-4));
+  await press(monthText);
+}

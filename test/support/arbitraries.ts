@@ -4,16 +4,14 @@ import { INTERVALS_IN_MONTHS } from '@/domain/plan/plan';
 import { PORTFOLIO_CURRENCIES } from '@/domain/portfolio/currency';
 import { sanitizeLine } from '@/domain/util/text';
 
-import {
-  buildAmountChanges,
-  buildOneOffPlan,
-  buildPlan,
-  buildPortfolio,
-  buildValuationInput,
-} from './builders';
+import { buildOneOffPlan, buildPlan, buildPortfolio, buildValuationInput } from './builders';
 
 export function assertProperty(...propertyArguments) {
   fc.assert(fc.property(...propertyArguments), { seed: 20_270_109, numRuns: 150 });
+}
+
+export function assertAsyncProperty(...propertyArguments) {
+  return fc.assert(fc.asyncProperty(...propertyArguments), { seed: 20_270_109, numRuns: 60 });
 }
 
 const date = fc
@@ -39,24 +37,59 @@ function createHundredthsArbitrary(min, max) {
 
 const amountCents = fc.integer({ min: 100, max: 10_000_000 });
 
-const commonPlanFields = {
-  id: fc.uuid(),
-  symbol: fc.constantFrom('VWCE.DE', 'SPY'),
+const symbol = fc.constantFrom('VWCE.DE', 'SPY');
+const note = fc.option(createTextArbitrary(40));
+const months = fc
+  .uniqueArray(
+    date.map((value) => value.slice(0, 7)),
+    { maxLength: 4 },
+  )
+  .map((values) => values.sort());
+
+const purchaseTerms = {
+  symbol,
   isin: fc.constantFrom(null, 'IE00BK5BQT80'),
   amountCents,
+  fee: fc.constantFrom(
+    null,
+    { kind: 'flat', amountCents: 99 },
+    { kind: 'percentage', basisPoints: 150 },
+  ),
+};
+const recurringTerms = {
+  ...purchaseTerms,
+  dayOfMonth: fc.integer({ min: 1, max: 28 }),
+  intervalMonths: fc.constantFrom(...INTERVALS_IN_MONTHS),
+};
+
+const commonPlanFields = {
+  ...purchaseTerms,
+  id: fc.uuid(),
   startDate: date,
-  note: fc.option(createTextArbitrary(40)),
+  note,
   reinvestsDistributions: fc.boolean(),
 };
 
-export const recurringPlanArbitrary = fc
+const recurringPlanArbitrary = fc
   .record({
     ...commonPlanFields,
-    dayOfMonth: fc.integer({ min: 1, max: 28 }),
+    ...recurringTerms,
     endDate: fc.option(date, { freq: 2 }),
-    intervalMonths: fc.constantFrom(...INTERVALS_IN_MONTHS),
-    amountChanges: createSeriesArbitrary(fc.oneof(amountCents, fc.constant(0)), 4).map(
-      buildAmountChanges,
+    changes: months.chain((values) =>
+      fc.tuple(
+        ...values.map((month) =>
+          fc.record(
+            { ...recurringTerms, effectiveMonth: fc.constant(month) },
+            { requiredKeys: ['effectiveMonth'] },
+          ),
+        ),
+      ),
+    ),
+    // Two months make one pause, and a remaining month an open one.
+    pauses: months.map((values) =>
+      values.flatMap((firstMonth, index) =>
+        index % 2 === 0 ? { firstMonth, lastMonth: values[index + 1] ?? null } : [],
+      ),
     ),
   })
   .filter(({ startDate, endDate }) => endDate === null || endDate >= startDate)
@@ -67,6 +100,36 @@ const plans = fc.array(
   { maxLength: 6 },
 );
 
+const transactionFields = { id: fc.uuid(), date, symbol };
+
+export const transactionsArbitrary = fc.array(
+  fc.oneof(
+    fc.record({
+      ...transactionFields,
+      kind: fc.constant('withdrawal'),
+      amountCents,
+      closesPosition: fc.boolean(),
+      note,
+    }),
+    fc
+      .record({
+        ...transactionFields,
+        kind: fc.constant('fund_switch'),
+        amountCents,
+        targetSymbol: symbol,
+      })
+      .filter((entry) => entry.symbol !== entry.targetSymbol),
+    fc.record({
+      ...transactionFields,
+      kind: fc.constant('statement'),
+      units: createHundredthsArbitrary(0, 500),
+      close: createHundredthsArbitrary(1, 2000),
+      additionalPaidInCents: fc.oneof(fc.constant(0), amountCents),
+    }),
+  ),
+  { maxLength: 4 },
+);
+
 export const portfolioArbitrary = fc
   .record({
     shareId: fc.uuid(),
@@ -74,7 +137,13 @@ export const portfolioArbitrary = fc
     currency: fc.constantFrom(...PORTFOLIO_CURRENCIES),
     revision: fc.integer({ min: 1 }),
     grandchildren: fc.uniqueArray(
-      fc.record({ id: fc.uuid(), name: createTextArbitrary(30), plans }),
+      fc.record({
+        id: fc.uuid(),
+        name: createTextArbitrary(30),
+        birthDate: fc.option(date),
+        plans,
+        transactions: transactionsArbitrary,
+      }),
       { maxLength: 4, selector: ({ name }) => name.toLowerCase() },
     ),
   })

@@ -1,6 +1,6 @@
-import { buildShareLink } from '@/domain/formats/share-link';
+import { buildShareLink, decodePayload } from '@/domain/formats/share-link';
 import type { Plan } from '@/domain/plan/plan';
-import type { Grandchild, Portfolio } from '@/domain/portfolio/portfolio';
+import { listSymbols, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
 import type { CachedPriceHistory, MarketData } from '@/domain/valuation/market-data';
 
 import { hashSha256 } from './stored-records';
@@ -24,7 +24,9 @@ export function buildPlan(fields: Partial<Plan> = {}): Plan {
     startDate: '2026-03-10',
     endDate: null,
     intervalMonths: 1,
-    amountChanges: [],
+    fee: null,
+    changes: [],
+    pauses: [],
     note: null,
     reinvestsDistributions: false,
     ...fields,
@@ -32,22 +34,60 @@ export function buildPlan(fields: Partial<Plan> = {}): Plan {
 }
 
 export function buildOneOffPlan(fields: Partial<Plan> = {}): Plan {
-  return buildPlan({ id: 'gift', kind: 'oneoff', dayOfMonth: null, ...fields });
+  const { dayOfMonth, intervalMonths, endDate, changes, pauses, ...commonFields } = buildPlan();
+  return { ...commonFields, id: 'gift', kind: 'oneoff', ...fields };
 }
 
-export function buildGrandchild(name: string, plans: Plan[] = []): Grandchild {
-  return { id: name.toLowerCase(), name, plans };
+export function buildGrandchild(name: string, plans: Plan[] = [], fields = {}): Grandchild {
+  return { id: name.toLowerCase(), name, birthDate: null, plans, transactions: [], ...fields };
 }
 
-/** `plans` is a shorthand for one grandchild, Emma, with those plans. */
+export function buildWithdrawal(fields = {}) {
+  return {
+    id: 'withdrawal',
+    kind: 'withdrawal',
+    date: '2026-05-15',
+    symbol: 'VWCE.DE',
+    amountCents: 10_000,
+    closesPosition: false,
+    note: null,
+    ...fields,
+  };
+}
+
+export function buildFundSwitch(fields = {}) {
+  return {
+    id: 'switch',
+    kind: 'fund_switch',
+    date: '2026-05-15',
+    symbol: 'VWCE.DE',
+    targetSymbol: 'IQQH.DE',
+    amountCents: 42_500,
+    ...fields,
+  };
+}
+
+export function buildStatement(fields = {}) {
+  return {
+    id: 'statement',
+    kind: 'statement',
+    date: '2026-05-15',
+    symbol: 'VWCE.DE',
+    units: 4,
+    close: 100,
+    additionalPaidInCents: 0,
+    ...fields,
+  };
+}
+
+/** `plans` and `transactions` are a shorthand for one grandchild, Emma, with those entries. */
 export function buildPortfolio({
   plans = [buildPlan()],
+  transactions = [],
   ...fields
 }: Partial<Portfolio> & { plans?: Plan[] } = {}): Portfolio {
-  const grandchildren = fields.grandchildren ?? [buildGrandchild('Emma', plans)];
-  const symbols = grandchildren.flatMap((grandchild) =>
-    grandchild.plans.map((plan) => plan.symbol),
-  );
+  const grandchildren = fields.grandchildren ?? [buildGrandchild('Emma', plans, { transactions })];
+  const symbols = listSymbols(grandchildren);
   return {
     id: 'family',
     shareId: '7f3c9a52-1b6e-4d08-9c41-e5a2b87d603f',
@@ -120,18 +160,15 @@ export function buildImportPath(portfolio: Portfolio, sharedAt = '2026-06-10'): 
   return buildShareLink(portfolio, sharedAt).replace('lindling:/', '');
 }
 
-/** `amountsByDate` maps effective dates to cents. */
-export function buildAmountChanges(amountsByDate): Plan['amountChanges'] {
-  return Object.entries(amountsByDate).map(([effectiveDate, amountCents]) => ({
-    effectiveDate,
-    amountCents,
-  }));
+/** Returns `portfolio` as another device reads it from its share link. */
+export function sendThroughLink(portfolio: Portfolio, sharedAt = '2026-06-10'): Portfolio {
+  return decodePayload(buildShareLink(portfolio, sharedAt).split('/').at(-1)).value;
 }
 
 /** Values `plans` in euros on 10 June 2026. `securities` are the arguments of buildMarketData. */
 export function buildValuationInput(plans: Plan[], ...securities) {
   return {
-    plans,
+    grandchildren: [buildGrandchild('Emma', plans)],
     currency: 'EUR',
     marketData: buildMarketData(...securities),
     today: '2026-06-10',

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 export const TEST_PIN = '1234';
 
@@ -13,7 +14,7 @@ export function serializeRecord(data, version = 1) {
 /** Returns the storage entries of a device that has `portfolios`, and TEST_PIN if `isLockOn`. */
 export function buildStorageEntries({ portfolios = [], isLockOn = false }) {
   const entries = Object.fromEntries(
-    portfolios.map((portfolio) => [`portfolio:${portfolio.id}`, serializeRecord(portfolio)]),
+    portfolios.map((portfolio) => [`portfolio:${portfolio.id}`, serializeRecord(portfolio, 2)]),
   );
   if (isLockOn) {
     const pin = { salt: 'salt', hash: hashSha256(`salt:${TEST_PIN}`) };
@@ -26,4 +27,9 @@ export function buildStorageEntries({ portfolios = [], isLockOn = false }) {
     });
   }
   return entries;
+}
+
+/** The fixtures are what version 1.0.0 wrote. They must never be regenerated. */
+export function readVersion1Fixture(fileName) {
+  return readFileSync(`test/fixtures/version-1/${fileName}`, 'utf8');
 }

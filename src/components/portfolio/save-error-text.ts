@@ -1,5 +1,7 @@
 import {
-  MAX_AMOUNT_CHANGE_COUNT,
+  MAX_PAUSE_COUNT,
+  MAX_PLAN_CHANGE_COUNT,
+  MAX_TRANSACTION_COUNT,
   MAX_GRANDCHILD_COUNT,
   MAX_PLAN_COUNT,
   MAX_PORTFOLIO_COUNT,
@@ -13,7 +15,9 @@ export const LIMITS: Partial<Record<SaveError, number>> = {
   grandchild_limit: MAX_GRANDCHILD_COUNT,
   plan_limit: MAX_PLAN_COUNT,
   security_limit: MAX_SECURITY_COUNT,
-  amount_change_limit: MAX_AMOUNT_CHANGE_COUNT,
+  plan_change_limit: MAX_PLAN_CHANGE_COUNT,
+  pause_limit: MAX_PAUSE_COUNT,
+  transaction_limit: MAX_TRANSACTION_COUNT,
 };
 
 export function describeSaveError(error: SaveError, { t, formatCount }: Localization): string {

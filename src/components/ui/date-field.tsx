@@ -18,6 +18,7 @@ type DateFieldProps = FieldProps & {
 
 export function DateField({
   label,
+  hint,
   error,
   value,
   placeholder,
@@ -36,6 +37,7 @@ export function DateField({
   return (
     <PickerField
       label={label}
+      hint={hint}
       error={error}
       icon="calendar"
       valueText={placeholder ?? formatDate(value)}
@@ -49,5 +51,41 @@ export function DateField({
         <Button label={t('common.ok')} icon="check" variant="tonal" onPress={confirmDate} />
       )}
     </PickerField>
+  );
+}
+
+type OptionalDateFieldProps = FieldProps & {
+  value: IsoDate | null;
+  /** The date at which the picker opens while `value` is null. */
+  initialDate: IsoDate;
+  placeholder: string;
+  clearLabel: string;
+  onChange: (date: IsoDate | null) => void;
+};
+
+export function OptionalDateField({
+  value,
+  initialDate,
+  placeholder,
+  clearLabel,
+  ...fieldProps
+}: OptionalDateFieldProps): ReactNode {
+  return (
+    <>
+      <DateField
+        {...fieldProps}
+        value={value ?? initialDate}
+        placeholder={value === null ? placeholder : undefined}
+      />
+      {value !== null && (
+        <Button
+          label={clearLabel}
+          icon="close"
+          variant="plain"
+          isCompact
+          onPress={() => fieldProps.onChange(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,22 +1,49 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { use, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
 import { ErrorMessage } from './error-message';
-import { Column } from './flex';
+import { FormContext } from './form-context';
 import { ThemedText } from './themed-text';
 
-export type FieldProps = { label: string; error?: string };
+export type FieldProps = {
+  label: string;
+  /** For an input whose label an enclosing Field shows. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+};
 
-export function Field({ label, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  const invalidFields = use(FormContext)?.invalidFields;
+  const container = useRef<View>(null);
+
+  useLayoutEffect(() => {
+    const view = container.current;
+    if (!error || !view) return;
+    invalidFields?.add(view);
+    return () => void invalidFields?.delete(view);
+  }, [error, invalidFields]);
+
   return (
-    <Column gap="sm">
-      <ThemedText variant="labelStrong">{label}</ThemedText>
+    <View ref={container} collapsable={false} style={styles.field}>
+      {!isLabelHidden && <ThemedText variant="labelStrong">{label}</ThemedText>}
       {children}
       <ErrorMessage message={error} />
-    </Column>
+      {hint !== undefined && (
+        <ThemedText variant="caption" color="onSurfaceVariant">
+          {hint}
+        </ThemedText>
+      )}
+    </View>
   );
 }
 
@@ -32,6 +59,7 @@ export function useInputBoxStyle(
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { Icon } from './icon';
 import { ThemedText } from './themed-text';
 import { Touchable, type PressHandler } from './touchable';
 
-type ListRowProps = {
+export type ListRowProps = {
   title?: ReactNode;
   /** One line each. Empty entries are skipped. */
   details?: (string | null | undefined | false)[];

@@ -18,6 +18,7 @@ type PickerFieldProps = FieldProps & {
 /** A field whose value is chosen in a sheet or a picker. */
 export function PickerField({
   label,
+  hint,
   error,
   valueText,
   onOpen,
@@ -33,7 +34,7 @@ export function PickerField({
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <Touchable aria-label={`${label}: ${valueText}`} onPress={openPicker} style={boxStyle}>
         <Column isFlexible>
           <ThemedText color={isPlaceholder ? 'onSurfaceVariant' : 'onSurface'}>

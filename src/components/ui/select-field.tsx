@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceList, type ChoiceListProps } from './choice-list';
+import { Paragraph } from './paragraph';
 import { PickerField } from './picker-field';
 import { SegmentedControl } from './segmented-control';
 import { Sheet } from './sheet';
@@ -9,10 +10,13 @@ type SelectFieldProps<Value> = ChoiceListProps<Value> & {
   value: Value;
   /** Shows short options as a grid instead of a list. */
   columnCount?: number;
+  /** Shown above the options. */
+  hint?: string;
 };
 
 export function SelectField<Value extends string | number>({
   columnCount,
+  hint,
   onChange,
   ...choices
 }: SelectFieldProps<Value>): ReactNode {
@@ -28,6 +32,7 @@ export function SelectField<Value extends string | number>({
     <PickerField label={choices.label} valueText={valueText} onOpen={() => setIsOpen(true)}>
       {isOpen && (
         <Sheet title={choices.label} onClose={() => setIsOpen(false)}>
+          {hint !== undefined && <Paragraph variant="label">{hint}</Paragraph>}
           {columnCount ? (
             <SegmentedControl {...choices} columnCount={columnCount} onChange={selectValue} />
           ) : (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLayout } from '@/theme/layout';
@@ -8,6 +8,7 @@ import { scaleTypography } from '@/theme/typography';
 
 import { Button, type ButtonProps } from './button';
 import { Field, useInputBoxStyle, type FieldProps } from './field';
+import { FormContext } from './form-context';
 import { ThemedText } from './themed-text';
 
 type TextFieldProps = FieldProps &
@@ -20,6 +21,8 @@ type TextFieldProps = FieldProps &
 
 export function TextField({
   label,
+  isLabelHidden,
+  hint,
   error,
   prefix,
   action,
@@ -29,7 +32,10 @@ export function TextField({
   const { colors, colorScheme, fontScale } = useTheme();
   const { isStacked } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
-  const boxStyle = useInputBoxStyle(error, isFocused);
+  const form = use(FormContext);
+  const isUnfinished = isFocused || inputProps.value === '';
+  const shownError = form && !form.hasFailedSubmission && isUnfinished ? undefined : error;
+  const boxStyle = useInputBoxStyle(shownError, isFocused);
   const { fontFamily, fontSize } = scaleTypography('body', fontScale);
   const hasInlineAction = action && !isStacked;
 
@@ -39,7 +45,7 @@ export function TextField({
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={shownError}>
       <View style={[boxStyle, hasInlineAction && styles.boxWithAction]}>
         {prefix !== undefined && <ThemedText color="onSurfaceVariant">{prefix}</ThemedText>}
         <TextInput

@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import { parseJsonBytes } from './json';
-import { portfolioSchema, type Portfolio } from '../portfolio/portfolio';
+import { migratePortfolio, PORTFOLIO_VERSION } from './migrations';
+import type { Portfolio } from '../portfolio/portfolio';
 import { listUnique } from '../util/collections';
 import { isoDateSchema, type IsoDate } from '../util/iso-date';
 import { MAX_BACKUP_BYTES, MAX_PORTFOLIO_COUNT } from '../util/limits';
 import type { Result } from '../util/result';
 
 const BACKUP_FORMAT = 'lindling-backup';
-const BACKUP_VERSION = 1;
 
 export type Backup = { createdOn: IsoDate; portfolios: Portfolio[] };
 
@@ -18,23 +18,14 @@ const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int
 
 const backupSchema = z.object({
   createdOn: isoDateSchema,
-  portfolios: z
-    .array(z.unknown())
-    .min(1)
-    .max(MAX_PORTFOLIO_COUNT)
-    .pipe(z.array(portfolioSchema))
-    .refine(
-      (portfolios) =>
-        listUnique(portfolios.map(({ shareId }) => shareId)).length === portfolios.length,
-      'shareId must be unique',
-    ),
+  portfolios: z.array(z.unknown()).min(1).max(MAX_PORTFOLIO_COUNT),
 });
 
 /** Refuses to create a file that parseBackup would reject as too large. */
 export function serializeBackup(
   backup: Backup,
 ): Result<Uint8Array<ArrayBuffer>, 'backup_too_large'> {
-  const json = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
+  const json = JSON.stringify({ format: BACKUP_FORMAT, version: PORTFOLIO_VERSION, ...backup });
   const bytes = new TextEncoder().encode(json);
   if (bytes.length > MAX_BACKUP_BYTES) return { ok: false, error: 'backup_too_large' };
   return { ok: true, value: bytes };
@@ -45,7 +36,14 @@ export function parseBackup(bytes: Uint8Array): Result<Backup, BackupError> {
   const json = parseJsonBytes(bytes);
   const header = headerSchema.safeParse(json).data;
   if (!header) return { ok: false, error: 'not_a_backup' };
-  if (header.version > BACKUP_VERSION) return { ok: false, error: 'newer_backup' };
+  if (header.version > PORTFOLIO_VERSION) return { ok: false, error: 'newer_backup' };
   const backup = backupSchema.safeParse(json).data;
-  return backup ? { ok: true, value: backup } : { ok: false, error: 'damaged_backup' };
+  if (!backup) return { ok: false, error: 'damaged_backup' };
+
+  const portfolios = backup.portfolios.flatMap(
+    (data) => migratePortfolio(data, header.version) ?? [],
+  );
+  const shareIds = listUnique(portfolios.map(({ shareId }) => shareId));
+  if (shareIds.length < backup.portfolios.length) return { ok: false, error: 'damaged_backup' };
+  return { ok: true, value: { createdOn: backup.createdOn, portfolios } };
 }

@@ -1,104 +1,91 @@
-import { changeAmount, rebaseLaterChanges } from './amount-changes';
-import type { Plan } from './plan';
-import { splitPlan, type PlanSplit } from './plan-split';
 import {
-  findNextPurchase,
-  findNextScheduledDate,
-  getCurrentAmount,
-  listScheduledPurchases,
-  setDayOfMonth,
-} from './schedule';
-import { addCalendarDays, getEarlierDate, getLaterDate, type IsoDate } from '../util/iso-date';
+  findPauseInMonth,
+  type Pause,
+  type Plan,
+  type PlanChange,
+  type RecurringPlan,
+} from './plan';
+import { findNextPurchase, getCurrentTerms, getFirstOpenMonth, hasEnded } from './schedule';
+import { addCalendarDays, compareDates, type IsoDate } from '../util/iso-date';
+import { addMonths, type IsoMonth } from '../util/iso-month';
 
-/** An edit of a recurring plan whose effective date is still open. */
-export type PlanEdit = PlanSplit & { today: IsoDate };
-
-export function countPastPurchases(plan: Plan, today: IsoDate): number {
-  return listScheduledPurchases(plan, addCalendarDays(today, -1)).length;
-}
-
-/** True when a later end date would add purchases for the time in which the plan had stopped. */
-export function restartsPlan({ storedPlan, editedPlan, today }: PlanEdit): boolean {
-  return (
-    countPastPurchases({ ...storedPlan, endDate: editedPlan.endDate }, today) >
-    countPastPurchases(storedPlan, today)
-  );
-}
-
-/** True for an edit that one plan cannot record over time. */
-export function needsSuccessorPlan(edit: PlanEdit): boolean {
-  const { storedPlan, editedPlan } = edit;
-  return (
-    storedPlan.symbol !== editedPlan.symbol ||
-    storedPlan.dayOfMonth !== editedPlan.dayOfMonth ||
-    storedPlan.intervalMonths !== editedPlan.intervalMonths ||
-    restartsPlan(edit)
-  );
-}
-
-/** True when applying `edit` from the start would rewrite past purchases. */
-export function needsEffectiveDate(edit: PlanEdit): boolean {
-  return (
-    countPastPurchases(edit.storedPlan, edit.today) > 0 &&
-    (edit.newAmountCents !== null || needsSuccessorPlan(edit))
-  );
-}
-
-/** Returns the date from which `edit` affects the next purchase; undefined for an ended plan. */
-export function findNextEffectiveDate(edit: PlanEdit): IsoDate | undefined {
-  const { storedPlan, editedPlan, today } = edit;
-  const currentPlan = {
-    ...editedPlan,
-    dayOfMonth: storedPlan.dayOfMonth,
-    intervalMonths: storedPlan.intervalMonths,
-  };
-  const nextDate =
-    findNextPurchase(currentPlan, today)?.date ?? findNextScheduledDate(currentPlan, today);
-  if (!nextDate) return undefined;
-  // A new day that is earlier in the same month applies already, unless it has passed.
-  const earliestDate = getEarlierDate(nextDate, setDayOfMonth(nextDate, editedPlan.dayOfMonth!));
-  return getLaterDate(earliestDate, addCalendarDays(today, 1));
-}
-
-/** An effective date on or before this one corrects the plan from the start. */
-export function getCorrectionDate({ storedPlan, editedPlan }: PlanEdit): IsoDate {
-  return getEarlierDate(storedPlan.startDate, editedPlan.startDate);
-}
-
-/** Applies `edit` from the start. A new amount replaces the first one; later changes stay. */
-export function correctPlan({ editedPlan, newAmountCents }: PlanEdit): Plan {
-  if (newAmountCents === null) return editedPlan;
-  const amountChanges = rebaseLaterChanges(
-    editedPlan,
-    addCalendarDays(editedPlan.startDate, -1),
-    newAmountCents,
-  );
-  return { ...editedPlan, amountCents: newAmountCents, amountChanges };
-}
-
-/** Returns the plans that replace the stored one. Purchases before `effectiveDate` stay as they were. */
-export function applyPlanEdit(edit: PlanEdit, effectiveDate: IsoDate, successorId: string): Plan[] {
-  const startDate = getCorrectionDate(edit);
-  if (effectiveDate <= startDate) return [correctPlan(edit)];
-
-  // Only a correction may move the start later, because that removes purchases.
-  const editedPlan = { ...edit.editedPlan, startDate };
-  if (needsSuccessorPlan(edit))
-    return splitPlan({ ...edit, editedPlan }, effectiveDate, successorId);
-  return [
-    edit.newAmountCents === null
-      ? editedPlan
-      : changeAmount(editedPlan, effectiveDate, edit.newAmountCents),
-  ];
-}
-
-/** Returns the terms of `plan` from today on, at the current amount. The result needs a new id. */
-export function copyPlan(plan: Plan, today: IsoDate): Plan {
+export function removeChange(plan: RecurringPlan, effectiveMonth: IsoMonth): RecurringPlan {
   return {
     ...plan,
-    amountCents: getCurrentAmount(plan, today),
-    amountChanges: [],
-    startDate: today,
-    endDate: plan.endDate !== null && plan.endDate > today ? plan.endDate : null,
+    changes: plan.changes.filter((change) => change.effectiveMonth !== effectiveMonth),
+  };
+}
+
+/** Adds the terms of `change` to any change of the same month. */
+export function addChange(plan: RecurringPlan, change: PlanChange): RecurringPlan {
+  const { effectiveMonth } = change;
+  const existingChange = plan.changes.find((entry) => entry.effectiveMonth === effectiveMonth);
+  const changes = [...removeChange(plan, effectiveMonth).changes, { ...existingChange, ...change }];
+  changes.sort((left, right) => compareDates(left.effectiveMonth, right.effectiveMonth));
+  return { ...plan, changes };
+}
+
+export function findOverlappingPause(plan: RecurringPlan, pause: Pause): Pause | undefined {
+  return plan.pauses.find(
+    ({ firstMonth, lastMonth }) =>
+      (pause.lastMonth === null || firstMonth <= pause.lastMonth) &&
+      (lastMonth === null || pause.firstMonth <= lastMonth),
+  );
+}
+
+export function removePause(plan: RecurringPlan, firstMonth: IsoMonth): RecurringPlan {
+  return { ...plan, pauses: plan.pauses.filter((pause) => pause.firstMonth !== firstMonth) };
+}
+
+/** `pause` must not overlap another one. */
+export function addPause(plan: RecurringPlan, pause: Pause): RecurringPlan {
+  const pauses = [...plan.pauses, pause];
+  pauses.sort((left, right) => compareDates(left.firstMonth, right.firstMonth));
+  return { ...plan, pauses };
+}
+
+/** Returns the month since which `plan` has not bought, because of its end or its last pause. */
+export function getFirstIdleMonth(plan: RecurringPlan, today: IsoDate): IsoMonth {
+  if (!plan.endDate || !hasEnded(plan, today))
+    return (
+      plan.pauses.find(({ lastMonth }) => lastMonth === null)?.firstMonth ??
+      getFirstOpenMonth(plan, today)
+    );
+  const month = getFirstOpenMonth(plan, plan.endDate);
+  return findPauseInMonth(plan, month)?.firstMonth ?? month;
+}
+
+/** Continues a plan that has ended or has an open pause. Its idle months become one closed pause. */
+export function resumePlan(
+  plan: RecurringPlan,
+  resumeMonth: IsoMonth,
+  today: IsoDate,
+): RecurringPlan {
+  const firstMonth = getFirstIdleMonth(plan, today);
+  const pauses = plan.pauses.filter((pause) => pause.firstMonth < firstMonth);
+  if (resumeMonth > firstMonth) pauses.push({ firstMonth, lastMonth: addMonths(resumeMonth, -1) });
+  return { ...plan, pauses, endDate: hasEnded(plan, today) ? null : plan.endDate };
+}
+
+/** Returns the current terms of `plan`, from its next regular date on. The result needs a new id. */
+export function copyPlan(plan: Plan, today: IsoDate): Plan {
+  if (plan.kind === 'oneoff') return plan;
+  const runningPlan = { ...plan, endDate: null, pauses: [] };
+  const yesterday = addCalendarDays(today, -1);
+  const { symbol, isin, amountCents, fee, dayOfMonth, intervalMonths } = getCurrentTerms(
+    runningPlan,
+    yesterday,
+  );
+  const startDate = findNextPurchase(runningPlan, yesterday)!.date;
+  return {
+    ...runningPlan,
+    symbol,
+    isin,
+    amountCents,
+    fee,
+    dayOfMonth,
+    intervalMonths,
+    startDate,
+    changes: [],
   };
 }

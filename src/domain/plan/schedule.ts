@@ -1,98 +1,122 @@
-import type { Plan } from './plan';
-import { addCalendarMonths, getEarlierDate, getLaterDate, type IsoDate } from '../util/iso-date';
+import {
+  findPauseInMonth,
+  getTermsInMonth,
+  type Plan,
+  type PurchaseTerms,
+  type RecurringPlan,
+  type RecurringTerms,
+} from './plan';
+import { addCalendarDays, getEarlierDate, type IsoDate } from '../util/iso-date';
+import {
+  fromMonthIndex,
+  getDateInMonth,
+  getMonth,
+  toMonthIndex,
+  type IsoMonth,
+} from '../util/iso-month';
+import { MIN_DATE } from '../util/limits';
 
-export type ScheduledPurchase = { date: IsoDate; amountCents: number };
+const MAX_INTERVAL_MONTHS = 12;
+const DAY_BEFORE_MIN_DATE = addCalendarDays(MIN_DATE, -1);
 
-function padTwoDigits(value: number): string {
-  return value < 10 ? `0${value}` : `${value}`;
+export type ScheduledPurchase = { date: IsoDate; terms: PurchaseTerms };
+
+/** Returns the day on which `plan` buys in `month`, if it buys in that month at all. */
+export function getPurchaseDate(plan: RecurringPlan, month: IsoMonth): IsoDate {
+  return getDateInMonth(month, getTermsInMonth(plan, month).dayOfMonth);
 }
 
-/** Months are stepped as integers: date-fns takes longer than a frame for this without a JIT. */
-function buildDate(monthIndex: number, dayOfMonth: number): IsoDate {
-  const year = Math.floor(monthIndex / 12);
-  return `${year}-${padTwoDigits((monthIndex % 12) + 1)}-${padTwoDigits(dayOfMonth)}`;
+/** Returns the index of the month from which the interval that applies in `month` counts. */
+function getAnchorIndex(plan: RecurringPlan, month: IsoMonth): number {
+  const intervalChange = plan.changes
+    .filter((change) => change.intervalMonths && change.effectiveMonth <= month)
+    .at(-1);
+  if (intervalChange) return toMonthIndex(intervalChange.effectiveMonth);
+  const hasDayPassed = getPurchaseDate(plan, getMonth(plan.startDate)) < plan.startDate;
+  return toMonthIndex(plan.startDate) + (hasDayPassed ? 1 : 0);
 }
 
-function getMonthIndex(date: IsoDate): number {
-  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
-}
-
-export function setDayOfMonth(date: IsoDate, dayOfMonth: number): IsoDate {
-  return buildDate(getMonthIndex(date), dayOfMonth);
-}
-
-/** Lists the dates of `plan` up to and including `untilDate`, paused ones too. */
-function listScheduledDates(plan: Plan, untilDate: IsoDate): IsoDate[] {
-  const { dayOfMonth, startDate } = plan;
+/** Walks the calendar months, so no month can have two purchases. */
+function listRecurringPurchases(
+  plan: RecurringPlan,
+  untilDate: IsoDate,
+  afterDate: IsoDate,
+): ScheduledPurchase[] {
   const lastDate = getEarlierDate(plan.endDate ?? untilDate, untilDate);
-  if (dayOfMonth === null) return startDate <= lastDate ? [startDate] : [];
+  const firstIndex = Math.max(toMonthIndex(plan.startDate), toMonthIndex(afterDate));
+  const lastIndex = toMonthIndex(lastDate);
+  const firstMonth = fromMonthIndex(firstIndex);
+  const laterChanges = plan.changes.filter((change) => change.effectiveMonth > firstMonth);
+  let terms = getTermsInMonth(plan, firstMonth);
+  let anchorIndex = getAnchorIndex(plan, firstMonth);
 
-  const dates: IsoDate[] = [];
-  let monthIndex = getMonthIndex(startDate);
-  if (buildDate(monthIndex, dayOfMonth) < startDate) monthIndex += 1;
-  let date = buildDate(monthIndex, dayOfMonth);
-  while (date <= lastDate) {
-    dates.push(date);
-    monthIndex += plan.intervalMonths;
-    date = buildDate(monthIndex, dayOfMonth);
+  const purchases: ScheduledPurchase[] = [];
+  for (let monthIndex = firstIndex; monthIndex <= lastIndex; monthIndex += 1) {
+    const month = fromMonthIndex(monthIndex);
+    if (laterChanges[0]?.effectiveMonth === month) {
+      const change = laterChanges.shift()!;
+      terms = { ...terms, ...change };
+      if (change.intervalMonths) anchorIndex = monthIndex;
+    }
+    if ((monthIndex - anchorIndex) % terms.intervalMonths !== 0 || findPauseInMonth(plan, month))
+      continue;
+    const date = getDateInMonth(month, terms.dayOfMonth);
+    if (date >= plan.startDate && date > afterDate && date <= lastDate)
+      purchases.push({ date, terms });
   }
-  return dates;
+  return purchases;
 }
 
-/** Returns the amount of the last change on or before `date`; zero while the plan is paused. */
-export function getAmountOn(plan: Plan, date: IsoDate): number {
-  let { amountCents } = plan;
-  for (const change of plan.amountChanges) {
-    if (change.effectiveDate > date) break;
-    amountCents = change.amountCents;
-  }
-  return amountCents;
+/** Lists the purchases after `afterDate`, up to and including `untilDate`. */
+export function listScheduledPurchases(
+  plan: Plan,
+  untilDate: IsoDate,
+  afterDate: IsoDate = DAY_BEFORE_MIN_DATE,
+): ScheduledPurchase[] {
+  if (plan.kind === 'monthly') return listRecurringPurchases(plan, untilDate, afterDate);
+  return plan.startDate > afterDate && plan.startDate <= untilDate
+    ? [{ date: plan.startDate, terms: plan }]
+    : [];
 }
 
-/** Like getAmountOn, but during a pause returns the amount before that pause. */
-export function getUnpausedAmountOn(plan: Plan, date: IsoDate): number {
-  const amountChanges = plan.amountChanges.filter((change) => change.amountCents > 0);
-  return getAmountOn({ ...plan, amountChanges }, date);
-}
-
-export function listScheduledPurchases(plan: Plan, untilDate: IsoDate): ScheduledPurchase[] {
-  return listScheduledDates(plan, untilDate)
-    .map((date) => ({ date, amountCents: getAmountOn(plan, date) }))
-    .filter((purchase) => purchase.amountCents > 0);
-}
-
-/** One longest interval after `date`, the start and the last amount change. */
+/** After this date a plan only repeats itself, so a search for a purchase can end there. */
 function getSearchEndDate(plan: Plan, date: IsoDate): IsoDate {
-  const lastChangeDate = plan.amountChanges.at(-1)?.effectiveDate ?? date;
-  return addCalendarMonths([date, plan.startDate, lastChangeDate].reduce(getLaterDate), 12);
+  const { changes, pauses } = plan.kind === 'monthly' ? plan : { changes: [], pauses: [] };
+  const lastEvents = [
+    date,
+    plan.startDate,
+    changes.at(-1)?.effectiveMonth,
+    pauses.at(-1)?.lastMonth,
+  ];
+  const lastIndex = Math.max(...lastEvents.map((event) => toMonthIndex(event ?? date)));
+  return getDateInMonth(fromMonthIndex(lastIndex + MAX_INTERVAL_MONTHS + 1), 1);
 }
 
-/** Returns the first scheduled date after `date`, even if the plan is paused on it. */
-export function findNextScheduledDate(plan: Plan, date: IsoDate): IsoDate | undefined {
-  return listScheduledDates(plan, getSearchEndDate(plan, date)).find(
-    (candidate) => candidate > date,
-  );
+/** Lists the purchases after `date`, at least until the last change of `plan` has taken effect. */
+export function listUpcomingPurchases(plan: Plan, date: IsoDate): ScheduledPurchase[] {
+  return listScheduledPurchases(plan, getSearchEndDate(plan, date), date);
 }
 
 export function findNextPurchase(plan: Plan, date: IsoDate): ScheduledPurchase | undefined {
-  return listScheduledPurchases(plan, getSearchEndDate(plan, date)).find(
-    (purchase) => purchase.date > date,
-  );
+  return listUpcomingPurchases(plan, date)[0];
 }
 
 export function findNextPurchaseDate(plans: readonly Plan[], date: IsoDate): IsoDate | undefined {
   return plans.flatMap((plan) => findNextPurchase(plan, date)?.date ?? []).sort()[0];
 }
 
-export function hasEnded({ endDate }: Plan, today: IsoDate): boolean {
-  return endDate !== null && endDate < today;
+/** Returns the first month whose purchase day is after `date`. */
+export function getFirstOpenMonth(plan: RecurringPlan, date: IsoDate): IsoMonth {
+  const hasDayPassed = getPurchaseDate(plan, getMonth(date)) <= date;
+  return fromMonthIndex(toMonthIndex(date) + (hasDayPassed ? 1 : 0));
 }
 
-/** Returns the date of the next purchase, or the last active date of a paused or ended plan. */
-export function getCurrentAmountDate(plan: Plan, today: IsoDate): IsoDate {
-  return findNextPurchase(plan, today)?.date ?? getEarlierDate(plan.endDate ?? today, today);
+export function hasEnded({ endDate }: RecurringPlan, today: IsoDate): boolean {
+  return endDate !== null && endDate <= today;
 }
 
-export function getCurrentAmount(plan: Plan, today: IsoDate): number {
-  return getUnpausedAmountOn(plan, getCurrentAmountDate(plan, today));
+/** Returns the terms of the next purchase, or the latest terms of a paused or ended plan. */
+export function getCurrentTerms(plan: RecurringPlan, today: IsoDate): RecurringTerms {
+  const date = findNextPurchase(plan, today)?.date ?? plan.endDate;
+  return getTermsInMonth(plan, date ? getMonth(date) : getFirstOpenMonth(plan, today));
 }

@@ -1,5 +1,5 @@
-import { listPortfolioChanges, type PortfolioChange } from './differences';
-import { findGrandchildByName, type Portfolio } from './portfolio';
+import { listDifferences, type Difference } from './differences';
+import { findGrandchildByName, hasSameEntries, type Portfolio } from './portfolio';
 
 type ImportAction = 'import' | 'up_to_date' | 'replace_own' | 'update' | 'replace_newer';
 
@@ -8,22 +8,22 @@ export type ImportPreview = {
   action: ImportAction;
   incoming: Portfolio;
   stored: Portfolio | undefined;
-  changes: PortfolioChange[];
+  differences: Difference[];
 };
 
-function chooseAction(incoming: Portfolio, stored: Portfolio, changeCount: number): ImportAction {
+function chooseAction(incoming: Portfolio, stored: Portfolio): ImportAction {
   // A backup turns a received copy back into the parent's own portfolio, even with equal content.
   const restoresOwnership = incoming.origin === 'own' && stored.origin !== 'own';
-  if (changeCount === 0 && !restoresOwnership) return 'up_to_date';
+  if (hasSameEntries(stored, incoming) && !restoresOwnership) return 'up_to_date';
   if (stored.origin === 'own') return 'replace_own';
   return incoming.revision >= stored.revision ? 'update' : 'replace_newer';
 }
 
 export function previewImport(incoming: Portfolio, storedPortfolios: Portfolio[]): ImportPreview {
   const stored = storedPortfolios.find(({ shareId }) => shareId === incoming.shareId);
-  if (!stored) return { action: 'import', incoming, stored, changes: [] };
-  const changes = listPortfolioChanges(stored, incoming);
-  return { action: chooseAction(incoming, stored, changes.length), incoming, stored, changes };
+  if (!stored) return { action: 'import', incoming, stored, differences: [] };
+  const differences = listDifferences(stored, incoming);
+  return { action: chooseAction(incoming, stored), incoming, stored, differences };
 }
 
 /** Returns the record to store. Incoming ids are never used, so no other record can be overwritten. */
@@ -39,10 +39,14 @@ export function buildImportedPortfolio(
   const imported: Portfolio = {
     ...incoming,
     id: stored?.id ?? createId(),
-    grandchildren: incoming.grandchildren.map(({ name, plans }) => ({
-      id: findGrandchildByName(stored?.grandchildren ?? [], name)?.id ?? createId(),
-      name,
-      plans: plans.map((plan) => ({ ...plan, id: createId() })),
+    grandchildren: incoming.grandchildren.map((grandchild) => ({
+      ...grandchild,
+      id: findGrandchildByName(stored?.grandchildren ?? [], grandchild.name)?.id ?? createId(),
+      transactions: grandchild.transactions.map((transaction) => ({
+        ...transaction,
+        id: createId(),
+      })),
+      plans: grandchild.plans.map((plan) => ({ ...plan, id: createId() })),
     })),
   };
   if (stored?.origin !== 'own') return imported;

@@ -1,5 +1,10 @@
-import { listPortfolioChanges } from './differences';
-import { getSecurityName, listPlans, listSymbols, type Portfolio } from './portfolio';
+import {
+  getSecurityName,
+  hasSameEntries,
+  listSymbols,
+  type Grandchild,
+  type Portfolio,
+} from './portfolio';
 import type { Plan } from '../plan/plan';
 import { upsertById } from '../util/collections';
 
@@ -17,15 +22,14 @@ export function createPortfolio(
   };
 }
 
-/** Renames the grandchild with `grandchildId`, or adds one. */
+/** Updates the grandchild with the id of `fields`, or adds one. */
 export function upsertGrandchild(
   portfolio: Portfolio,
-  grandchildId: string,
-  name: string,
+  fields: Pick<Grandchild, 'id' | 'name'> & Partial<Grandchild>,
 ): Portfolio {
-  const plans = portfolio.grandchildren.find(({ id }) => id === grandchildId)?.plans ?? [];
-  const grandchildren = upsertById(portfolio.grandchildren, { id: grandchildId, name, plans });
-  return { ...portfolio, grandchildren };
+  const stored = portfolio.grandchildren.find(({ id }) => id === fields.id);
+  const grandchild = { birthDate: null, plans: [], transactions: [], ...stored, ...fields };
+  return { ...portfolio, grandchildren: upsertById(portfolio.grandchildren, grandchild) };
 }
 
 export function removeGrandchild(portfolio: Portfolio, grandchildId: string): Portfolio {
@@ -63,8 +67,8 @@ export function createRevision(
   edited: Portfolio,
   updatedAt: string,
 ): Portfolio {
-  if (listPortfolioChanges(previous, edited).length === 0) return previous;
-  const usedSymbols = listSymbols(listPlans(edited.grandchildren));
+  if (hasSameEntries(previous, edited)) return previous;
+  const usedSymbols = listSymbols(edited.grandchildren);
   const securityNames = Object.fromEntries(
     usedSymbols.map((symbol) => [symbol, getSecurityName(edited, symbol)]),
   );

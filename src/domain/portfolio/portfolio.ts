@@ -1,12 +1,16 @@
 import * as z from 'zod';
 
 import { PORTFOLIO_CURRENCIES } from './currency';
-import { planSchema, type Plan } from '../plan/plan';
-import { SYMBOL_PATTERN } from '../security/identifiers';
+import { listTransactionSymbols, transactionSchema } from './transaction';
+import { listPlanSymbols, planSchema, type Plan } from '../plan/plan';
+import { symbolSchema } from '../security/identifiers';
 import { listUnique, sumBy } from '../util/collections';
+import { hasSameContent } from '../util/content';
 import { isoDateSchema } from '../util/iso-date';
 import {
-  MAX_AMOUNT_CHANGE_COUNT,
+  MAX_PAUSE_COUNT,
+  MAX_PLAN_CHANGE_COUNT,
+  MAX_TRANSACTION_COUNT,
   MAX_GRANDCHILD_COUNT,
   MAX_GRANDCHILD_NAME_LENGTH,
   MAX_PLAN_COUNT,
@@ -19,29 +23,47 @@ import { createTextSchema, isSameName } from '../util/text';
 const grandchildSchema = z.object({
   id: z.string().min(1),
   name: createTextSchema(MAX_GRANDCHILD_NAME_LENGTH),
+  birthDate: isoDateSchema.nullable(),
   plans: z.array(planSchema),
+  transactions: z.array(transactionSchema),
 });
 
 export type Grandchild = z.infer<typeof grandchildSchema>;
 
 export type PortfolioLimit =
-  'grandchild_limit' | 'plan_limit' | 'security_limit' | 'amount_change_limit';
+  | 'grandchild_limit'
+  | 'plan_limit'
+  | 'security_limit'
+  | 'plan_change_limit'
+  | 'pause_limit'
+  | 'transaction_limit';
 
 export function listPlans(grandchildren: readonly Grandchild[]): Plan[] {
   return grandchildren.flatMap((grandchild) => grandchild.plans);
 }
 
-export function listSymbols(plans: readonly Plan[]): string[] {
-  return listUnique(plans.map((plan) => plan.symbol));
+/** Lists every security that a plan, a change or a transaction names. */
+export function listSymbols(grandchildren: readonly Grandchild[]): string[] {
+  return listUnique(
+    grandchildren.flatMap(({ plans, transactions }) => [
+      ...plans.flatMap(listPlanSymbols),
+      ...transactions.flatMap(listTransactionSymbols),
+    ]),
+  );
 }
 
 export function findExceededLimit(grandchildren: readonly Grandchild[]): PortfolioLimit | null {
   const plans = listPlans(grandchildren);
-  const amountChangeCount = sumBy(plans, (plan) => plan.amountChanges.length);
+  const recurringPlans = plans.filter((plan) => plan.kind === 'monthly');
+  const changeCount = sumBy(recurringPlans, (plan) => plan.changes.length);
+  const pauseCount = sumBy(recurringPlans, (plan) => plan.pauses.length);
+  const transactionCount = sumBy(grandchildren, (grandchild) => grandchild.transactions.length);
   if (grandchildren.length > MAX_GRANDCHILD_COUNT) return 'grandchild_limit';
   if (plans.length > MAX_PLAN_COUNT) return 'plan_limit';
-  if (listSymbols(plans).length > MAX_SECURITY_COUNT) return 'security_limit';
-  if (amountChangeCount > MAX_AMOUNT_CHANGE_COUNT) return 'amount_change_limit';
+  if (changeCount > MAX_PLAN_CHANGE_COUNT) return 'plan_change_limit';
+  if (pauseCount > MAX_PAUSE_COUNT) return 'pause_limit';
+  if (transactionCount > MAX_TRANSACTION_COUNT) return 'transaction_limit';
+  if (listSymbols(grandchildren).length > MAX_SECURITY_COUNT) return 'security_limit';
   return null;
 }
 
@@ -72,10 +94,7 @@ export const portfolioSchema = z
     /** The latest version that this device sent or received. */
     lastShare: z.object({ date: isoDateSchema, revision: z.int().min(1) }).nullable(),
     /** By symbol. Stored with the portfolio, so that names show before any price has loaded. */
-    securityNames: z.record(
-      z.string().regex(SYMBOL_PATTERN),
-      createTextSchema(MAX_SECURITY_NAME_LENGTH),
-    ),
+    securityNames: z.record(symbolSchema, createTextSchema(MAX_SECURITY_NAME_LENGTH)),
     /** The array order is the sort order. */
     grandchildren: z
       .array(grandchildSchema)
@@ -87,8 +106,8 @@ export const portfolioSchema = z
   })
   .refine(
     ({ grandchildren, securityNames }) =>
-      listPlans(grandchildren).every((plan) => plan.symbol in securityNames),
-    'securityNames must have an entry for every plan symbol',
+      listSymbols(grandchildren).every((symbol) => symbol in securityNames),
+    'securityNames must have an entry for every symbol',
   );
 
 /** The schema rejects the origin 'demo', so the demo can be neither stored nor imported. */
@@ -96,7 +115,7 @@ export type Portfolio = Omit<z.infer<typeof portfolioSchema>, 'origin'> & {
   origin: 'own' | 'imported' | 'demo';
 };
 
-type SecurityNames = Pick<Portfolio, 'securityNames'>;
+export type SecurityNames = Pick<Portfolio, 'securityNames'>;
 
 export function getSecurityName({ securityNames }: SecurityNames, symbol: string): string {
   return securityNames[symbol] ?? symbol;
@@ -119,4 +138,14 @@ export function findPlan(portfolio: Portfolio, planId: string): PlanLocation | u
 
 export function hasUnsharedChanges({ origin, revision, lastShare }: Portfolio): boolean {
   return origin === 'own' && lastShare !== null && revision > lastShare.revision;
+}
+
+/** Names only the bookkeeping fields, so that a new field counts as an entry by default. */
+function getEntries(portfolio: Portfolio): unknown {
+  const { origin, revision, updatedAt, lastShare, securityNames, ...entries } = portfolio;
+  return entries;
+}
+
+export function hasSameEntries(left: Portfolio, right: Portfolio): boolean {
+  return hasSameContent(getEntries(left), getEntries(right));
 }

@@ -1,5 +1,9 @@
+import * as z from 'zod';
+
 /** A provider symbol such as VWCE.DE, BRK-B or M&M.NS. */
 export const SYMBOL_PATTERN = /^[A-Z0-9][A-Z0-9.&_-]{0,23}$/;
+
+export const symbolSchema = z.string().regex(SYMBOL_PATTERN);
 
 export const ISIN_PATTERN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 

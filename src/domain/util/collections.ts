@@ -2,12 +2,18 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-/** Like flatMap, which copies element by element and is several times slower on long lists. */
-export function concatBy<Item, Entry>(
+/** The groups and their items keep the order of `items`. */
+export function groupItems<Item, Key>(
   items: readonly Item[],
-  getEntries: (item: Item) => Entry[],
-): Entry[] {
-  return ([] as Entry[]).concat(...items.map(getEntries));
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
 }
 
 export function listUnique<Item>(items: readonly Item[]): Item[] {

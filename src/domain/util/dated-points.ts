@@ -44,3 +44,20 @@ export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): 
     return left.date < right.date ? -1 : 1;
   });
 }
+
+/** Adds the dates of `right` that `left` lacks. Both ascend, and `left` has no date twice. */
+export function mergeByDate(left: DatedPoint[], right: DatedPoint[]): DatedPoint[] {
+  if (right.length === 0) return left;
+  const merged: DatedPoint[] = [];
+  let index = 0;
+  let previousDate = '';
+  for (const point of right) {
+    const { date } = point;
+    if (date === previousDate) continue;
+    while (index < left.length && left[index]!.date < date) merged.push(left[index++]!);
+    if (left[index]?.date === date) index += 1;
+    merged.push(point);
+    previousDate = date;
+  }
+  return merged.concat(left.slice(index));
+}

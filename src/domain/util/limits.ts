@@ -4,7 +4,9 @@ export const MAX_PORTFOLIO_COUNT = 50;
 export const MAX_GRANDCHILD_COUNT = 20;
 export const MAX_PLAN_COUNT = 300;
 export const MAX_SECURITY_COUNT = 30;
-export const MAX_AMOUNT_CHANGE_COUNT = 1000;
+export const MAX_PLAN_CHANGE_COUNT = 1000;
+export const MAX_PAUSE_COUNT = 1000;
+export const MAX_TRANSACTION_COUNT = 1000;
 
 export const MAX_PORTFOLIO_NAME_LENGTH = 40;
 export const MAX_GRANDCHILD_NAME_LENGTH = 30;
@@ -13,6 +15,9 @@ export const MAX_SECURITY_NAME_LENGTH = 120;
 
 export const MIN_AMOUNT_CENTS = 100;
 export const MAX_AMOUNT_CENTS = 10_000_000;
+/** A transaction can move a whole position, which outgrows the limit of one purchase. */
+export const MAX_TRANSACTION_CENTS = 10_000_000_000;
+export const MAX_UNITS = 100_000_000;
 
 export const MIN_DATE = '1990-01-01';
 export const MAX_DATE = '2100-12-31';

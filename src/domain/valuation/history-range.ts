@@ -14,19 +14,22 @@ export type RangeSummary = {
   isSinceStart: boolean;
   /** Paid in during the range. */
   paidInCents: number;
-  /** The change in value minus paidInCents, so that a deposit never counts as a gain. */
+  withdrawnCents: number;
+  /** The change in value that neither a deposit nor a withdrawal explains. */
   gainCents: number;
 };
 
 function buildSummary(points: HistoryPoint[], baseline?: HistoryPoint): RangeSummary {
   const lastPoint = points.at(-1);
   const paidInCents = (lastPoint?.paidInCents ?? 0) - (baseline?.paidInCents ?? 0);
+  const withdrawnCents = (lastPoint?.withdrawnCents ?? 0) - (baseline?.withdrawnCents ?? 0);
   const valueChangeCents = (lastPoint?.valueCents ?? 0) - (baseline?.valueCents ?? 0);
   return {
     points,
     isSinceStart: !baseline,
     paidInCents,
-    gainCents: valueChangeCents - paidInCents,
+    withdrawnCents,
+    gainCents: valueChangeCents - paidInCents + withdrawnCents,
   };
 }
 

@@ -1,5 +1,4 @@
 import { addCalendarDays, addCalendarMonths, getEarlierDate, type IsoDate } from '../util/iso-date';
-import { MAX_START_AGE_YEARS } from '../util/limits';
 
 /** `close` is in major units of the security's currency: pounds, not pence. */
 export type PricePoint = { date: IsoDate; close: number };
@@ -41,6 +40,7 @@ export type MarketData = {
   fxHistories: Record<string, CachedFxHistory>;
 };
 
+export const HISTORY_YEAR_COUNT = 19;
 /** Provides an exchange rate on or before a start date that follows market holidays. */
 const HISTORY_MARGIN_DAYS = 14;
 
@@ -49,12 +49,11 @@ export function getFxPair(securityCurrency: string, portfolioCurrency: string): 
   return securityCurrency === portfolioCurrency ? null : securityCurrency + portfolioCurrency;
 }
 
-export function getEarliestStartDate(today: IsoDate): IsoDate {
-  return addCalendarMonths(today, -12 * MAX_START_AGE_YEARS);
-}
-
-/** The first date to request: it covers `planStartDate` and every start date that can be entered. */
+/** The first date to request: it covers a whole childhood, and `planStartDate` if that is earlier. */
 export function getHistoryStartDate(today: IsoDate, planStartDate: IsoDate = today): IsoDate {
-  const startDate = getEarlierDate(getEarliestStartDate(today), planStartDate);
+  const startDate = getEarlierDate(
+    addCalendarMonths(today, -12 * HISTORY_YEAR_COUNT),
+    planStartDate,
+  );
   return addCalendarDays(startDate, -HISTORY_MARGIN_DAYS);
 }

@@ -5,8 +5,14 @@ import {
   type MarketData,
   type PricePoint,
 } from './market-data';
-import { countPointsUntil, isGap, type DatedPoint } from '../util/dated-points';
+import {
+  countPointsUntil,
+  findPointOnOrBefore,
+  isGap,
+  type DatedPoint,
+} from '../util/dated-points';
 import { countDaysBetween, type IsoDate } from '../util/iso-date';
+import { memoize } from '../util/memoize';
 
 /** A purchase this many days before a security's first close still executes at that close. */
 const FIRST_CLOSE_TOLERANCE_DAYS = 10;
@@ -22,6 +28,8 @@ export type Quotes = {
   /** The earlier staleSince of the security and of its exchange rate. */
   staleSince: IsoDate | null;
   lastRepairDate: IsoDate | null;
+  /** The results of findExecution by date. Plans often share their dates. */
+  executions: Map<IsoDate, ExecutionResult>;
 };
 
 type Quote = { value: number; isEstimated: boolean };
@@ -34,6 +42,10 @@ export type Execution = {
   /** True when the close or the rate is interpolated across a gap. */
   isEstimated: boolean;
 };
+
+type ExecutionResult = Execution | 'pending' | 'unpriced';
+
+export type GetQuotes = (symbol: string) => Quotes;
 
 function slicePointsUntil<Point extends DatedPoint>(points: Point[], date: IsoDate): Point[] {
   const pointCount = countPointsUntil(points, date);
@@ -56,7 +68,16 @@ export function selectQuotes(
     fxPoints: pair ? slicePointsUntil(fxHistory?.points ?? [], today) : null,
     staleSince: [history?.staleSince, fxHistory?.staleSince].filter(Boolean).sort()[0] ?? null,
     lastRepairDate: history?.lastRepairDate ?? null,
+    executions: new Map(),
   };
+}
+
+export function createQuoteSelector(
+  marketData: MarketData,
+  currency: string,
+  today: IsoDate,
+): GetQuotes {
+  return memoize((symbol) => selectQuotes(marketData, symbol, currency, today));
 }
 
 export function isTooEarlyToPrice(date: IsoDate, firstCloseDate: IsoDate): boolean {
@@ -77,7 +98,7 @@ function interpolateValue<Point extends DatedPoint>(
 }
 
 /** Returns the latest rate on or before `date`. A missing rate is undefined, never 1. */
-export function findFxRate({ fxPoints }: Quotes, date: IsoDate): Quote | undefined {
+function findFxRate({ fxPoints }: Quotes, date: IsoDate): Quote | undefined {
   if (fxPoints === null) return { value: 1, isEstimated: false };
   const index = countPointsUntil(fxPoints, date);
   const previous = fxPoints[index - 1];
@@ -90,11 +111,7 @@ export function findFxRate({ fxPoints }: Quotes, date: IsoDate): Quote | undefin
     : { value: previous.rate, isEstimated: false };
 }
 
-/**
- * An order executes at the close of `date`, or the next one. It is 'pending' until that close
- * exists, and 'unpriced' when the cache has no close or no exchange rate for it.
- */
-export function findExecution(quotes: Quotes, date: IsoDate): Execution | 'pending' | 'unpriced' {
+function computeExecution(quotes: Quotes, date: IsoDate): ExecutionResult {
   const { points } = quotes;
   if (!points[0] || isTooEarlyToPrice(date, points[0].date)) return 'unpriced';
   const index = countPointsUntil(points, date);
@@ -116,4 +133,37 @@ export function findExecution(quotes: Quotes, date: IsoDate): Execution | 'pendi
     fxRate: fxRate.value,
     isEstimated: estimate !== undefined || fxRate.isEstimated,
   };
+}
+
+/**
+ * An order executes at the close of `date`, or the next one. It is 'pending' until that close
+ * exists, and 'unpriced' when the cache has no close or no exchange rate for it.
+ */
+export function findExecution(quotes: Quotes, date: IsoDate): ExecutionResult {
+  const cached = quotes.executions.get(date);
+  if (cached) return cached;
+  const execution = computeExecution(quotes, date);
+  quotes.executions.set(date, execution);
+  return execution;
+}
+
+/** A transaction is a stated fact, so it counts at the latest close until its own close exists. */
+export function findTransactionExecution(quotes: Quotes, date: IsoDate): Execution | null {
+  const execution = findExecution(quotes, date);
+  if (typeof execution !== 'string') return execution;
+  const fxRate = findFxRate(quotes, date);
+  if (execution === 'unpriced' || !fxRate) return null;
+  return {
+    priceDate: date,
+    close: quotes.points.at(-1)!.close,
+    fxRate: fxRate.value,
+    isEstimated: false,
+  };
+}
+
+/** Returns what one unit is worth at the latest close and rate on or before `date`. */
+export function getUnitValueCents(quotes: Quotes, date: IsoDate): number | undefined {
+  const point = findPointOnOrBefore(quotes.points, date);
+  const fxRate = findFxRate(quotes, date);
+  return point && fxRate && point.close * fxRate.value * 100;
 }

@@ -1,149 +1,120 @@
-import { computePayouts, type Lot } from './distributions';
+import { roundUnits } from './ledger';
 import type { MarketData } from './market-data';
-import { getPriceAge, type PriceAge } from './price-freshness';
-import { computePurchases, roundUnits, type PlanPurchases, type Purchase } from './purchases';
-import { findFxRate, selectQuotes, type Quotes } from './quotes';
-import type { Plan } from '../plan/plan';
-import { listSymbols } from '../portfolio/portfolio';
-import { concatBy, sumBy } from '../util/collections';
+import { computePositions, type Position } from './positions';
+import type { PriceAge } from './price-freshness';
+import { createQuoteSelector } from './quotes';
+import type { Grandchild } from '../portfolio/portfolio';
+import { groupItems, sumBy } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
 
+const MAX_UNNOTED_ESTIMATE_RATIO = 0.1;
+
 export type ValuationInput = {
-  plans: Plan[];
+  grandchildren: Grandchild[];
   currency: string;
   marketData: MarketData;
   today: IsoDate;
 };
 
-export type Totals = { valueCents: number; paidInCents: number; gainCents: number };
+/** gainCents = valueCents + withdrawnCents − paidInCents */
+export type Totals = {
+  valueCents: number;
+  paidInCents: number;
+  withdrawnCents: number;
+  gainCents: number;
+};
 
+/** For one security, a switch into it counts as paid in, and a switch out of it as withdrawn. */
 export type Holding = Totals &
-  PriceAge & {
-    symbol: string;
-    units: number;
-    /** The part of `units` that was bought with distributions. */
-    reinvestedUnits: number;
+  PriceAge &
+  Pick<Position, 'symbol' | 'units' | 'reinvestedUnits' | 'estimatedCents' | 'isRepaired'> & {
     /** Distributions that were not reinvested. They are outside value and gain. */
-    paidOutCents: number;
-    /** The part of paidInCents that was priced across a gap in the series. */
-    estimatedCents: number;
-    /** True when a repair of the provider's data affects this holding. */
-    isRepaired: boolean;
-    lots: Lot[];
+    distributedCents: number;
   };
 
 export type SecurityAmount = { symbol: string; amountCents: number };
 
-/** `overdueCents` fell due after the latest close, more than a week ago, and is not counted. */
-type SecurityPriceAge = PriceAge & { symbol: string; overdueCents: number };
-
-const MAX_UNNOTED_ESTIMATE_RATIO = 0.1;
-
 export type Valuation = Totals & {
-  /** Plan by plan, each in ascending date order. */
-  purchases: Purchase[];
-  /** The earliest priceDate; undefined without purchases. */
-  firstPurchaseDate: IsoDate | undefined;
-  /** In descending order of value. */
+  positions: Position[];
+  /** The date of the first entry; undefined while nothing is counted. */
+  firstDate: IsoDate | undefined;
+  /** The securities that are still held, in descending order of value. */
   holdings: Holding[];
   unpricedAmounts: SecurityAmount[];
   /** For each security that is held or has an overdue purchase. */
-  priceAges: SecurityPriceAge[];
+  priceAges: (PriceAge & Pick<Position, 'symbol' | 'overdueCents'>)[];
   pendingCount: number;
 };
 
-type Position = PlanPurchases &
-  Pick<
-    Holding,
-    'valueCents' | 'paidInCents' | 'units' | 'reinvestedUnits' | 'paidOutCents' | 'lots'
-  >;
-
-/** Rounds to cents once per plan, so that any grouping of plans adds up to the same total. */
-function computePosition(plan: Plan, quotes: Quotes, today: IsoDate): Position {
-  const planPurchases = computePurchases(plan, quotes, today);
-  const { paidOutCents, reinvestedLots } = computePayouts(plan, planPurchases.purchases, quotes);
-  const lots = [...planPurchases.purchases, ...reinvestedLots];
-  const units = sumBy(lots, (lot) => lot.units);
-  // Without a close or a rate no purchase is priced, so `units` is zero as well.
-  const unitValue = (quotes.points.at(-1)?.close ?? 0) * (findFxRate(quotes, today)?.value ?? 0);
+function sumTotals(positions: Position[], { countsSwitches }: { countsSwitches: boolean }): Totals {
+  const sumCashFlows = (kind: keyof Position['cashFlows']): number =>
+    sumBy(positions, (position) => position.cashFlows[kind]);
+  const valueCents = sumBy(positions, (position) => position.valueCents);
+  const paidInCents =
+    sumCashFlows('purchase') +
+    sumCashFlows('statement') +
+    (countsSwitches ? sumCashFlows('switch_in') : 0);
+  const withdrawnCents =
+    sumCashFlows('withdrawal') + (countsSwitches ? sumCashFlows('switch_out') : 0);
   return {
-    ...planPurchases,
-    lots,
-    units,
-    reinvestedUnits: sumBy(reinvestedLots, (lot) => lot.units),
-    paidOutCents,
-    valueCents: Math.round(units * unitValue * 100),
-    paidInCents: sumBy(planPurchases.purchases, (purchase) => purchase.amountCents),
+    valueCents,
+    paidInCents,
+    withdrawnCents,
+    gainCents: valueCents + withdrawnCents - paidInCents,
   };
 }
 
-function sumTotals(positions: Position[]): Totals {
-  const valueCents = sumBy(positions, (position) => position.valueCents);
-  const paidInCents = sumBy(positions, (position) => position.paidInCents);
-  return { valueCents, paidInCents, gainCents: valueCents - paidInCents };
-}
-
-function buildHolding(
-  symbol: string,
-  positions: Position[],
-  priceAge: PriceAge,
-  { lastRepairDate }: Quotes,
-): Holding {
-  const purchases = concatBy(positions, (position) => position.purchases);
+function buildHolding(symbol: string, positions: Position[], priceAge: PriceAge): Holding {
   return {
-    ...sumTotals(positions),
+    ...sumTotals(positions, { countsSwitches: true }),
+    ...priceAge,
     symbol,
     units: roundUnits(sumBy(positions, (position) => position.units)),
     reinvestedUnits: roundUnits(sumBy(positions, (position) => position.reinvestedUnits)),
-    paidOutCents: sumBy(positions, (position) => position.paidOutCents),
-    ...priceAge,
-    estimatedCents: sumBy(purchases, (purchase) =>
-      purchase.isEstimated ? purchase.amountCents : 0,
-    ),
-    isRepaired: lastRepairDate !== null && purchases.some(({ date }) => date <= lastRepairDate),
-    lots: concatBy(positions, (position) => position.lots),
+    distributedCents: sumBy(positions, (position) => position.cashFlows.distribution),
+    estimatedCents: sumBy(positions, (position) => position.estimatedCents),
+    isRepaired: positions.some((position) => position.isRepaired),
   };
 }
 
-export function computeValuation({
-  plans,
-  currency,
-  marketData,
-  today,
-}: ValuationInput): Valuation {
-  const allPositions: Position[] = [];
+/** Totals any subset of a valuation's positions, such as those of one grandchild. */
+export function summarizePositions(positions: Position[]): Valuation {
   const holdings: Holding[] = [];
-  const priceAges: SecurityPriceAge[] = [];
+  const priceAges: Valuation['priceAges'] = [];
   const unpricedAmounts: SecurityAmount[] = [];
 
-  for (const symbol of listSymbols(plans)) {
-    const quotes = selectQuotes(marketData, symbol, currency, today);
-    const positions = plans
-      .filter((plan) => plan.symbol === symbol)
-      .map((plan) => computePosition(plan, quotes, today));
-    allPositions.push(...positions);
-
-    const priceAge = getPriceAge(quotes, today);
-    const isHeld = positions.some((position) => position.purchases.length > 0);
-    const overdueCents = sumBy(positions, (position) => position.overdueCents);
-    if (priceAge && isHeld) holdings.push(buildHolding(symbol, positions, priceAge, quotes));
+  for (const [symbol, group] of groupItems(positions, (position) => position.symbol)) {
+    const { priceAge } = group[0]!;
+    const isHeld = group.some((position) => position.units > 0);
+    const overdueCents = sumBy(group, (position) => position.overdueCents);
+    const amountCents = sumBy(group, (position) => position.unpricedCents);
+    if (priceAge && isHeld) holdings.push(buildHolding(symbol, group, priceAge));
     if (priceAge && (isHeld || overdueCents > 0))
       priceAges.push({ ...priceAge, symbol, overdueCents });
-    const amountCents = sumBy(positions, (position) => position.unpricedCents);
     if (amountCents > 0) unpricedAmounts.push({ symbol, amountCents });
   }
 
   return {
-    ...sumTotals(allPositions),
-    purchases: concatBy(allPositions, (position) => position.purchases),
-    firstPurchaseDate: allPositions
-      .flatMap(({ purchases }) => purchases[0]?.priceDate ?? [])
-      .sort()[0],
+    ...sumTotals(positions, { countsSwitches: false }),
+    positions,
+    firstDate: positions.flatMap((position) => position.firstDate ?? []).sort()[0],
     holdings: holdings.sort((left, right) => right.valueCents - left.valueCents),
     unpricedAmounts,
     priceAges,
-    pendingCount: sumBy(allPositions, (position) => position.pendingCount),
+    pendingCount: sumBy(positions, (position) => position.pendingCount),
   };
+}
+
+export function computeValuation({
+  grandchildren,
+  currency,
+  marketData,
+  today,
+}: ValuationInput): Valuation {
+  const getQuotes = createQuoteSelector(marketData, currency, today);
+  return summarizePositions(
+    grandchildren.flatMap((grandchild) => computePositions(grandchild, getQuotes, today)),
+  );
 }
 
 export function isLargelyEstimated({ estimatedCents, paidInCents }: Holding): boolean {
@@ -153,4 +124,12 @@ export function isLargelyEstimated({ estimatedCents, paidInCents }: Holding): bo
 /** True when money that has fallen due is missing from the totals for lack of prices. */
 export function hasUncountedAmounts({ unpricedAmounts, priceAges }: Valuation): boolean {
   return unpricedAmounts.length > 0 || priceAges.some((age) => age.overdueCents > 0);
+}
+
+/** False when the value would read as zero only because nothing is bought or priced yet. */
+export function hasFigures(valuation: Valuation): boolean {
+  return (
+    valuation.holdings.length > 0 ||
+    (valuation.firstDate !== undefined && !hasUncountedAmounts(valuation))
+  );
 }

@@ -1,87 +1,124 @@
+import type { LedgerEntry } from './ledger';
+import type { Position } from './positions';
 import { selectQuotes, type Quotes } from './quotes';
 import type { Valuation, ValuationInput } from './valuation';
-import { countPointsUntil } from '../util/dated-points';
-import { getEarlierDate, type IsoDate } from '../util/iso-date';
+import { groupItems } from '../util/collections';
+import {
+  countPointsBefore,
+  countPointsUntil,
+  mergeByDate,
+  type DatedPoint,
+} from '../util/dated-points';
+import type { IsoDate } from '../util/iso-date';
 import { MIN_DATE } from '../util/limits';
+import { memoize } from '../util/memoize';
 
-export type HistoryPoint = { date: IsoDate; valueCents: number; paidInCents: number };
+/** `paidInCents` and `withdrawnCents` are totals up to `date`. */
+export type HistoryPoint = {
+  date: IsoDate;
+  valueCents: number;
+  paidInCents: number;
+  withdrawnCents: number;
+};
 
-/** Lists `entryDates` and each date after the first of them on which any security has a close. */
-function listTradingDates(allQuotes: Quotes[], entryDates: IsoDate[]): IsoDate[] {
-  const firstDate = entryDates.reduce(getEarlierDate);
-  const dates = new Set(entryDates);
-  for (const { points } of allQuotes) {
-    for (let index = countPointsUntil(points, firstDate); index < points.length; index += 1) {
-      dates.add(points[index]!.date);
-    }
-  }
-  return [...dates].sort();
+/** A smaller sum of changes is floating-point noise after a position was closed. */
+const MIN_UNITS = 5e-7;
+
+type Security = { quotes: Quotes; positions: Position[] };
+
+/** Lists the trading days since `firstDate`, and the dates of the entries that have no price. */
+function listDays(securities: Security[], firstDate: IsoDate): DatedPoint[] {
+  const dayLists = securities.flatMap(({ quotes: { points }, positions }): DatedPoint[][] => [
+    points.slice(countPointsUntil(points, firstDate)),
+    ...positions.map(({ entries }) => entries.filter((entry) => entry.atCostCents !== 0)),
+  ]);
+  return dayLists.reduce(mergeByDate, [{ date: firstDate }]);
 }
 
-/** Adds one holding's value on each of `dates` to `values`, in a single pass over its series. */
-function addHoldingValues(
-  values: Float64Array,
-  dates: IsoDate[],
+/** Adds one security's value to each point, in a single pass over its series. */
+function addSecurityValues(
+  history: HistoryPoint[],
   { points, fxPoints }: Quotes,
-  addedUnits: Map<IsoDate, number>,
+  unitChanges: Float64Array,
 ): void {
   const rates = fxPoints ?? [{ date: MIN_DATE, rate: 1 }];
+  const lastPointIndex = points.length - 1;
+  const lastRateIndex = rates.length - 1;
+  if (lastPointIndex < 0 || lastRateIndex < 0) return;
   let pointIndex = 0;
   let rateIndex = 0;
-  // Zero before the first close and the first rate, because no purchase is priced without both.
   let units = 0;
-  for (let dateIndex = 0; dateIndex < dates.length; dateIndex += 1) {
-    const date = dates[dateIndex]!;
-    while (pointIndex + 1 < points.length && points[pointIndex + 1]!.date <= date) pointIndex += 1;
-    while (rateIndex + 1 < rates.length && rates[rateIndex + 1]!.date <= date) rateIndex += 1;
-    units += addedUnits.get(date) ?? 0;
-    values[dateIndex]! += units * points[pointIndex]!.close * rates[rateIndex]!.rate;
+  for (let index = 0; index < history.length; index += 1) {
+    units += unitChanges[index]!;
+    if (units < MIN_UNITS) continue;
+    const day = history[index]!;
+    const { date } = day;
+    while (pointIndex < lastPointIndex && points[pointIndex + 1]!.date <= date) pointIndex += 1;
+    while (rateIndex < lastRateIndex && rates[rateIndex + 1]!.date <= date) rateIndex += 1;
+    day.valueCents += units * points[pointIndex]!.close * rates[rateIndex]!.rate * 100;
   }
 }
 
-function sumByPriceDate<Item extends { priceDate: IsoDate }>(
-  items: Item[],
-  getValue: (item: Item) => number,
-): Map<IsoDate, number> {
-  const sums = new Map<IsoDate, number>();
-  for (const item of items)
-    sums.set(item.priceDate, (sums.get(item.priceDate) ?? 0) + getValue(item));
-  return sums;
+/** Records the change that `entry` makes to each figure, except the value of its units. */
+function addChanges(day: HistoryPoint, { kind, amountCents, atCostCents }: LedgerEntry): void {
+  day.valueCents += atCostCents;
+  if (kind === 'purchase' || kind === 'statement') day.paidInCents += amountCents;
+  if (kind === 'withdrawal') day.withdrawnCents += amountCents;
+}
+
+/** Turns the changes of each day into totals. */
+function accumulateChanges(history: HistoryPoint[]): void {
+  for (let index = 1; index < history.length; index += 1) {
+    const previousDay = history[index - 1]!;
+    const day = history[index]!;
+    day.valueCents += previousDay.valueCents;
+    day.paidInCents += previousDay.paidInCents;
+    day.withdrawnCents += previousDay.withdrawnCents;
+  }
 }
 
 /**
- * Returns value and paid in for every trading day from the first purchase to the newest close.
- * The last point carries the totals of `valuation`, which must be the result for the same `input`.
+ * Returns the figures of every trading day from the first entry to the newest close. The last point
+ * carries the totals of `valuation`, which must have been computed with the same `input`.
  */
-export function computeValueHistory(input: ValuationInput, valuation: Valuation): HistoryPoint[] {
-  const { marketData, currency, today } = input;
-  if (valuation.purchases.length === 0) return [];
-
-  const holdings = valuation.holdings.map(({ symbol, lots }) => ({
-    quotes: selectQuotes(marketData, symbol, currency, today),
-    addedUnits: sumByPriceDate(lots, (lot) => lot.units),
+export function computeValueHistory(
+  { marketData, currency, today }: Omit<ValuationInput, 'grandchildren'>,
+  valuation: Valuation,
+): HistoryPoint[] {
+  if (!valuation.firstDate) return [];
+  const securities = [...groupItems(valuation.positions, (position) => position.symbol)].map(
+    ([symbol, positions]) => ({
+      positions,
+      quotes: selectQuotes(marketData, symbol, currency, today),
+    }),
+  );
+  const history = listDays(securities, valuation.firstDate).map(({ date }) => ({
+    date,
+    valueCents: 0,
+    paidInCents: 0,
+    withdrawnCents: 0,
   }));
-  const allQuotes = holdings.map((holding) => holding.quotes);
-  const dates = listTradingDates(
-    allQuotes,
-    holdings.flatMap(({ addedUnits }) => [...addedUnits.keys()]),
+  // An entry between two trading days counts from the later one.
+  const getDayIndex = memoize((date: IsoDate) =>
+    Math.min(countPointsBefore(history, date), history.length - 1),
   );
 
-  const values = new Float64Array(dates.length);
-  for (const { quotes, addedUnits } of holdings) {
-    addHoldingValues(values, dates, quotes, addedUnits);
-  }
-
-  const deposits = sumByPriceDate(valuation.purchases, (purchase) => purchase.amountCents);
-  let paidInCents = 0;
-  const history = dates.map((date, index) => {
-    paidInCents += deposits.get(date) ?? 0;
-    return { date, valueCents: Math.round(values[index]! * 100), paidInCents };
+  const unitChanges = securities.map(() => new Float64Array(history.length));
+  securities.forEach(({ positions }, securityIndex) => {
+    for (const { entries } of positions) {
+      for (const entry of entries) {
+        const dayIndex = getDayIndex(entry.date);
+        unitChanges[securityIndex]![dayIndex]! += entry.units;
+        addChanges(history[dayIndex]!, entry);
+      }
+    }
   });
-  history[history.length - 1] = {
-    date: dates.at(-1)!,
-    valueCents: valuation.valueCents,
-    paidInCents: valuation.paidInCents,
-  };
+  accumulateChanges(history);
+  securities.forEach(({ quotes }, index) =>
+    addSecurityValues(history, quotes, unitChanges[index]!),
+  );
+
+  for (const day of history) day.valueCents = Math.round(day.valueCents);
+  history.at(-1)!.valueCents = valuation.valueCents;
   return history;
 }

@@ -1,13 +1,8 @@
+import { getMoveFactor } from '@/domain/security/split-ratios';
 import { countPointsBefore, isWithinDays } from '@/domain/util/dated-points';
 import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
-import {
-  getMoveFactor,
-  keepEntries,
-  roundPrice,
-  type PriceSeries,
-  type RepairContext,
-} from './price-series';
+import { keepEntries, roundPrice, type PriceSeries, type RepairContext } from './price-series';
 
 const MAX_DUPLICATE_DISTANCE_DAYS = 3;
 const MAX_DUPLICATE_AMOUNT_FACTOR = 1.1;

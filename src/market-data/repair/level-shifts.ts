@@ -1,16 +1,10 @@
+import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '@/domain/security/split-ratios';
 import { sumBy } from '@/domain/util/collections';
 import { isGap, isWithinDays } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
-import {
-  findNearestValue,
-  getMoveFactor,
-  scaleSeries,
-  type PriceSeries,
-  type RepairContext,
-  type Split,
-} from './price-series';
+import { scaleSeries, type PriceSeries, type RepairContext, type Split } from './price-series';
 
 /** A smaller move is never a shift, even on the date of a split. */
 const MIN_SPLIT_SHIFT_FACTOR = 1.2;
@@ -21,28 +15,20 @@ export const MIN_GAP_SHIFT_FACTOR = 4;
 
 /** A partly applied split shifts the level weeks away from its event. */
 const MAX_SPLIT_DISTANCE_DAYS = 60;
-const USUAL_SPLIT_RATIOS = [2, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, 80, 100, 200, 1000];
-const USUAL_RATIO_TOLERANCE = 1.04;
 
 type Move = { previous: PricePoint; next: PricePoint };
 
 /** The entries up to `lastDate` must be multiplied by `scale` to match the later ones. */
 type LevelShift = { lastDate: IsoDate; scale: number; isUnitSwitch: boolean };
 
-/** Returns the ratio, or its inverse, that matches `move` within `tolerance`. */
-function matchRatio(
-  { previous, next }: Move,
-  ratios: number[],
-  tolerance: number,
-): number | undefined {
-  const scales = ratios.flatMap((ratio) => [ratio, 1 / ratio]);
-  return findNearestValue(scales, next.close / previous.close, tolerance);
-}
-
 /** A known ratio matches when it explains at least two thirds of the move on a log scale. */
 function matchKnownRatio(move: Move, ratios: number[]): number | undefined {
   const factor = getMoveFactor(move.previous.close, move.next.close);
-  return matchRatio(move, ratios, Math.min(Math.cbrt(factor), MIN_FUND_SHIFT_FACTOR));
+  return matchRatio(
+    move.next.close / move.previous.close,
+    ratios,
+    Math.min(Math.cbrt(factor), MIN_FUND_SHIFT_FACTOR),
+  );
 }
 
 function isNearMove(split: Split, { previous, next }: Move): boolean {
@@ -79,12 +65,11 @@ function findLevelShift(
   const splitScale = matchKnownRatio(move, splitRatios);
   if (splitScale) return { lastDate, scale: splitScale, isUnitSwitch: false };
 
+  const observedScale = move.next.close / move.previous.close;
   const unitScale = minorUnit && matchKnownRatio(move, [minorUnit.countPerMajorUnit]);
   const fundScale =
     instrument === 'fund' && isImpossibleForFund(move)
-      ? (matchRatio(move, USUAL_SPLIT_RATIOS, USUAL_RATIO_TOLERANCE) ??
-        unitScale ??
-        move.next.close / move.previous.close)
+      ? (matchUsualSplitRatio(observedScale) ?? unitScale ?? observedScale)
       : undefined;
   const scale = fundScale ?? unitScale;
   return scale ? { lastDate, scale, isUnitSwitch: scale === unitScale } : undefined;

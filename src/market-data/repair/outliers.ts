@@ -1,8 +1,9 @@
+import { getMoveFactor } from '@/domain/security/split-ratios';
 import { isGap } from '@/domain/util/dated-points';
 import type { PricePoint } from '@/domain/valuation/market-data';
 
 import { MIN_GAP_SHIFT_FACTOR } from './level-shifts';
-import { getMoveFactor, keepEntries, type PriceSeries, type RepairContext } from './price-series';
+import { keepEntries, type PriceSeries, type RepairContext } from './price-series';
 
 const OUTLIER_FACTORS = { fund: 1.25, share: 1.25, currency: 1.08 };
 

@@ -23,22 +23,6 @@ export type RepairContext = {
   minorUnit?: MinorUnit;
 };
 
-/** Returns the larger of the two values divided by the smaller one. */
-export function getMoveFactor(left: number, right: number): number {
-  return left > right ? left / right : right / left;
-}
-
-/** Returns the candidate that is nearest to `value`, if it is within `maxFactor` of it. */
-export function findNearestValue(
-  candidates: number[],
-  value: number,
-  maxFactor: number,
-): number | undefined {
-  return candidates
-    .filter((candidate) => getMoveFactor(candidate, value) <= maxFactor)
-    .sort((left, right) => getMoveFactor(left, value) - getMoveFactor(right, value))[0];
-}
-
 export function roundPrice(price: number): number {
   return Number(price.toPrecision(SIGNIFICANT_DIGITS));
 }

@@ -1,7 +1,8 @@
+import { getMoveFactor } from '@/domain/security/split-ratios';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { PricePoint } from '@/domain/valuation/market-data';
 
-import { getMoveFactor, type PriceSeries } from './price-series';
+import { type PriceSeries } from './price-series';
 
 const MIN_RUN_LENGTH = 10;
 /** A money market fund keeps its close at one of these by design. */

@@ -6,7 +6,7 @@ import {
   type PriceHistory,
 } from '@/domain/valuation/market-data';
 
-import { PriceSourceError, type PriceSource } from '../price-source';
+import { isMissingSeriesCode, PriceSourceError, type PriceSource } from '../price-source';
 import { buildChartRequest, type YahooChartMeta } from './chart-request';
 import { buildSecurity } from './chart-security';
 import { readSeries, type DateRange, type QuotedSeries } from './chart-series';
@@ -77,7 +77,5 @@ export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
 }
 
 function isMissingListingError(error: unknown): boolean {
-  return (
-    error instanceof PriceSourceError && (error.code === 'not_found' || error.code === 'no_history')
-  );
+  return error instanceof PriceSourceError && isMissingSeriesCode(error.code);
 }

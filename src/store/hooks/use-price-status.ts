@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { listSecurityUsages } from '@/domain/portfolio/security-usages';
 import { getPriceAge, type PriceAge } from '@/domain/valuation/price-freshness';
 import { selectQuotes } from '@/domain/valuation/quotes';
 
@@ -13,7 +14,7 @@ import {
   useToday,
 } from './store-hooks';
 import { getSeriesKey, type Series } from '../market/series';
-import { listRequirements, listSecurityUsages } from '../market/series-requirements';
+import { listRequirements } from '../market/series-requirements';
 
 export type PriceStatus = {
   errorCode: 'offline' | 'refresh_failed' | null;
@@ -32,7 +33,7 @@ export function usePriceStatus(portfolios: Portfolio[]): PriceStatus {
   const { marketStore, refreshStore } = useStores();
   const isOnline = useSession((session) => session.isOnline);
   const isDemo = useIsDemo();
-  const usages = listSecurityUsages(portfolios);
+  const usages = listSecurityUsages(portfolios).filter(({ closedOn }) => closedOn === null);
   const hasFailure = useStore(marketStore, ({ cache }) =>
     listRequirements(usages, cache).some((id) => hasRequestFailed(cache[getSeriesKey(id)])),
   );
@@ -54,8 +55,10 @@ export function usePriceStatus(portfolios: Portfolio[]): PriceStatus {
 export function usePriceAges(portfolios: Portfolio[]): PriceAge[] {
   const marketData = useMarketData();
   const today = useToday();
-  return listSecurityUsages(portfolios).flatMap(
-    ({ symbol, currency }) =>
-      getPriceAge(selectQuotes(marketData, symbol, currency, today), today) ?? [],
-  );
+  return listSecurityUsages(portfolios)
+    .filter(({ closedOn }) => closedOn === null)
+    .flatMap(
+      ({ symbol, currency }) =>
+        getPriceAge(selectQuotes(marketData, symbol, currency, today), today) ?? [],
+    );
 }

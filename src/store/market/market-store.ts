@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { listSecurityUsages } from '@/domain/portfolio/security-usages';
 import type { Result } from '@/domain/util/result';
 import {
   getHistoryStartDate,
@@ -16,7 +17,7 @@ import {
   buildMarketData,
   getSeriesKey,
   SERIES_KEY_PREFIX,
-  seriesSchema,
+  SERIES_FORMAT,
   type Series,
   type SeriesCache,
   type SeriesId,
@@ -27,7 +28,7 @@ import {
   type DownloadResult,
   type SeriesRequest,
 } from './series-download';
-import { listRequirements, listSecurityUsages } from './series-requirements';
+import { listRequirements } from './series-requirements';
 import type { SessionStore } from '../session-store';
 
 export type LookupError = 'unreachable' | 'busy';
@@ -78,7 +79,7 @@ export function createMarketStore(
       marketData: buildMarketData({}),
 
       loadSeries: async () => {
-        const records = await loadRecords(storage, SERIES_KEY_PREFIX, seriesSchema);
+        const records = await loadRecords(storage, SERIES_KEY_PREFIX, SERIES_FORMAT);
         for (const record of records) if (!record.ok) loadErrors.set(record.key, record.error);
         if (loadErrors.size > 0) session.getState().reportFault('series_unreadable');
         set({ cache: indexSeries(records.flatMap((record) => (record.ok ? record.value : []))) });
@@ -109,7 +110,7 @@ export function createMarketStore(
         const series = applyDownloadResult(get().cache[key], request, result);
         cacheSeries(series);
         if (!canReplaceRow(loadErrors.get(key), series)) return;
-        const isSaved = await saveRecord(storage, key, series);
+        const isSaved = await saveRecord(storage, key, SERIES_FORMAT, series);
         if (!isSaved) session.getState().reportFault('series_write_failed');
       },
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { listSecurityUsages, type SecurityUsage } from '@/domain/portfolio/security-usages';
 import { getHistoryStartDate } from '@/domain/valuation/market-data';
 import { createTaskQueue } from '@/lib/task-queue';
 import { HTTP_TOO_MANY_REQUESTS, type PriceSource } from '@/market-data/price-source';
@@ -8,13 +9,7 @@ import type { MarketStore } from './market-store';
 import type { PortfolioStore } from '../portfolio-store';
 import { getSeriesKey, type Series, type SeriesId } from './series';
 import { downloadSeries } from './series-download';
-import {
-  isSeriesDue,
-  listRequirements,
-  listSecurityUsages,
-  type SecurityUsage,
-  type SeriesRequirement,
-} from './series-requirements';
+import { isSeriesDue, listRequirements, type SeriesRequirement } from './series-requirements';
 import type { SessionStore } from '../session-store';
 
 type RefreshOptions = {
@@ -31,6 +26,8 @@ export type RefreshState = {
   progress: { completedCount: number; totalCount: number } | null;
   /** Requests every due series, one at a time. */
   refreshPrices: (options?: RefreshOptions) => Promise<void>;
+  /** Loads the prices and exchange rates of a security that a form has chosen. */
+  loadDraftSecurity: (symbol: string, currency: string) => Promise<void>;
 };
 
 type RefreshDependencies = {
@@ -107,6 +104,16 @@ export function createRefreshStore(
     return {
       activeRefreshCount: 0,
       progress: null,
+
+      loadDraftSecurity: (symbol, currency) => {
+        const draftUsage = {
+          symbol,
+          currency,
+          startDate: sessionStore.getState().today,
+          closedOn: null,
+        };
+        return get().refreshPrices({ draftUsage });
+      },
 
       refreshPrices: async (options = {}) => {
         if (listDueRequirements(options).length === 0) return;

@@ -3,6 +3,8 @@ import * as z from 'zod';
 import type { CachedPriceHistory, FxPoint, MarketData } from '@/domain/valuation/market-data';
 import { PRICE_SOURCE_ERROR_CODES } from '@/market-data/price-source';
 
+import type { RecordFormat } from '../records';
+
 /** Checks the first and last entry only: zod over every point takes 20 ms a series without a JIT. */
 function createPointsSchema<Point>(pointSchema: z.ZodType<Point>): z.ZodType<Point[]> {
   return z.custom<Point[]>(
@@ -44,7 +46,7 @@ const requestFields = {
   errorCode: z.enum(PRICE_SOURCE_ERROR_CODES).nullable(),
 };
 
-export const seriesSchema = z.discriminatedUnion('kind', [
+const seriesSchema = z.discriminatedUnion('kind', [
   z.object({ ...requestFields, kind: z.literal('price'), data: priceHistorySchema.nullable() }),
   z.object({
     ...requestFields,
@@ -55,6 +57,11 @@ export const seriesSchema = z.discriminatedUnion('kind', [
 
 /** One cached price or exchange rate history. `data` is null until a request has succeeded. */
 export type Series = z.infer<typeof seriesSchema>;
+
+export const SERIES_FORMAT: RecordFormat<Series> = {
+  version: 1,
+  parseData: (data) => seriesSchema.safeParse(data).data,
+};
 
 export type SeriesId = Pick<Series, 'kind' | 'name'>;
 

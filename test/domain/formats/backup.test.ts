@@ -24,7 +24,7 @@ it.each([
   ['an empty file', '', 'not_a_backup'],
   ['a truncated file', text.slice(0, -10), 'not_a_backup'],
   ['other JSON', '{"version":1}', 'not_a_backup'],
-  ['a newer version', JSON.stringify({ ...json, version: 2 }), 'newer_backup'],
+  ['a newer version', JSON.stringify({ ...json, version: 3 }), 'newer_backup'],
   ['an invalid portfolio', text.replace('"EUR"', '"JPY"'), 'damaged_backup'],
   [
     'a repeated shareId',

@@ -8,7 +8,12 @@ import {
 } from '@/domain/formats/share-link';
 
 import { FAKE_LISTINGS } from '../../../dev/fake-market/fake-listings';
-import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
+import {
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+} from '../../support/builders';
 
 const funds = ['VWCE.DE', 'EUNL.DE', 'IQQH.DE'].map((symbol) =>
   FAKE_LISTINGS.find((listing) => listing.symbol === symbol),
@@ -20,7 +25,9 @@ function buildFamilyLink(listPlanFields) {
     const { symbol, isin } = funds[index];
     return buildGrandchild(
       name,
-      listPlanFields(index).map((fields) => buildPlan({ symbol, isin, ...fields })),
+      listPlanFields(index).map((fields) =>
+        (fields.kind ? buildOneOffPlan : buildPlan)({ symbol, isin, ...fields }),
+      ),
     );
   });
   const securityNames = Object.fromEntries(funds.map(({ symbol, name }) => [symbol, name]));
@@ -46,7 +53,6 @@ it('fits three grandchildren with six plans in 600 bytes', () => {
     },
     {
       kind: 'oneoff',
-      dayOfMonth: null,
       amountCents: 15_000 * (index + 2),
       startDate: `202${index + 3}-1${index}-2${index}`,
     },
@@ -59,8 +65,8 @@ it('fits eighteen yearly raises and a yearly gift for three grandchildren in a Q
   const link = buildFamilyLink((index) => [
     {
       startDate: `${2008 + index}-01-01`,
-      amountChanges: Array.from({ length: 18 }, (_, year) => ({
-        effectiveDate: `${2009 + index + year}-0${1 + ((year * 5 + index) % 9)}-15`,
+      changes: Array.from({ length: 18 }, (_, year) => ({
+        effectiveMonth: `${2009 + index + year}-0${1 + ((year * 5 + index) % 9)}`,
         amountCents: 2500 + 337 * year + 1013 * index,
       })),
     },
@@ -76,8 +82,8 @@ it('shares a portfolio that is at every limit', () => {
       symbol: `FUND${index % 30}.DE`,
       amountCents: 100 + ((index * 7_654_321) % 9_000_000),
       note: buildIncompressibleText(`note${index}`, 40),
-      amountChanges: Array.from({ length: index < 100 ? 10 : 0 }, (_, year) => ({
-        effectiveDate: `${2027 + year}-0${1 + (index % 9)}-1${(index * year) % 10}`,
+      changes: Array.from({ length: index < 100 ? 10 : 0 }, (_, year) => ({
+        effectiveMonth: `${2027 + year}-0${1 + (index % 9)}`,
         amountCents: 100 + (((index * 10 + year) * 1_234_567) % 9_000_000),
       })),
     });

@@ -82,7 +82,7 @@ it.each([
   ['null', 'null'],
   ['a wrong type', JSON.stringify({ ...payload, r: '1' })],
   ['wrong nesting', JSON.stringify({ ...payload, g: [['Emma', {}]] })],
-  ['an impossible share date', JSON.stringify({ ...payload, d: '2026-13-01' })],
+  ['an impossible share date', JSON.stringify({ ...payload, at: '2026-13-01' })],
   [
     'an out-of-range amount',
     JSON.stringify(
@@ -95,5 +95,5 @@ it.each([
 });
 
 it('recognizes a newer version whatever its shape', () => {
-  expect(decodeJson('{"v":2,"x":[]}')).toEqual({ ok: false, error: 'newer_version' });
+  expect(decodeJson('{"v":3,"x":[]}')).toEqual({ ok: false, error: 'newer_version' });
 });

@@ -1,194 +1,178 @@
 import * as fc from 'fast-check';
 
-import { changeAmount } from '@/domain/plan/amount-changes';
 import { planSchema } from '@/domain/plan/plan';
 import {
-  applyPlanEdit,
+  addChange,
+  addPause,
   copyPlan,
-  correctPlan,
-  findNextEffectiveDate,
-  needsEffectiveDate,
+  findOverlappingPause,
+  getFirstIdleMonth,
+  removeChange,
+  removePause,
+  resumePlan,
 } from '@/domain/plan/plan-edits';
 import { listScheduledPurchases } from '@/domain/plan/schedule';
 
-import { assertProperty, recurringPlanArbitrary } from '../../support/arbitraries';
-import { buildAmountChanges, buildPlan } from '../../support/builders';
+import { assertProperty } from '../../support/arbitraries';
+import { buildPlan } from '../../support/builders';
+import { listPurchases } from '../../support/purchases';
 
-const today = '2026-06-10';
+const LAST_DATE = '2028-12-31';
+const MONTHS = Array.from({ length: 36 }, (_, index) =>
+  new Date(Date.UTC(2026, index)).toISOString().slice(0, 7),
+);
+const FIRST_TERMS = { amountCents: 5000, dayOfMonth: 15, intervalMonths: 1 };
+const initialPlan = buildPlan({ ...FIRST_TERMS, startDate: '2026-01-01' });
 
-function buildEdit(storedPlan, editedFields, newAmountCents = null) {
-  return { storedPlan, editedPlan: { ...storedPlan, ...editedFields }, newAmountCents, today };
+const month = fc.constantFrom(...MONTHS.slice(1));
+const terms = fc.record(
+  {
+    amountCents: fc.integer({ min: 100, max: 50_000 }),
+    dayOfMonth: fc.integer({ min: 1, max: 28 }),
+    intervalMonths: fc.constantFrom(1, 2, 3, 6, 12),
+  },
+  { requiredKeys: [] },
+);
+const actions = fc.array(
+  fc.record({
+    type: fc.constantFrom('change', 'removeChange', 'pause', 'removePause', 'end', 'resume'),
+    month,
+    lastMonth: fc.option(month, { freq: 3 }),
+    terms,
+  }),
+  { maxLength: 15, size: 'max' },
+);
+
+/** The model has one cell for each month: the terms that are set in it, and whether it is paused. */
+function createModel() {
+  return { endDate: null, cells: MONTHS.map((name) => ({ name, terms: {}, isPaused: false })) };
 }
 
-function applyFromNextPurchase(edit) {
-  return applyPlanEdit(edit, findNextEffectiveDate(edit), 'successor');
+function listModelMonths({ cells }) {
+  let current = FIRST_TERMS;
+  let anchorIndex = 0;
+  return cells.map((cell, index) => {
+    current = { ...current, ...cell.terms };
+    if (cell.terms.intervalMonths) anchorIndex = index;
+    const date = `${cell.name}-${String(current.dayOfMonth).padStart(2, '0')}`;
+    return {
+      cell,
+      date,
+      amount: current.amountCents / 100,
+      isDue: (index - anchorIndex) % current.intervalMonths === 0,
+    };
+  });
 }
 
-function listPurchases(plans, untilDate) {
-  return plans.flatMap((plan) =>
-    listScheduledPurchases(plan, untilDate).map((purchase) => ({
-      ...purchase,
-      symbol: plan.symbol,
-    })),
-  );
+function setPaused({ cells }, { firstMonth, lastMonth }, isPaused) {
+  for (const cell of cells)
+    if (cell.name >= firstMonth && cell.name <= (lastMonth ?? LAST_DATE)) cell.isPaused = isPaused;
 }
 
-describe('changing the amount from 2026-04-01', () => {
-  it.each([
-    [
-      'keeps a later raise',
-      { '2026-05-01': 20_000 },
-      15_000,
-      { '2026-04-01': 15_000, '2026-05-01': 20_000 },
-    ],
-    ['replaces a change on the same date', { '2026-04-01': 0 }, 15_000, { '2026-04-01': 15_000 }],
-    ['records nothing when the amount stays the same', { '2026-04-01': 0 }, 10_000, {}],
-    [
-      'carries the amount across a later pause',
-      { '2026-05-01': 0, '2026-06-01': 10_000 },
-      15_000,
-      { '2026-04-01': 15_000, '2026-05-01': 0, '2026-06-01': 15_000 },
-    ],
-  ])('%s', (_name, changes, amountCents, expectedChanges) => {
-    const plan = buildPlan({ amountChanges: buildAmountChanges(changes) });
+/** Applies `action` to `model` and returns the edited plan. An action that the editor refuses changes nothing. */
+function applyAction(plan, model, action) {
+  const getCell = (name) => model.cells.find((cell) => cell.name === name);
+  const pause = { firstMonth: action.month, lastMonth: action.lastMonth };
+  const isIdle = plan.endDate !== null || plan.pauses.at(-1)?.lastMonth === null;
 
-    expect(changeAmount(plan, '2026-04-01', amountCents).amountChanges).toEqual(
-      buildAmountChanges(expectedChanges),
-    );
+  if (action.type === 'change') {
+    Object.assign(getCell(action.month).terms, action.terms);
+    return addChange(plan, { effectiveMonth: action.month, ...action.terms });
+  }
+  if (action.type === 'removeChange' && plan.changes[0]) {
+    getCell(plan.changes[0].effectiveMonth).terms = {};
+    return removeChange(plan, plan.changes[0].effectiveMonth);
+  }
+  if (
+    action.type === 'pause' &&
+    (pause.lastMonth ?? LAST_DATE) >= pause.firstMonth &&
+    !findOverlappingPause(plan, pause)
+  ) {
+    setPaused(model, pause, true);
+    return addPause(plan, pause);
+  }
+  if (action.type === 'removePause' && plan.pauses[0]) {
+    setPaused(model, plan.pauses[0], false);
+    return removePause(plan, plan.pauses[0].firstMonth);
+  }
+  if (action.type === 'end') {
+    model.endDate = `${action.month}-10`;
+    return { ...plan, endDate: model.endDate };
+  }
+  if (action.type === 'resume' && isIdle && action.month >= getFirstIdleMonth(plan, LAST_DATE)) {
+    for (const { cell, date } of listModelMonths(model))
+      cell.isPaused =
+        cell.name < action.month && (cell.isPaused || date > (model.endDate ?? LAST_DATE));
+    model.endDate = null;
+    return resumePlan(plan, action.month, LAST_DATE);
+  }
+  return plan;
+}
+
+function runActions(actionList) {
+  const model = createModel();
+  return {
+    model,
+    plan: actionList.reduce((plan, action) => applyAction(plan, model, action), initialPlan),
+  };
+}
+
+describe('any sequence of actions', () => {
+  it('gives the purchases of a month-by-month model: at most one a month, and none in a pause', () => {
+    assertProperty(actions, (actionList) => {
+      const { model, plan } = runActions(actionList);
+      const expectedMonths = listModelMonths(model).filter(
+        ({ cell, date, isDue }) => isDue && !cell.isPaused && date <= (model.endDate ?? LAST_DATE),
+      );
+
+      expect(
+        listScheduledPurchases(plan, LAST_DATE).map((purchase) => [
+          purchase.date,
+          purchase.terms.amountCents / 100,
+        ]),
+      ).toEqual(expectedMonths.map(({ date, amount }) => [date, amount]));
+    });
   });
-});
 
-it('keeps later raises when the first amount is corrected', () => {
-  const amountChanges = buildAmountChanges({ '2026-05-01': 20_000 });
-
-  expect(correctPlan(buildEdit(buildPlan({ amountChanges }), {}, 5000))).toMatchObject({
-    amountCents: 5000,
-    amountChanges,
-  });
-});
-
-it.each([
-  [
-    'pays no month twice when the day moves later',
-    1,
-    25,
-    ['2026-05-01', '2026-06-01', '2026-07-25'],
-  ],
-  ['skips no month when the day moves earlier', 15, 1, ['2026-05-15', '2026-06-15', '2026-07-01']],
-])('%s', (_name, previousDay, dayOfMonth, expectedDates) => {
-  const edit = buildEdit(buildPlan({ startDate: '2026-05-01', dayOfMonth: previousDay }), {
-    dayOfMonth,
+  it('gives a plan that the schema accepts', () => {
+    assertProperty(actions, (actionList) => {
+      expect(planSchema.safeParse(runActions(actionList).plan).error).toBeUndefined();
+    });
   });
 
-  const plans = applyFromNextPurchase({ ...edit, today: '2026-06-20' });
+  it('can be followed by a change that leaves the earlier months alone', () => {
+    assertProperty(actions, month, terms, (actionList, effectiveMonth, newTerms) => {
+      const { plan } = runActions(actionList);
+      const lastEarlierDate = `${MONTHS[MONTHS.indexOf(effectiveMonth) - 1]}-28`;
 
-  expect(listPurchases(plans, '2026-07-31').map(({ date }) => date)).toEqual(expectedDates);
-});
+      const changedPlan = addChange(plan, { effectiveMonth, ...newTerms });
 
-it('keeps a paused plan paused when its fund changes', () => {
-  const edit = buildEdit(buildPlan({ amountChanges: buildAmountChanges({ '2026-05-01': 0 }) }), {
-    symbol: 'SPY',
-  });
-
-  const [, successor] = applyFromNextPurchase(edit);
-
-  expect(listScheduledPurchases(successor, '2027-01-01')).toEqual([]);
-});
-
-describe('any edit from the next purchase', () => {
-  const editArbitrary = fc
-    .tuple(
-      recurringPlanArbitrary,
-      recurringPlanArbitrary,
-      fc.subarray(['symbol', 'dayOfMonth', 'intervalMonths']),
-      fc.boolean(),
-    )
-    .map(([storedPlan, other, fields, changesAmount]) =>
-      buildEdit(
-        storedPlan,
-        Object.fromEntries(fields.map((field) => [field, other[field]])),
-        changesAmount ? other.amountCents : null,
-      ),
-    )
-    .filter((edit) => needsEffectiveDate(edit) && findNextEffectiveDate(edit) !== undefined);
-
-  it('leaves past purchases as they were', () => {
-    assertProperty(editArbitrary, (edit) => {
-      expect(listPurchases(applyFromNextPurchase(edit), today)).toEqual(
-        listPurchases([edit.storedPlan], today),
+      expect(listPurchases([changedPlan], lastEarlierDate)).toEqual(
+        listPurchases([plan], lastEarlierDate),
       );
     });
   });
 
-  it('gives plans that the schema accepts', () => {
-    assertProperty(editArbitrary, (edit) => {
-      expect(planSchema.array().safeParse(applyFromNextPurchase(edit)).error).toBeUndefined();
+  it('gives the same purchases when the schedule is read in two parts', () => {
+    assertProperty(actions, month, (actionList, splitMonth) => {
+      const plans = [runActions(actionList).plan];
+      const splitDate = `${splitMonth}-14`;
+
+      expect({
+        ...listPurchases(plans, splitDate),
+        ...listPurchases(plans, LAST_DATE, splitDate),
+      }).toEqual(listPurchases(plans, LAST_DATE));
     });
   });
 });
 
-it('drops a past end date from a copy', () => {
-  expect(copyPlan(buildPlan({ endDate: '2026-05-31' }), today)).toMatchObject({
-    startDate: today,
-    endDate: null,
+it('copies the current terms without the history', () => {
+  const plan = buildPlan({
+    changes: [{ effectiveMonth: '2026-05', amountCents: 7500, symbol: 'SPY', isin: null }],
+    pauses: [{ firstMonth: '2026-06', lastMonth: null }],
   });
-});
 
-it.each([
-  [
-    'keeps the month of a yearly plan whose fund changes',
-    { intervalMonths: 12 },
-    { symbol: 'SPY' },
-    ['2026-03-15', '2027-03-15'],
-  ],
-  [
-    'keeps the month of a yearly plan whose new day has passed',
-    { startDate: '2025-06-15', intervalMonths: 12 },
-    { dayOfMonth: 5 },
-    ['2025-06-15', '2026-06-15', '2027-06-05'],
-  ],
-  [
-    'does not pay the current month again',
-    { startDate: '2026-06-01', dayOfMonth: 1, endDate: '2026-07-31' },
-    { dayOfMonth: 15 },
-    ['2026-06-01', '2026-07-15'],
-  ],
-  [
-    'starts a new interval at once',
-    { intervalMonths: 12 },
-    { intervalMonths: 6 },
-    ['2026-03-15', '2026-06-15', '2026-12-15', '2027-06-15'],
-  ],
-])('a change from today %s', (_name, storedFields, editedFields, expectedDates) => {
-  const plans = applyPlanEdit(buildEdit(buildPlan(storedFields), editedFields), today, 'successor');
-
-  expect(listPurchases(plans, '2027-06-30').map(({ date }) => date)).toEqual(expectedDates);
-});
-
-it('applies a pending raise to a purchase that moves to an earlier day', () => {
-  const edit = buildEdit(
-    buildPlan({ amountChanges: buildAmountChanges({ '2026-07-15': 15_000 }) }),
-    { dayOfMonth: 1 },
+  expect(copyPlan(plan, '2026-06-10')).toEqual(
+    buildPlan({ amountCents: 7500, symbol: 'SPY', startDate: '2026-06-15' }),
   );
-
-  const [, successor] = applyFromNextPurchase({ ...edit, today: '2026-06-20' });
-
-  expect(successor).toMatchObject({ startDate: '2026-07-01', amountCents: 15_000 });
-});
-
-it('adds no purchases for the gap when an ended plan restarts', () => {
-  const edit = buildEdit(buildPlan({ endDate: '2026-03-31' }), { endDate: null });
-
-  expect(listPurchases(applyFromNextPurchase(edit), '2026-06-30').map(({ date }) => date)).toEqual([
-    '2026-03-15',
-    '2026-06-15',
-  ]);
-});
-
-it('keeps the past when a new amount comes with a later start date', () => {
-  const edit = buildEdit(buildPlan(), { startDate: '2026-07-01' }, 15_000);
-
-  expect(applyFromNextPurchase(edit)).toEqual([
-    buildPlan({ amountChanges: buildAmountChanges({ '2026-07-15': 15_000 }) }),
-  ]);
 });

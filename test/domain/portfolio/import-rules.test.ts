@@ -1,4 +1,4 @@
-import { listPortfolioChanges } from '@/domain/portfolio/differences';
+import { listDifferences } from '@/domain/portfolio/differences';
 import { buildImportedPortfolio, previewImport } from '@/domain/portfolio/import-rules';
 
 import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
@@ -64,12 +64,15 @@ describe('the list of changes', () => {
     [
       'a new name and currency',
       { name: 'Oma', currency: 'CHF' },
-      ['portfolio_renamed', 'currency_changed'],
+      ['name_changed', 'currency_changed'],
     ],
     ['other ids only', { id: 'other', plans: [buildPlan({ id: 'other' })] }, []],
   ])('describes %s', (_name, fields, expectedTypes) => {
-    expect(listPortfolioChanges(own, buildPortfolio(fields)).map(({ type }) => type)).toEqual(
-      expectedTypes,
-    );
+    expect(
+      listDifferences(own, buildPortfolio(fields)).map(
+        ({ subject, previous, next }) =>
+          `${subject}_${previous ? (next ? 'changed' : 'removed') : 'added'}`,
+      ),
+    ).toEqual(expectedTypes);
   });
 });

@@ -7,11 +7,11 @@ import {
 } from '@/domain/portfolio/portfolio-edits';
 
 import {
-  buildAmountChanges,
   buildGrandchild,
   buildOneOffPlan,
   buildPlan,
   buildPortfolio,
+  buildWithdrawal,
 } from '../../support/builders';
 
 const NOW = '2026-06-10T12:00:00.000Z';
@@ -35,13 +35,34 @@ describe('the schema', () => {
     ['a date before 1990', { plans: [buildPlan({ startDate: '1989-12-31' })] }],
     ['an end before the start', { plans: [buildPlan({ endDate: '2026-03-09' })] }],
     ['an interval of zero', { plans: [buildPlan({ intervalMonths: 0 })] }],
-    ['a one-off purchase with a day', { plans: [buildOneOffPlan({ dayOfMonth: 1 })] }],
-    ['a symbol that is a path', { plans: [buildPlan({ symbol: '../A' })] }],
     [
-      'unsorted amount changes',
+      'a fee as large as the amount',
+      { plans: [buildOneOffPlan({ fee: { kind: 'flat', amountCents: 10_000 } })] },
+    ],
+    [
+      'overlapping pauses',
       {
         plans: [
-          buildPlan({ amountChanges: buildAmountChanges({ '2026-05-01': 0, '2026-04-01': 100 }) }),
+          buildPlan({
+            pauses: [
+              { firstMonth: '2026-04', lastMonth: '2026-05' },
+              { firstMonth: '2026-05', lastMonth: null },
+            ],
+          }),
+        ],
+      },
+    ],
+    ['a symbol that is a path', { plans: [buildPlan({ symbol: '../A' })] }],
+    [
+      'two changes in one month',
+      {
+        plans: [
+          buildPlan({
+            changes: [
+              { effectiveMonth: '2026-05', dayOfMonth: 1 },
+              { effectiveMonth: '2026-05', dayOfMonth: 2 },
+            ],
+          }),
         ],
       },
     ],
@@ -61,7 +82,9 @@ it.each([
   ['grandchild_limit', { grandchildren: buildList(21, (index) => buildGrandchild(`${index}`)) }],
   ['plan_limit', { plans: buildList(301, () => buildPlan()) }],
   ['security_limit', { plans: buildList(31, (index) => buildPlan({ symbol: `S${index}` })) }],
-  ['amount_change_limit', { plans: [buildPlan({ amountChanges: buildList(1001, () => ({})) })] }],
+  ['plan_change_limit', { plans: [buildPlan({ changes: buildList(1001, () => ({})) })] }],
+  ['pause_limit', { plans: [buildPlan({ pauses: buildList(1001, () => ({})) })] }],
+  ['transaction_limit', { transactions: buildList(1001, () => buildWithdrawal()) }],
   [null, { plans: buildList(300, (index) => buildPlan({ symbol: `S${index % 30}` })) }],
 ])('finds the exceeded limit %s', (expectedLimit, fields) => {
   expect(findExceededLimit(buildPortfolio(fields).grandchildren)).toBe(expectedLimit);
@@ -74,7 +97,7 @@ describe('an edit', () => {
 
   it('increments the revision, even for a change of letter case', () => {
     expect(
-      createRevision(portfolio, upsertGrandchild(portfolio, 'emma', 'EMMA'), NOW),
+      createRevision(portfolio, upsertGrandchild(portfolio, { id: 'emma', name: 'EMMA' }), NOW),
     ).toMatchObject({ revision: 2, updatedAt: NOW });
   });
 

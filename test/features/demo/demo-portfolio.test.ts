@@ -16,7 +16,8 @@ it.each(
   const { grandchildren } = buildDemoPortfolio(currency, today, createTranslator('en'));
 
   const gains = grandchildren.map(
-    ({ plans }) => computeValuation({ plans, currency, marketData, today }).gainCents,
+    (grandchild) =>
+      computeValuation({ grandchildren: [grandchild], currency, marketData, today }).gainCents,
   );
 
   expect(gains.map(Math.sign)).toEqual([1, 1, -1]);

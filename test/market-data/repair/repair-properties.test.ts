@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { getMoveFactor, roundPrice } from '@/market-data/repair/price-series';
+import { getMoveFactor } from '@/domain/security/split-ratios';
+import { roundPrice } from '@/market-data/repair/price-series';
 import { repairSeries } from '@/market-data/repair/repair-series';
 
 import { assertProperty } from '../../support/arbitraries';

@@ -1,58 +1,49 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
+import { listPlanSecurities } from '@/domain/plan/plan';
 import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { usePortfolios, useSession, useStores, useToday } from '@/store/hooks/store-hooks';
+import { usePortfolios, useStores } from '@/store/hooks/store-hooks';
 
+import { getChosenSecurity, type ChosenSecurity } from './chosen-security';
 import { LookupResult } from './lookup-result';
-import type { FundLookup } from './use-fund-lookup';
-import type { PlanForm } from '../plan/hooks/use-plan-form';
-import { getFund, type Fund } from '../plan/plan-draft';
+import { useFundLookup } from './use-fund-lookup';
 
-const MAX_KNOWN_FUND_COUNT = 6;
+const MAX_KNOWN_SECURITY_COUNT = 6;
 
-/** The funds of `portfolio` come first, then those of the other portfolios. */
-function listKnownFunds(portfolio: Portfolio, allPortfolios: Portfolio[]): Fund[] {
-  const fundsBySymbol = new Map<string, Fund>();
-  for (const source of [portfolio, ...allPortfolios]) {
-    for (const plan of listPlans(source.grandchildren)) {
-      if (!fundsBySymbol.has(plan.symbol)) fundsBySymbol.set(plan.symbol, getFund(source, plan));
-    }
-  }
-  return [...fundsBySymbol.values()].slice(0, MAX_KNOWN_FUND_COUNT);
+function listKnownSecurities(portfolios: Portfolio[]): ChosenSecurity[] {
+  const securities = portfolios.flatMap((portfolio) =>
+    listPlans(portfolio.grandchildren)
+      .flatMap(listPlanSecurities)
+      .map((id) => getChosenSecurity(portfolio, id)),
+  );
+  return [...new Map(securities.map((security) => [security.symbol, security])).values()].slice(
+    0,
+    MAX_KNOWN_SECURITY_COUNT,
+  );
 }
 
-export function FundField({
-  portfolio,
-  form,
-  lookup,
-}: {
+type FundFieldProps = {
   portfolio: Portfolio;
-  form: PlanForm;
-  lookup: FundLookup;
-}): ReactNode {
+  value: ChosenSecurity | null;
+  error: string | undefined;
+  onChange: (security: ChosenSecurity | null) => void;
+};
+
+export function FundField({ portfolio, value, error, onChange }: FundFieldProps): ReactNode {
   const { t } = useI18n();
   const { refreshStore } = useStores();
-  const allPortfolios = usePortfolios();
-  const today = useToday();
-  const isOnline = useSession((session) => session.isOnline);
-  const { currency } = portfolio;
-  const { fund } = form.draft;
-  const symbol = fund?.symbol;
-
-  // The preview of a fund in another currency needs its exchange rates before the plan is saved.
-  useEffect(() => {
-    if (symbol && isOnline)
-      void refreshStore
-        .getState()
-        .refreshPrices({ draftUsage: { symbol, currency, startDate: today } });
-  }, [refreshStore, symbol, currency, today, isOnline]);
+  const knownSecurities = listKnownSecurities([portfolio, ...usePortfolios()]);
+  const lookup = useFundLookup(value, portfolio.currency, (security) => {
+    onChange(security);
+    if (security)
+      void refreshStore.getState().loadDraftSecurity(security.symbol, portfolio.currency);
+  });
 
   function searchFund(): void {
     Keyboard.dismiss();
-    if (lookup.text.trim() === '') form.revealErrors('fund');
     lookup.searchFund();
   }
 
@@ -62,7 +53,7 @@ export function FundField({
         label={t('lookup.label')}
         placeholder={t('lookup.placeholder')}
         value={lookup.text}
-        error={lookup.text.trim() === '' ? form.getErrorMessage('fund') : undefined}
+        error={error}
         onChangeText={lookup.changeText}
         onSubmitEditing={lookup.searchFund}
         onBlur={lookup.searchFund}
@@ -71,11 +62,7 @@ export function FundField({
         returnKeyType="search"
         action={{ label: t('lookup.search'), icon: 'magnify', onPress: searchFund }}
       />
-      <LookupResult
-        lookup={lookup}
-        selectedFund={fund}
-        knownFunds={listKnownFunds(portfolio, allPortfolios)}
-      />
+      <LookupResult lookup={lookup} selectedFund={value} knownFunds={knownSecurities} />
     </>
   );
 }

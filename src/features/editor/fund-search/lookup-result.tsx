@@ -14,8 +14,8 @@ import type { Localization } from '@/lib/i18n/localization';
 import { useMarketData } from '@/store/hooks/store-hooks';
 import { useTheme } from '@/theme/theme-context';
 
+import type { ChosenSecurity } from './chosen-security';
 import type { FundLookup } from './use-fund-lookup';
-import type { Fund } from '../plan/plan-draft';
 
 function describeListing({ security, points }: PriceHistory, i18n: Localization): string[] {
   const { close, date } = points.at(-1)!;
@@ -28,7 +28,11 @@ function describeListing({ security, points }: PriceHistory, i18n: Localization)
   ];
 }
 
-type LookupResultProps = { lookup: FundLookup; selectedFund: Fund | null; knownFunds: Fund[] };
+type LookupResultProps = {
+  lookup: FundLookup;
+  selectedFund: ChosenSecurity | null;
+  knownFunds: ChosenSecurity[];
+};
 
 /** Shows the selected fund, or offers the funds that are already in use. */
 function KnownFunds({ lookup, selectedFund, knownFunds }: LookupResultProps): ReactNode {

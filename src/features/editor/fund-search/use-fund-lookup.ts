@@ -4,8 +4,8 @@ import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security/ide
 import type { PriceHistory } from '@/domain/valuation/market-data';
 import { useStores } from '@/store/hooks/store-hooks';
 
+import type { ChosenSecurity } from './chosen-security';
 import { preselectListing } from './listing-choice';
-import type { Fund } from '../plan/plan-draft';
 
 type LookupState =
   | { status: 'idle' }
@@ -19,14 +19,14 @@ export type FundLookup = {
   /** Does nothing when the text has been looked up already, unless that lookup failed. */
   searchFund: () => void;
   selectListing: (listing: PriceHistory, query: string) => void;
-  selectKnownFund: (fund: Fund) => void;
+  selectKnownFund: (fund: ChosenSecurity) => void;
 };
 
 /** A lookup costs up to six requests, so it waits for the user or for a complete ISIN. */
 export function useFundLookup(
-  initialFund: Fund | null,
+  initialFund: ChosenSecurity | null,
   currency: string,
-  onFundChange: (fund: Fund | null) => void,
+  onFundChange: (fund: ChosenSecurity | null) => void,
 ): FundLookup {
   const { marketStore } = useStores();
   const [text, setText] = useState(initialFund?.symbol ?? '');
@@ -57,7 +57,7 @@ export function useFundLookup(
     if (listing) selectListing(listing, query);
   }
 
-  function resetLookup(fund: Fund | null): void {
+  function resetLookup(fund: ChosenSecurity | null): void {
     activeQuery.current = fund?.symbol ?? '';
     setState({ status: 'idle' });
     onFundChange(fund);

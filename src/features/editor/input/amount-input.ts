@@ -1,15 +1,13 @@
-import { amountCentsSchema } from '@/domain/plan/plan';
 import type { PortfolioCurrency } from '@/domain/portfolio/currency';
+import { MAX_AMOUNT_CENTS, MIN_AMOUNT_CENTS } from '@/domain/util/limits';
 import type { Result } from '@/domain/util/result';
+import type { Localization } from '@/lib/i18n/localization';
 
-export type AmountError =
-  | 'amount_missing'
-  | 'amount_invalid'
-  | 'amount_ambiguous'
-  | 'amount_other_currency'
-  | 'amount_out_of_range';
+import { cleanNumberText, parseNumberInput, type NumberError } from './number-input';
 
-export type AmountContext = { currency: PortfolioCurrency; decimalSeparator: string };
+type AmountError = NumberError | 'other_currency';
+
+export type InputContext = { currency: PortfolioCurrency; i18n: Localization };
 
 /** What people type before or after an amount, in lower case and without a full stop. */
 const CURRENCY_MARKS: Record<PortfolioCurrency, string[]> = {
@@ -27,57 +25,37 @@ const CURRENCY_MARKS: Record<PortfolioCurrency, string[]> = {
   CZK: ['czk', 'kč', 'kc'],
 };
 
-const CURRENCY_MARK_PATTERN = /^[a-z€$£łč]+\.?|[a-z€$£łč]+\.?$/;
-/** "50,-" and "50.–" mean no cents. */
-const NO_CENTS_PATTERN = /([.,])[-–—]*$/;
-/** Digits, optionally grouped in threes by one separator, then up to two decimals. */
-const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:([.,])(\d{1,2}))?$/;
-
-function parseCents(text: string, decimalSeparator: string): Result<number, AmountError> {
-  const match = NUMBER_PATTERN.exec(text);
-  const [, wholePart = '', groupSeparator, fractionSeparator, fraction = ''] = match ?? [];
-  if (!match || text === '' || (groupSeparator && groupSeparator === fractionSeparator)) {
-    return { ok: false, error: 'amount_invalid' };
-  }
-  // "1.000" on an English device could mean one or one thousand.
-  const groups = wholePart.split(/\D/);
-  if (groupSeparator === decimalSeparator && groups.length === 2 && !fraction) {
-    return { ok: false, error: 'amount_ambiguous' };
-  }
-  return { ok: true, value: Number(groups.join('') + fraction.padEnd(2, '0')) };
-}
+/** Only a word can end in a full stop, as "Fr." does. After a sign, it is a decimal separator. */
+const CURRENCY_MARK_PATTERN = /^(?:[a-z]*[€$£]|[a-złč]+\.?)|(?:[a-z]*[€$£]|[a-złč]+\.?)$/;
+const MAX_INPUT_LENGTH = 40;
 
 /** Returns the amount in cents. */
 export function parseAmountInput(
   input: string,
-  { currency, decimalSeparator }: AmountContext,
+  currency: PortfolioCurrency,
+  decimalSeparator: string,
 ): Result<number, AmountError> {
-  const text = input
-    .toLowerCase()
-    .replace(/[’‘´`]/g, "'")
-    .replace(/[\s\u200B-\u200F]+/g, ' ')
-    .trim();
-  if (text === '') return { ok: false, error: 'amount_missing' };
-
+  const text = cleanNumberText(input);
+  if (text.length > MAX_INPUT_LENGTH) return { ok: false, error: 'invalid' };
   const mark = CURRENCY_MARK_PATTERN.exec(text)?.[0].replace('.', '');
   if (mark && !CURRENCY_MARKS[currency].includes(mark)) {
     const isCurrency = Object.values(CURRENCY_MARKS).flat().includes(mark);
-    return { ok: false, error: isCurrency ? 'amount_other_currency' : 'amount_invalid' };
+    return { ok: false, error: isCurrency ? 'other_currency' : 'invalid' };
   }
-
-  const numberText = text
-    .replace(CURRENCY_MARK_PATTERN, '')
-    .trim()
-    .replace(NO_CENTS_PATTERN, (_match, separator: string) => `${separator}00`);
-  const cents = parseCents(numberText, decimalSeparator);
-  if (cents.ok && !amountCentsSchema.safeParse(cents.value).success) {
-    return { ok: false, error: 'amount_out_of_range' };
-  }
-  return cents;
+  const amount = parseNumberInput(text.replace(CURRENCY_MARK_PATTERN, ''), decimalSeparator, 2);
+  return amount.ok ? { ok: true, value: Math.round(amount.value * 100) } : amount;
 }
 
-/** The inverse of parseAmountInput, without grouping. */
-export function formatAmountInput(cents: number, decimalSeparator: string): string {
-  const text = (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
-  return decimalSeparator === ',' ? text.replace('.', ',') : text;
+/** Returns the amount in cents, or the message for its field. The default range is that of a plan. */
+export function readAmountInput(
+  input: string,
+  { currency, i18n }: InputContext,
+  { min, max } = { min: MIN_AMOUNT_CENTS, max: MAX_AMOUNT_CENTS },
+): Result<number, string> {
+  const { t, decimalSeparator, formatShortMoney } = i18n;
+  const amount = parseAmountInput(input, currency, decimalSeparator);
+  if (!amount.ok) return { ok: false, error: t(`amountError.${amount.error}`, { currency }) };
+  if (amount.value >= min && amount.value <= max) return amount;
+  const bounds = { min: formatShortMoney(min, currency), max: formatShortMoney(max, currency) };
+  return { ok: false, error: t('amountError.out_of_range', bounds) };
 }

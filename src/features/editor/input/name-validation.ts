@@ -1,5 +1,6 @@
+import { MAX_NOTE_LENGTH } from '@/domain/util/limits';
 import type { Result } from '@/domain/util/result';
-import { createTextSchema } from '@/domain/util/text';
+import { createTextSchema, sanitizeLine } from '@/domain/util/text';
 import type { Translate } from '@/lib/i18n/translator';
 
 /** Returns the normalized name, or the message for its field. */
@@ -15,4 +16,11 @@ export function validateName(
     ok: false,
     error: isTooLong ? t('editor.tooLong', { limit: maxLength }) : t('editor.nameMissing'),
   };
+}
+
+/** Returns the occasion, which is null for an empty field, or the message for its field. */
+export function readNoteInput(text: string, t: Translate): Result<string | null, string> {
+  return sanitizeLine(text) === ''
+    ? { ok: true, value: null }
+    : validateName(text, MAX_NOTE_LENGTH, t);
 }

@@ -1,67 +1,56 @@
-import type { Plan } from '@/domain/plan/plan';
-import { getCurrentAmount } from '@/domain/plan/schedule';
-import { getSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
+import { MAX_DAY_OF_MONTH, type Plan } from '@/domain/plan/plan';
 import type { IsoDate } from '@/domain/util/iso-date';
 
-import { formatAmountInput } from '../input/amount-input';
+import { createTermsDraft, type TermsDraft } from './terms-draft';
+import type { EditorContext } from '../hooks/use-editor-context';
 
-export type Fund = Pick<Plan, 'symbol' | 'isin'> & { name: string };
+export type PlanDraft = TermsDraft &
+  Pick<Plan, 'kind' | 'startDate' | 'reinvestsDistributions'> & {
+    grandchildId: string;
+    endDate: IsoDate | null;
+    noteText: string;
+  };
 
-/** The form's values, which may be incomplete or invalid. */
-export type PlanDraft = Pick<
-  Plan,
-  'kind' | 'startDate' | 'endDate' | 'intervalMonths' | 'amountChanges' | 'reinvestsDistributions'
-> & {
-  grandchildId: string;
-  fund: Fund | null;
-  amountText: string;
-  dayOfMonth: number;
-  noteText: string;
-};
-
-export function getFund(portfolio: Portfolio, { symbol, isin }: Plan): Fund {
-  return { symbol, isin, name: getSecurityName(portfolio, symbol) };
+function getDayOfMonth(date: IsoDate): number {
+  return Math.min(Number(date.slice(8)), MAX_DAY_OF_MONTH);
 }
 
 export function createEmptyDraft(grandchildId: string, today: IsoDate): PlanDraft {
   return {
     grandchildId,
-    fund: null,
+    security: null,
     kind: 'monthly',
     amountText: '',
+    fee: { kind: 'flat', text: '' },
     dayOfMonth: 1,
+    intervalMonths: 1,
     startDate: today,
     endDate: null,
-    intervalMonths: 1,
-    amountChanges: [],
     noteText: '',
     reinvestsDistributions: false,
   };
 }
 
-type DraftContext = {
-  portfolio: Portfolio;
-  grandchildId: string;
-  today: IsoDate;
-  decimalSeparator: string;
-};
-
-/** The amount field shows the current amount, which need not be the plan's first one. */
+/** The draft holds the first terms of `plan`, not its current ones. */
 export function createDraftFromPlan(
   plan: Plan,
-  { portfolio, grandchildId, today, decimalSeparator }: DraftContext,
+  grandchildId: string,
+  context: EditorContext,
 ): PlanDraft {
+  const { kind, startDate, note, reinvestsDistributions } = plan;
+  const fields = {
+    dayOfMonth: getDayOfMonth(startDate),
+    intervalMonths: 1 as const,
+    endDate: null,
+    ...plan,
+  };
   return {
+    ...createTermsDraft(fields, context),
     grandchildId,
-    fund: getFund(portfolio, plan),
-    kind: plan.kind,
-    amountText: formatAmountInput(getCurrentAmount(plan, today), decimalSeparator),
-    dayOfMonth: plan.dayOfMonth ?? 1,
-    startDate: plan.startDate,
-    endDate: plan.endDate,
-    intervalMonths: plan.intervalMonths,
-    amountChanges: plan.amountChanges,
-    noteText: plan.note ?? '',
-    reinvestsDistributions: plan.reinvestsDistributions,
+    kind,
+    startDate,
+    endDate: fields.endDate,
+    noteText: note ?? '',
+    reinvestsDistributions,
   };
 }

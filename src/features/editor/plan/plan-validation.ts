@@ -1,117 +1,89 @@
-import { noteSchema, type Plan } from '@/domain/plan/plan';
-import { correctPlan, needsEffectiveDate, type PlanEdit } from '@/domain/plan/plan-edits';
-import { getCurrentAmount } from '@/domain/plan/schedule';
-import type { IsoDate } from '@/domain/util/iso-date';
-import type { Result } from '@/domain/util/result';
-import { sanitizeLine } from '@/domain/util/text';
-import { getEarliestStartDate } from '@/domain/valuation/market-data';
-import { isTooEarlyToPrice } from '@/domain/valuation/quotes';
+import { hasExcessiveFee, type Plan, type RecurringTerms } from '@/domain/plan/plan';
+import type { Grandchild } from '@/domain/portfolio/portfolio';
+import { getMonth } from '@/domain/util/iso-month';
 
-import type { Fund, PlanDraft } from './plan-draft';
-import { parseAmountInput, type AmountContext, type AmountError } from '../input/amount-input';
+import type { PlanDraft } from './plan-draft';
+import { readTermsDraft, type TermsErrors } from './terms-draft';
+import type { EditorContext } from '../hooks/use-editor-context';
+import { checkFirstClose, getEarliestStartDate } from '../input/date-validation';
+import { readNoteInput } from '../input/name-validation';
 
-type StartDateError = 'start_too_old' | 'start_before_first_close';
+/** `remedy` is what would allow the date. */
+export type StartDateError = { message: string; remedy?: 'birth_date' | 'opening_balance' };
 
-export type PlanErrors = {
-  fund?: 'fund_missing';
-  amount?: AmountError;
+export type PlanErrors = TermsErrors & {
   startDate?: StartDateError;
-  endDate?: 'end_before_start';
-  note?: 'note_too_long';
+  endDate?: string;
+  note?: string;
 };
 
-export type PlanError = NonNullable<PlanErrors[keyof PlanErrors]>;
-
-export type ValidationContext = AmountContext & {
-  planId: string;
-  storedPlan: Plan | undefined;
-  today: IsoDate;
-  /** Of the draft's fund; undefined while its prices are not cached. */
-  firstCloseDate: IsoDate | undefined;
-};
-
-export type ValidatedDraft = {
-  /** The draft applied from the start. */
-  plan: Plan;
-  /** Set when `plan` would rewrite past purchases, so the user must choose an effective date. */
-  undatedEdit: PlanEdit | null;
-};
+export type PlanTarget = { planId: string; grandchild: Grandchild; storedPlan?: Plan };
 
 /** A stored start date stays valid as it ages. */
-export function validateStartDate(
-  { startDate, symbol }: { startDate: IsoDate; symbol: string | undefined },
-  { storedPlan, today, firstCloseDate }: ValidationContext,
+function checkStartDate(
+  { startDate, security }: PlanDraft,
+  { grandchild, storedPlan }: PlanTarget,
+  context: EditorContext,
 ): StartDateError | undefined {
+  const { t, formatDate, formatMonth } = context.i18n;
   const isNewDate = startDate !== storedPlan?.startDate;
-  const isNewFund = symbol !== storedPlan?.symbol;
-  if ((isNewDate || isNewFund) && firstCloseDate && isTooEarlyToPrice(startDate, firstCloseDate)) {
-    // A lookup covers ten years, so an earlier first close is only the start of the download.
-    if (firstCloseDate > getEarliestStartDate(today)) return 'start_before_first_close';
+  if (security && (isNewDate || security.symbol !== storedPlan.symbol)) {
+    const message = checkFirstClose(security.symbol, startDate, context);
+    if (message) return { message, remedy: 'opening_balance' };
   }
-  return isNewDate && startDate < getEarliestStartDate(today) ? 'start_too_old' : undefined;
+  if (!isNewDate) return undefined;
+
+  const earliestDate = getEarliestStartDate(grandchild, context.today);
+  if (startDate < earliestDate) {
+    const values = { earliestDate: formatDate(earliestDate), name: grandchild.name };
+    return grandchild.birthDate
+      ? { message: t('planError.start_too_early', values) }
+      : { message: t('planError.start_too_old', values), remedy: 'birth_date' };
+  }
+  const firstChange = storedPlan?.kind === 'monthly' ? storedPlan.changes[0] : undefined;
+  if (firstChange && firstChange.effectiveMonth <= getMonth(startDate))
+    return {
+      message: t('planError.start_after_change', {
+        month: formatMonth(firstChange.effectiveMonth),
+      }),
+    };
+  return undefined;
 }
 
-function buildPlan(draft: PlanDraft, fund: Fund, amountCents: number, id: string): Plan {
-  const isRecurring = draft.kind === 'monthly';
-  return {
-    id,
-    symbol: fund.symbol,
-    isin: fund.isin,
-    kind: draft.kind,
-    amountCents,
-    dayOfMonth: isRecurring ? draft.dayOfMonth : null,
-    startDate: draft.startDate,
-    endDate: isRecurring ? draft.endDate : null,
-    intervalMonths: isRecurring ? draft.intervalMonths : 1,
-    amountChanges: isRecurring ? draft.amountChanges : [],
-    note: sanitizeLine(draft.noteText) || null,
-    reinvestsDistributions: draft.reinvestsDistributions,
-  };
+/** The changes and pauses of a stored plan stay as they are. */
+function buildPlan(
+  draft: PlanDraft,
+  terms: RecurringTerms,
+  note: string | null,
+  { planId, storedPlan }: PlanTarget,
+): Plan {
+  const { kind, startDate, endDate, reinvestsDistributions } = draft;
+  const { dayOfMonth, intervalMonths, ...purchaseTerms } = terms;
+  const fields = { ...purchaseTerms, id: planId, startDate, note, reinvestsDistributions };
+  if (kind === 'oneoff') return { ...(storedPlan?.kind === kind && storedPlan), ...fields, kind };
+  const history = storedPlan?.kind === kind ? storedPlan : { changes: [], pauses: [] };
+  return { ...history, ...fields, kind, dayOfMonth, intervalMonths, endDate };
 }
 
-function compareWithStoredPlan(
-  plan: Plan,
-  { storedPlan, today }: ValidationContext,
-): ValidatedDraft {
-  if (storedPlan?.kind !== 'monthly' || plan.kind !== 'monthly') return { plan, undatedEdit: null };
-  const displayedCents = getCurrentAmount(
-    { ...storedPlan, amountChanges: plan.amountChanges },
-    today,
-  );
-  const edit: PlanEdit = {
-    storedPlan,
-    today,
-    editedPlan: { ...plan, amountCents: storedPlan.amountCents },
-    newAmountCents: plan.amountCents === displayedCents ? null : plan.amountCents,
-  };
-  return { plan: correctPlan(edit), undatedEdit: needsEffectiveDate(edit) ? edit : null };
-}
-
+/** `plan` is undefined while a field is invalid. */
 export function validatePlanDraft(
   draft: PlanDraft,
-  context: ValidationContext,
-): Result<ValidatedDraft, PlanErrors> {
-  const { fund, kind, startDate, endDate } = draft;
-  const amount = parseAmountInput(draft.amountText, context);
-  const note = sanitizeLine(draft.noteText);
-  const validated =
-    fund && amount.ok
-      ? compareWithStoredPlan(buildPlan(draft, fund, amount.value, context.planId), context)
-      : null;
-  // A new fund that takes over later is checked against the effective date instead.
-  const symbolAtStart = validated?.undatedEdit?.storedPlan.symbol ?? fund?.symbol;
+  target: PlanTarget,
+  context: EditorContext,
+): { plan?: Plan; errors: PlanErrors } {
+  const { t } = context.i18n;
+  const { kind, startDate, endDate } = draft;
+  const { terms, errors: termsErrors } = readTermsDraft(draft, context);
+  const note = readNoteInput(draft.noteText, t);
+  const plan = terms && note.ok ? buildPlan(draft, terms, note.value, target) : undefined;
+  const endsBeforeStart = kind === 'monthly' && endDate !== null && endDate < startDate;
 
   const errors: PlanErrors = {
-    fund: fund ? undefined : 'fund_missing',
-    amount: amount.ok ? undefined : amount.error,
-    startDate: validateStartDate({ startDate, symbol: symbolAtStart }, context),
-    endDate:
-      kind === 'monthly' && endDate !== null && endDate < startDate
-        ? 'end_before_start'
-        : undefined,
-    note: note === '' || noteSchema.safeParse(note).success ? undefined : 'note_too_long',
+    ...termsErrors,
+    fee: plan && hasExcessiveFee(plan) ? t('planError.fee_too_high') : termsErrors.fee,
+    startDate: checkStartDate(draft, target, context),
+    endDate: endsBeforeStart ? t('planError.end_before_start') : undefined,
+    note: note.ok ? undefined : note.error,
   };
-  return validated && !Object.values(errors).some(Boolean)
-    ? { ok: true, value: validated }
-    : { ok: false, error: errors };
+  return { plan: Object.values(errors).some(Boolean) ? undefined : plan, errors };
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { BackButton } from '@/components/navigation/header-buttons';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Avatar } from '@/components/portfolio/avatar';
-import { PlanRow } from '@/components/portfolio/plan-row';
 import { GroupedList } from '@/components/ui/card';
 import { Column, Row, Spacer } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
@@ -15,6 +14,7 @@ import { useHasPainted } from '@/lib/use-has-painted';
 import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 
+import { ViewerPlanRow } from './components/viewer-plan-row';
 import { PriceFooter } from '../labels/price-footer';
 import { SavingsFigures } from '../savings-figures/savings-figures';
 
@@ -28,7 +28,7 @@ function GrandchildDetail({
   const { t, formatDate } = useI18n();
   const priceStatus = usePriceStatus([portfolio]);
   const valuation = useValuation(portfolio, grandchild);
-  const { firstPurchaseDate } = valuation;
+  const { firstDate } = valuation;
   const showsPlans = useHasPainted() && grandchild.plans.length > 0;
   return (
     <Page header={<BackButton />}>
@@ -40,10 +40,10 @@ function GrandchildDetail({
         />
         <Column isFlexible>
           <PageTitle>{grandchild.name}</PageTitle>
-          {firstPurchaseDate !== undefined && (
+          {firstDate !== undefined && (
             <Paragraph variant="label">
               {t('grandchild.savingSince', {
-                month: formatDate(firstPurchaseDate, 'monthYear'),
+                month: formatDate(firstDate, 'monthYear'),
               })}
             </Paragraph>
           )}
@@ -55,7 +55,7 @@ function GrandchildDetail({
           <SectionHeading>{t('grandchild.plans')}</SectionHeading>
           <GroupedList>
             {grandchild.plans.map((plan) => (
-              <PlanRow key={plan.id} portfolio={portfolio} plan={plan} shownDate="nextPurchase" />
+              <ViewerPlanRow key={plan.id} portfolio={portfolio} plan={plan} />
             ))}
           </GroupedList>
         </>

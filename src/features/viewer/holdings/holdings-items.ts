@@ -1,5 +1,4 @@
-import { compareDates } from '@/domain/util/iso-date';
-import type { Purchase } from '@/domain/valuation/purchases';
+import { listRecentPurchases, type Purchase } from '@/domain/valuation/recent-purchases';
 import type { Holding, SecurityAmount, Valuation } from '@/domain/valuation/valuation';
 
 const RECENT_PURCHASE_COUNT = 20;
@@ -21,19 +20,17 @@ function buildGroup(rows: RowContent[]): HoldingsItem[] {
   }));
 }
 
-export function listHoldingsItems({
-  holdings,
-  unpricedAmounts,
-  purchases,
-}: Valuation): HoldingsItem[] {
+export function listHoldingsItems(valuation: Valuation): HoldingsItem[] {
+  const { holdings, unpricedAmounts } = valuation;
   const securityItems = buildGroup([
     ...holdings.map((holding): RowContent => ({ type: 'holding', holding })),
     ...unpricedAmounts.map((unpricedAmount): RowContent => ({ type: 'unpriced', unpricedAmount })),
   ]);
-  if (purchases.length === 0) return securityItems;
-  const recentPurchases = [...purchases]
-    .sort((left, right) => compareDates(right.priceDate, left.priceDate))
-    .slice(0, RECENT_PURCHASE_COUNT);
+  const recentPurchases = listRecentPurchases(valuation, RECENT_PURCHASE_COUNT).slice(
+    0,
+    RECENT_PURCHASE_COUNT,
+  );
+  if (recentPurchases.length === 0) return securityItems;
   return [
     ...securityItems,
     { type: 'purchasesHeading' },

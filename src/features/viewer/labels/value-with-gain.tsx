@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FittedText } from '@/components/ui/fitted-text';
 import { ThemedText } from '@/components/ui/themed-text';
-import { hasUncountedAmounts, type Valuation } from '@/domain/valuation/valuation';
+import { hasFigures, hasUncountedAmounts, type Valuation } from '@/domain/valuation/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { TextVariant } from '@/theme/typography';
 
@@ -24,7 +24,7 @@ export function ValueWithGain({
   const { t, formatMoney } = useI18n();
   const isIncomplete = hasUncountedAmounts(valuation);
   const datedLabel = useDatedValueLabel(valuation);
-  if (valuation.purchases.length === 0) {
+  if (!hasFigures(valuation)) {
     return (
       <ThemedText variant="label" color="onSurfaceVariant">
         {t(isIncomplete ? 'prices.waitingTitle' : 'empty.noPurchasesTitle')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { listPlans, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
-import { hasUncountedAmounts } from '@/domain/valuation/valuation';
+import { hasFigures, hasUncountedAmounts } from '@/domain/valuation/valuation';
 import type { PriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation, useValueHistory } from '@/store/hooks/valuation-hooks';
 
@@ -31,7 +31,7 @@ export function SavingsFigures({
     <PriceNotes portfolio={portfolio} valuation={valuation} priceStatus={priceStatus} />
   );
 
-  if (valuation.purchases.length > 0) {
+  if (hasFigures(valuation)) {
     return (
       <>
         <SummaryCard

@@ -17,7 +17,7 @@ import { buildPortfolio } from '../../../support/builders';
 import { createDevice, readStoredPlans } from '../../../support/test-device';
 import { stallRequest, rejectWithRateLimit } from '../../../support/test-market';
 
-const NEW_PLAN_URL = '/edit/family/plan?grandchildId=emma';
+const NEW_PLAN_URL = '/edit/family/plans/new?grandchildId=emma';
 
 async function openNewPlan(portfolio = buildPortfolio({ plans: [] })) {
   const device = await launchApp(createDevice({ portfolios: [portfolio] }));
@@ -90,7 +90,7 @@ describe('the lookup', () => {
   it('asks for an identifier when the field is empty', async () => {
     await openNewPlan();
 
-    await press('Search');
+    await press('Save plan');
 
     expect(screen.getByText('Enter the ISIN or ticker of the fund.')).toBeOnTheScreen();
   });

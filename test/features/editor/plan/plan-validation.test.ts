@@ -1,70 +1,108 @@
 import { createEmptyDraft } from '@/features/editor/plan/plan-draft';
 import { validatePlanDraft } from '@/features/editor/plan/plan-validation';
 
-import { buildPlan } from '../../../support/builders';
+import {
+  buildGrandchild,
+  buildMarketData,
+  buildPlan,
+  buildPortfolio,
+} from '../../../support/builders';
+import { planTextContext } from '../../../support/text';
 
-const today = '2026-06-10';
-
-function validateFields(fields, context) {
+function validateFields(
+  fields,
+  { firstCloseDate = '2006-01-02', birthDate = null, storedPlan } = {},
+) {
   const draft = {
-    ...createEmptyDraft('emma', today),
-    fund: { symbol: 'VWCE.DE', isin: null, name: 'World ETF' },
+    ...createEmptyDraft('emma', planTextContext.today),
+    security: { symbol: 'VWCE.DE', isin: null, name: 'World ETF' },
     amountText: '100',
-    dayOfMonth: 15,
     ...fields,
   };
-  return validatePlanDraft(draft, {
-    planId: 'plan',
-    today,
-    currency: 'EUR',
-    decimalSeparator: '.',
-    firstCloseDate: '2008-01-02',
-    ...context,
-  });
+  const grandchild = { ...buildGrandchild('Emma'), birthDate };
+  const marketData = buildMarketData({ closes: { [firstCloseDate]: 50 } });
+  return validatePlanDraft(
+    draft,
+    { planId: 'plan', grandchild, storedPlan },
+    { ...planTextContext, portfolio: buildPortfolio(), marketData },
+  );
 }
 
 it.each([
-  ['2016-06-10', undefined],
-  ['2016-06-09', 'start_too_old'],
-])('gives a start on %s the error %s', (startDate, expectedError) => {
-  expect(validateFields({ startDate }).error?.startDate).toBe(expectedError);
+  ['ten years ago', '2016-06-10', {}],
+  ['on an earlier birth date', '2013-02-02', { birthDate: '2013-02-02' }],
+  ['ten days before the first close', '2019-07-15', { firstCloseDate: '2019-07-25' }],
+  [
+    'that is stored and older than ten years',
+    '2010-01-01',
+    { storedPlan: buildPlan({ startDate: '2010-01-01' }) },
+  ],
+])('accepts a start %s', (_name, startDate, options) => {
+  expect(validateFields({ startDate }, options).plan).toMatchObject({ startDate });
 });
 
 it.each([
-  ['2019-07-15', undefined],
-  ['2019-07-14', 'start_before_first_close'],
-])(
-  'with a first close on 2019-07-25, gives a start on %s the error %s',
-  (startDate, expectedError) => {
-    expect(validateFields({ startDate }, { firstCloseDate: '2019-07-25' }).error?.startDate).toBe(
-      expectedError,
-    );
-  },
-);
+  ['more than ten years ago', '2016-06-09', {}, 'birth_date'],
+  [
+    'eleven days before the first close',
+    '2019-07-14',
+    { firstCloseDate: '2019-07-25' },
+    'opening_balance',
+  ],
+])('offers a remedy for a start %s', (_name, startDate, options, remedy) => {
+  expect(validateFields({ startDate }, options).errors.startDate).toMatchObject({ remedy });
+});
 
-it('keeps a stored plan editable after more than ten years', () => {
-  const storedPlan = buildPlan({ startDate: '2010-01-01' });
+it('rejects a start before an earlier birth date', () => {
+  const { errors } = validateFields({ startDate: '2013-02-01' }, { birthDate: '2013-02-02' });
 
-  expect(validateFields({ startDate: '2010-01-01' }, { storedPlan }).ok).toBe(true);
+  expect(errors.startDate.message).toMatch(/earliest possible start is 2\sFebruary 2013/);
+});
+
+it('rejects a new start that is not before the first change', () => {
+  const storedPlan = buildPlan({ changes: [{ effectiveMonth: '2026-05', amountCents: 500 }] });
+
+  expect(
+    validateFields({ startDate: '2026-05-01' }, { storedPlan }).errors.startDate.message,
+  ).toMatch(/change from May 2026/);
 });
 
 it('rejects an end before the start', () => {
-  expect(validateFields({ endDate: '2026-06-09' }).error).toEqual({ endDate: 'end_before_start' });
+  expect(validateFields({ endDate: '2026-06-09' }).errors).toEqual({
+    endDate: 'The end cannot be before the start.',
+  });
 });
 
 it('ignores the hidden end date of a one-off purchase', () => {
-  expect(validateFields({ kind: 'oneoff', endDate: '2026-06-09' }).value.plan.endDate).toBeNull();
+  expect(validateFields({ kind: 'oneoff', endDate: '2026-06-09' }).plan).toMatchObject({
+    kind: 'oneoff',
+  });
 });
 
 it('rejects a note of 41 characters', () => {
-  expect(validateFields({ noteText: 'x'.repeat(41) }).error).toEqual({ note: 'note_too_long' });
+  expect(validateFields({ noteText: 'x'.repeat(41) }).errors).toEqual({
+    note: 'Use at most 40 characters.',
+  });
 });
 
-it('needs no effective date for a plan without past purchases', () => {
-  const { value } = validateFields(
-    { amountText: '50' },
-    { storedPlan: buildPlan({ startDate: today }) },
-  );
+it.each([
+  [
+    { kind: 'flat', text: '1,50 €' },
+    { kind: 'flat', amountCents: 150 },
+  ],
+  [
+    { kind: 'percentage', text: '1.5 %' },
+    { kind: 'percentage', basisPoints: 150 },
+  ],
+  [{ kind: 'flat', text: '0' }, null],
+])('reads the fee %j', (fee, expectedFee) => {
+  expect(validateFields({ fee }).plan.fee).toEqual(expectedFee);
+});
 
-  expect(value).toMatchObject({ plan: { amountCents: 5000 }, undatedEdit: null });
+it('rejects a fee that is not less than the amount after a later change', () => {
+  const storedPlan = buildPlan({ changes: [{ effectiveMonth: '2027-01', amountCents: 500 }] });
+
+  expect(validateFields({ fee: { kind: 'flat', text: '5' } }, { storedPlan }).errors.fee).toMatch(
+    /less than the amount/,
+  );
 });

@@ -74,7 +74,7 @@ it.each([
   ['a truncated link', link.slice(0, -20), 'This code could not be read'],
   [
     'a newer payload version',
-    `lindling://import/${deflateSync('{"v":2}').toString('base64url')}`,
+    `lindling://import/${deflateSync('{"v":3}').toString('base64url')}`,
     'Please update Lindling',
   ],
 ])('explains %s', async (_name, text, expectedTitle) => {

@@ -8,55 +8,45 @@ import { Paragraph } from '@/components/ui/paragraph';
 import { Sheet } from '@/components/ui/sheet';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { getPlanEditorRoute } from '@/lib/routes';
+import { getNewPlanRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 
-type CopyPlanButtonProps = {
-  portfolio: Portfolio;
-  planId: string;
-  ownerId: string;
-  hasUnsavedInput: boolean;
-};
+type CopyPlanButtonProps = { portfolio: Portfolio; planId: string; ownerId: string };
 
-export function CopyPlanButton({
-  portfolio,
-  planId,
-  ownerId,
-  hasUnsavedInput,
-}: CopyPlanButtonProps): ReactNode {
+export function CopyPlanButton({ portfolio, planId, ownerId }: CopyPlanButtonProps): ReactNode {
   const { t } = useI18n();
   const { replaceRoute } = useNavigator();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (portfolio.grandchildren.length < 2) return null;
 
   function openCopy(grandchildId: string): void {
-    setIsOpen(false);
-    replaceRoute(getPlanEditorRoute(portfolio.id, { grandchildId, copyOfPlanId: planId }));
+    setIsSheetOpen(false);
+    replaceRoute(getNewPlanRoute(portfolio.id, { grandchildId, copyOfPlanId: planId }));
   }
 
   return (
     <>
-      <Button label={t('planEditor.copy')} icon="content-copy" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={t('planEditor.copy')} onClose={() => setIsOpen(false)}>
-          <Paragraph>
-            {t(hasUnsavedInput ? 'planEditor.saveBeforeCopy' : 'planEditor.copyMessage')}
-          </Paragraph>
-          {!hasUnsavedInput && (
-            <GroupedList>
-              {portfolio.grandchildren.map(
-                ({ id, name }, index) =>
-                  id !== ownerId && (
-                    <ListRow
-                      key={id}
-                      leading={<Avatar name={name} sortOrder={index} />}
-                      title={name}
-                      onPress={() => openCopy(id)}
-                    />
-                  ),
-              )}
-            </GroupedList>
-          )}
+      <Button
+        label={t('planEditor.copy')}
+        icon="content-copy"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('planEditor.copy')} onClose={() => setIsSheetOpen(false)}>
+          <Paragraph>{t('planEditor.copyMessage')}</Paragraph>
+          <GroupedList>
+            {portfolio.grandchildren.map(
+              ({ id, name }, index) =>
+                id !== ownerId && (
+                  <ListRow
+                    key={id}
+                    leading={<Avatar name={name} sortOrder={index} />}
+                    title={name}
+                    onPress={() => openCopy(id)}
+                  />
+                ),
+            )}
+          </GroupedList>
         </Sheet>
       )}
     </>

@@ -2,50 +2,68 @@ import type { ReactNode } from 'react';
 
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import { Notice } from '@/components/ui/notice';
-import type { Plan } from '@/domain/plan/plan';
+import { listPlanSymbols, type Plan } from '@/domain/plan/plan';
+import { listScheduledPurchases } from '@/domain/plan/schedule';
+import type { Grandchild } from '@/domain/portfolio/portfolio';
+import { sumBy } from '@/domain/util/collections';
 import { computeValuation, hasUncountedAmounts } from '@/domain/valuation/valuation';
 import { describeFirstPurchase, describeNextPurchase } from '@/lib/plan-text';
-import { useIsRefreshing, useMarketData } from '@/store/hooks/store-hooks';
+import { useMarketData } from '@/store/hooks/store-hooks';
 
-export function PlanPreview({ plans, currency }: { plans: Plan[]; currency: string }): ReactNode {
+type PlanPreviewProps = {
+  plans: Plan[];
+  grandchild: Grandchild;
+  currency: string;
+  showsNextPurchase?: boolean;
+};
+
+export function PlanPreview({
+  plans,
+  grandchild,
+  currency,
+  showsNextPurchase = true,
+}: PlanPreviewProps): ReactNode {
   const context = usePlanTextContext(currency);
-  const { t, formatMoney } = context.i18n;
-  const marketData = useMarketData();
-  const isRefreshing = useIsRefreshing();
+  const { today, i18n } = context;
+  const { t, formatMoney } = i18n;
+  const grandchildren = [{ ...grandchild, plans, transactions: [] }];
   const valuation = computeValuation({
-    plans,
+    grandchildren,
     currency,
-    marketData,
-    today: context.today,
+    marketData: useMarketData(),
+    today,
   });
-
-  const { purchases, pendingCount, paidInCents, valueCents } = valuation;
-
-  if (hasUncountedAmounts(valuation)) {
-    return (
-      <Notice
-        title={t(isRefreshing ? 'prices.loading' : 'prices.unavailable')}
-        message={t('planEditor.previewUnpriced')}
-      />
-    );
-  }
-  if (purchases.length === 0) {
+  const duePurchases = plans.flatMap((plan) => listScheduledPurchases(plan, today));
+  const isIncomplete = hasUncountedAmounts(valuation);
+  const count = duePurchases.length - (isIncomplete ? 0 : valuation.pendingCount);
+  if (count === 0)
     return (
       <Notice
         title={t('empty.noPurchasesTitle')}
-        message={describeFirstPurchase(plans, pendingCount, context)}
+        message={describeFirstPurchase(plans, valuation.pendingCount, context)}
       />
     );
-  }
-  const result = t('planEditor.previewResult', {
-    paidIn: formatMoney(paidInCents, currency),
-    value: formatMoney(valueCents, currency),
-  });
+
+  // A transaction applies to a whole position, so it leaves no value that belongs to one plan.
+  const symbols = plans.flatMap(listPlanSymbols);
+  const hasTransactions = grandchild.transactions.some(({ symbol }) => symbols.includes(symbol));
+  const paidInCents = isIncomplete
+    ? sumBy(duePurchases, ({ terms }) => terms.amountCents)
+    : valuation.paidInCents;
   return (
     <Notice
-      title={t('planEditor.previewCount', { count: purchases.length })}
-      message={result}
-      details={[describeNextPurchase(plans, context)]}
+      title={t('planEditor.previewCount', { count })}
+      message={t(
+        isIncomplete || hasTransactions ? 'planEditor.previewPaidIn' : 'planEditor.previewResult',
+        {
+          paidIn: formatMoney(paidInCents, currency),
+          value: formatMoney(valuation.valueCents, currency),
+        },
+      )}
+      details={[
+        isIncomplete && !hasTransactions && t('planEditor.previewUnpriced'),
+        showsNextPurchase && (describeNextPurchase(plans, context) ?? t('empty.nothingScheduled')),
+      ]}
     />
   );
 }

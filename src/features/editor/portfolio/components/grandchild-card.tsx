@@ -3,19 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/portfolio/avatar';
 import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
-import { PlanRow } from '@/components/portfolio/plan-row';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { listPlans, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { getPlanEditorRoute } from '@/lib/routes';
+import { getNewPlanRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
 import { GrandchildSheet } from './grandchild-sheet';
+import { EditorPlanRow } from '../../plan/components/editor-plan-row';
 
 type GrandchildCardProps = { portfolio: Portfolio; grandchild: Grandchild; sortOrder: number };
 
@@ -52,13 +52,7 @@ export function GrandchildCard({
           {isStacked && changeButton}
         </Column>
         {plans.map((plan) => (
-          <PlanRow
-            key={plan.id}
-            portfolio={portfolio}
-            plan={plan}
-            shownDate="start"
-            onPress={() => openRoute(getPlanEditorRoute(portfolio.id, { planId: plan.id }))}
-          />
+          <EditorPlanRow key={plan.id} portfolio={portfolio} plan={plan} />
         ))}
         <Column gap="md" style={styles.footer}>
           <LimitedAddButton
@@ -68,7 +62,7 @@ export function GrandchildCard({
             variant="tonal"
             limit="plan_limit"
             currentCount={listPlans(portfolio.grandchildren).length}
-            onPress={() => openRoute(getPlanEditorRoute(portfolio.id, { grandchildId: id }))}
+            onPress={() => openRoute(getNewPlanRoute(portfolio.id, { grandchildId: id }))}
           />
         </Column>
       </GroupedList>

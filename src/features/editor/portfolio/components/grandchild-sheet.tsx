@@ -51,7 +51,10 @@ export function GrandchildSheet({
     const duplicate = findGrandchildByName(portfolio.grandchildren, name.value);
     if (duplicate && duplicate.id !== grandchildId)
       return setNameError(t('editor.nameTaken', { name: duplicate.name }));
-    if (await saveEdit((current) => upsertGrandchild(current, grandchildId, name.value))) onClose();
+    if (
+      await saveEdit((current) => upsertGrandchild(current, { id: grandchildId, name: name.value }))
+    )
+      onClose();
   }
 
   async function deleteGrandchild(): Promise<void> {

@@ -14,7 +14,7 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { toIsoDate } from '@/domain/util/iso-date';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-import { describeChange } from '../change-text';
+import { describeDifference } from '../difference-text';
 
 function ActionNotice({
   preview: { action, incoming, stored },
@@ -51,7 +51,7 @@ function ActionNotice({
 
 export function PortfolioPreview({ preview }: { preview: ImportPreview }): ReactNode {
   const { t, formatDate } = useI18n();
-  const { action, incoming, stored, changes } = preview;
+  const { action, incoming, stored, differences } = preview;
   const context = usePlanTextContext(incoming.currency);
   const securityNames = { ...stored?.securityNames, ...incoming.securityNames };
   return (
@@ -73,18 +73,21 @@ export function PortfolioPreview({ preview }: { preview: ImportPreview }): React
         </Column>
       </Card>
       <ActionNotice preview={preview} />
-      {changes.length > 0 && (
+      {differences.length > 0 && (
         <>
           <SectionHeading>
             {t(action === 'update' ? 'import.whatIsNew' : 'import.whatWouldChange')}
           </SectionHeading>
           <GroupedList>
-            {changes.map((change, index) => {
-              const { icon, tone, title, details } = describeChange(change, securityNames, context);
+            {differences.map((difference, index) => {
+              const { icon, title, details } = describeDifference(difference, {
+                ...context,
+                securityNames,
+              });
               return (
                 <ListRow
                   key={index}
-                  leading={<IconTile icon={icon} tone={tone} />}
+                  leading={<IconTile icon={icon} tone={difference.next ? 'accent' : 'warning'} />}
                   title={title}
                   details={details}
                 />

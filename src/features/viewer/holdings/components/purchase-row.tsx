@@ -6,7 +6,7 @@ import { WrappingRow } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { ThemedText } from '@/components/ui/themed-text';
 import { findPlan, getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
-import type { Purchase } from '@/domain/valuation/purchases';
+import type { Purchase } from '@/domain/valuation/recent-purchases';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 export function PurchaseRow({
@@ -17,7 +17,7 @@ export function PurchaseRow({
   purchase: Purchase;
 }): ReactNode {
   const { t, formatDate, formatMoney, formatUnits } = useI18n();
-  const location = findPlan(portfolio, purchase.planId);
+  const location = findPlan(portfolio, purchase.sourceId);
   if (!location) return null;
   const { plan, grandchild, grandchildIndex } = location;
   return (
@@ -30,7 +30,7 @@ export function PurchaseRow({
       ]}
     >
       <WrappingRow gap="sm" justify="space-between">
-        <ThemedText variant="bodyStrong">{formatDate(purchase.priceDate, 'medium')}</ThemedText>
+        <ThemedText variant="bodyStrong">{formatDate(purchase.date, 'medium')}</ThemedText>
         <FittedText>{formatMoney(purchase.amountCents, portfolio.currency)}</FittedText>
       </WrappingRow>
     </ListRow>

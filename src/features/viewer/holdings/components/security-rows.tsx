@@ -57,10 +57,10 @@ export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowPr
             {t('holdings.reinvested', { units: formatUnits(holding.reinvestedUnits) })}
           </Detail>
         )}
-        {holding.paidOutCents > 0 && (
+        {holding.distributedCents > 0 && (
           <Column>
             <ThemedText variant="labelStrong">
-              {t('holdings.paidOut', { amount: formatMoney(holding.paidOutCents, currency) })}
+              {t('holdings.paidOut', { amount: formatMoney(holding.distributedCents, currency) })}
             </ThemedText>
             <Detail>{t('holdings.paidOutDetail')}</Detail>
           </Column>

@@ -11,6 +11,7 @@ export const commonTexts: typeof englishTexts = {
     ok: 'OK',
     save: 'Speichern',
     tryAgain: 'Erneut versuchen',
+    year: 'Jahr',
   },
   welcome: {
     title: 'Sehen, wie das Ersparte wächst',
@@ -30,6 +31,7 @@ export const commonTexts: typeof englishTexts = {
     schoolNote: 'Zur Einschulung',
     birthdayNote: 'Zum Geburtstag',
     christeningNote: 'Zur Taufe',
+    bicycleNote: 'Fahrrad',
   },
   storageFault: {
     portfolio_unreadable:

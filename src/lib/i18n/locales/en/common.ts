@@ -9,6 +9,7 @@ export const commonTexts = {
     ok: 'OK',
     save: 'Save',
     tryAgain: 'Try again',
+    year: 'Year',
   },
   welcome: {
     title: 'Watch their savings\u00A0grow',
@@ -28,6 +29,7 @@ export const commonTexts = {
     schoolNote: 'First day of school',
     birthdayNote: 'Birthday',
     christeningNote: 'Christening',
+    bicycleNote: 'Bicycle',
   },
   storageFault: {
     portfolio_unreadable:

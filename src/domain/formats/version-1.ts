@@ -1,0 +1,63 @@
+import * as z from 'zod';
+
+import type { Pause, PlanChange } from '../plan/plan';
+import { isoDateSchema } from '../util/iso-date';
+import { addMonths, getDateInMonth, getMonth, type IsoMonth } from '../util/iso-month';
+import { MAX_DATE } from '../util/limits';
+
+// These schemas check only what the migration reads. portfolioSchema checks its result.
+
+/** An amount of zero is a pause. */
+const amountChangeSchema = z.object({ effectiveDate: isoDateSchema, amountCents: z.int() });
+
+const planSchema = z.looseObject({
+  amountCents: z.int(),
+  dayOfMonth: z.int().nullable(),
+  amountChanges: z.array(amountChangeSchema),
+});
+
+const portfolioSchema = z.looseObject({
+  grandchildren: z.array(z.looseObject({ plans: z.array(planSchema) })),
+});
+
+/** Returns the month of the first purchase day on or after `effectiveDate`. */
+function getEffectiveMonth(effectiveDate: string, dayOfMonth: number): IsoMonth {
+  const month = getMonth(effectiveDate);
+  return getDateInMonth(month, dayOfMonth) < effectiveDate ? addMonths(month, 1) : month;
+}
+
+function migratePlan({ amountChanges, ...plan }: z.infer<typeof planSchema>): unknown {
+  const changes: PlanChange[] = [];
+  const pauses: Pause[] = [];
+  let pausedSince: IsoMonth | null = null;
+
+  for (const { effectiveDate, amountCents } of amountChanges) {
+    const effectiveMonth = getEffectiveMonth(effectiveDate, plan.dayOfMonth ?? 1);
+    if (effectiveMonth > getMonth(MAX_DATE)) break;
+    if (amountCents === 0) {
+      pausedSince ??= effectiveMonth;
+      continue;
+    }
+    if (pausedSince && pausedSince < effectiveMonth)
+      pauses.push({ firstMonth: pausedSince, lastMonth: addMonths(effectiveMonth, -1) });
+    pausedSince = null;
+    if (changes.at(-1)?.effectiveMonth === effectiveMonth) changes.pop();
+    if (amountCents !== (changes.at(-1) ?? plan).amountCents)
+      changes.push({ effectiveMonth, amountCents });
+  }
+  if (pausedSince) pauses.push({ firstMonth: pausedSince, lastMonth: null });
+  return { ...plan, fee: null, changes, pauses };
+}
+
+/** Returns the version 2 form of a version 1 portfolio, or undefined if `data` is none. */
+export function migrateVersion1(data: unknown): unknown {
+  const portfolio = portfolioSchema.safeParse(data).data;
+  if (!portfolio) return undefined;
+  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+    ...grandchild,
+    birthDate: null,
+    plans: grandchild.plans.map(migratePlan),
+    transactions: [],
+  }));
+  return { ...portfolio, grandchildren };
+}

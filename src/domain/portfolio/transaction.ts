@@ -1,0 +1,64 @@
+import * as z from 'zod';
+
+import { noteSchema } from '../plan/plan';
+import { symbolSchema } from '../security/identifiers';
+import { isoDateSchema } from '../util/iso-date';
+import { MAX_TRANSACTION_CENTS, MAX_UNITS } from '../util/limits';
+
+const commonFields = { id: z.string().min(1), date: isoDateSchema, symbol: symbolSchema };
+const amountCents = z.int().min(1).max(MAX_TRANSACTION_CENTS);
+
+const withdrawalSchema = z.object({
+  ...commonFields,
+  kind: z.literal('withdrawal'),
+  amountCents,
+  closesPosition: z.boolean(),
+  note: noteSchema.nullable(),
+});
+
+/** Closes the position in `symbol`, and buys `targetSymbol` for the amount. */
+const fundSwitchSchema = z
+  .object({
+    ...commonFields,
+    kind: z.literal('fund_switch'),
+    amountCents,
+    targetSymbol: symbolSchema,
+  })
+  .refine(
+    ({ symbol, targetSymbol }) => symbol !== targetSymbol,
+    'targetSymbol must differ from symbol',
+  );
+
+/** Sets the units at the end of its date. */
+const statementSchema = z.object({
+  ...commonFields,
+  kind: z.literal('statement'),
+  units: z.number().min(0).max(MAX_UNITS),
+  /** The close of `date` per unit as the statement counts them, which reveals a later split. */
+  close: z.number().min(1e-6).max(1e9),
+  /** Money that no plan records. A statement that has some is an opening balance. */
+  additionalPaidInCents: z.int().min(0).max(MAX_TRANSACTION_CENTS),
+});
+
+export const transactionSchema = z.discriminatedUnion('kind', [
+  withdrawalSchema,
+  fundSwitchSchema,
+  statementSchema,
+]);
+
+export type Transaction = z.infer<typeof transactionSchema>;
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+export type FundSwitch = z.infer<typeof fundSwitchSchema>;
+export type Statement = z.infer<typeof statementSchema>;
+
+export function listTransactionSymbols(transaction: Transaction): string[] {
+  return transaction.kind === 'fund_switch'
+    ? [transaction.symbol, transaction.targetSymbol]
+    : [transaction.symbol];
+}
+
+/** True when `transaction` leaves no units of its `symbol`. */
+export function isClosingTransaction(transaction: Transaction): boolean {
+  if (transaction.kind === 'statement') return transaction.units === 0;
+  return transaction.kind === 'fund_switch' || transaction.closesPosition;
+}

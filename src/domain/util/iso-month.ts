@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { isoDateSchema, type IsoDate } from './iso-date';
+
+/** 'YYYY-MM'. String order equals month order. */
+export type IsoMonth = string;
+
+const TWO_DIGIT_NUMBERS = Array.from({ length: 32 }, (_, value) => `${value}`.padStart(2, '0'));
+
+export const isoMonthSchema = z
+  .string()
+  .refine(
+    (month) => isoDateSchema.safeParse(`${month}-01`).success,
+    'month must be YYYY-MM within the date limits',
+  );
+
+export function getMonth(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+/** Months are stepped as integers: date-fns takes longer than a frame for this without a JIT. */
+export function toMonthIndex(monthOrDate: IsoMonth | IsoDate): number {
+  return Number(monthOrDate.slice(0, 4)) * 12 + Number(monthOrDate.slice(5, 7)) - 1;
+}
+
+export function fromMonthIndex(monthIndex: number): IsoMonth {
+  return `${Math.floor(monthIndex / 12)}-${TWO_DIGIT_NUMBERS[(monthIndex % 12) + 1]}`;
+}
+
+export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
+  return fromMonthIndex(toMonthIndex(month) + monthCount);
+}
+
+export function getDateInMonth(month: IsoMonth, dayOfMonth: number): IsoDate {
+  return `${month}-${TWO_DIGIT_NUMBERS[dayOfMonth]}`;
+}

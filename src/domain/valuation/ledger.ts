@@ -1,0 +1,125 @@
+import type { Execution } from './quotes';
+import type { IsoDate } from '../util/iso-date';
+
+/** What happens to a position. An `execution` of null means that no price exists for it. */
+export type PositionEvent = { date: IsoDate; sourceId: string; amountCents: number } & (
+  | {
+      kind: 'purchase' | 'switch_in';
+      execution: Execution | null;
+      feeCents: number;
+      reinvests: boolean;
+    }
+  | { kind: 'withdrawal' | 'switch_out'; execution: Execution | null; closesPosition: boolean }
+  | { kind: 'statement'; units: number; reinvests: boolean }
+  | { kind: 'distribution'; execution: Execution; amountPerUnit: number }
+);
+
+export type LedgerEntry = {
+  kind: PositionEvent['kind'];
+  /** The date on which it takes effect. */
+  date: IsoDate;
+  /** The id of its plan or transaction; for a distribution, the symbol. */
+  sourceId: string;
+  /** The cash flow, in the direction that `kind` implies. */
+  amountCents: number;
+  /** The change in units. */
+  units: number;
+  /** The change in the money that has no price and is carried at cost. */
+  atCostCents: number;
+};
+
+export type Ledger = {
+  entries: LedgerEntry[];
+  units: number;
+  /** The purchases since the last statement that were priced across a gap. */
+  estimatedCents: number;
+};
+
+/** `reinvestingUnits` is the part of `units` whose distributions buy more units. */
+type Balance = {
+  units: number;
+  reinvestingUnits: number;
+  atCostCents: number;
+  estimatedCents: number;
+};
+
+export function roundUnits(units: number): number {
+  return Math.round(units * 1e6) / 1e6;
+}
+
+function convertToUnits(cents: number, { close, fxRate }: Execution): number {
+  return roundUnits(cents / 100 / fxRate / close);
+}
+
+function addUnits(balance: Balance, units: number, reinvests: boolean): void {
+  balance.units += units;
+  if (reinvests) balance.reinvestingUnits += units;
+}
+
+/** Removes reinvesting and other units in proportion, and never more than there are. */
+function removeUnits(balance: Balance, units: number): void {
+  const remainingUnits = Math.max(roundUnits(balance.units - units), 0);
+  balance.reinvestingUnits *= remainingUnits === 0 ? 0 : remainingUnits / balance.units;
+  balance.units = remainingUnits;
+}
+
+/** A stated number of units supersedes everything that was estimated or unpriced before. */
+function setUnits(balance: Balance, units: number, reinvests: boolean): void {
+  if (units > balance.units) addUnits(balance, units - balance.units, reinvests);
+  else removeUnits(balance, balance.units - units);
+  balance.atCostCents = 0;
+  balance.estimatedCents = 0;
+}
+
+/** Updates `balance` and returns the cash flow of `event` in cents. */
+function applyEvent(balance: Balance, event: PositionEvent): number {
+  switch (event.kind) {
+    case 'purchase':
+    case 'switch_in': {
+      const { execution, amountCents, feeCents, reinvests } = event;
+      if (execution)
+        addUnits(balance, convertToUnits(amountCents - feeCents, execution), reinvests);
+      else balance.atCostCents += amountCents;
+      if (execution?.isEstimated) balance.estimatedCents += amountCents;
+      return amountCents;
+    }
+    case 'withdrawal':
+    case 'switch_out': {
+      const { execution, amountCents, closesPosition } = event;
+      if (closesPosition) setUnits(balance, 0, false);
+      else if (execution) removeUnits(balance, convertToUnits(amountCents, execution));
+      else balance.atCostCents = Math.max(balance.atCostCents - amountCents, 0);
+      return amountCents;
+    }
+    case 'statement':
+      setUnits(balance, event.units, event.reinvests);
+      return event.amountCents;
+    case 'distribution': {
+      const { execution, amountPerUnit } = event;
+      const { units, reinvestingUnits } = balance;
+      addUnits(balance, roundUnits((reinvestingUnits * amountPerUnit) / execution.close), true);
+      return Math.round(
+        Math.max(units - reinvestingUnits, 0) * amountPerUnit * execution.fxRate * 100,
+      );
+    }
+  }
+}
+
+/** `events` belong to one position and are in the order in which they take effect. */
+export function buildLedger(events: PositionEvent[]): Ledger {
+  const balance: Balance = { units: 0, reinvestingUnits: 0, atCostCents: 0, estimatedCents: 0 };
+  const entries: LedgerEntry[] = [];
+  for (const event of events) {
+    const { units, atCostCents } = balance;
+    const amountCents = applyEvent(balance, event);
+    entries.push({
+      kind: event.kind,
+      date: event.date,
+      sourceId: event.sourceId,
+      amountCents,
+      units: roundUnits(balance.units - units),
+      atCostCents: balance.atCostCents - atCostCents,
+    });
+  }
+  return { entries, units: roundUnits(balance.units), estimatedCents: balance.estimatedCents };
+}

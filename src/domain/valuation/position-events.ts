@@ -1,0 +1,128 @@
+import type { PositionEvent } from './ledger';
+import { isOutdated } from './price-freshness';
+import { findExecution, type GetQuotes, type Quotes } from './quotes';
+import { buildTransactionEvent, selectEffectiveTransactions } from './transaction-events';
+import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
+import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
+import { listSymbols, type Grandchild } from '../portfolio/portfolio';
+import { listTransactionSymbols } from '../portfolio/transaction';
+import { compareDates, type IsoDate } from '../util/iso-date';
+
+/** The order of events within one day. */
+const EVENT_RANKS = {
+  distribution: 0,
+  purchase: 1,
+  switch_in: 2,
+  withdrawal: 3,
+  switch_out: 4,
+  statement: 5,
+};
+
+/** Money that has fallen due and is in no total. */
+export type UncountedAmounts = {
+  /** The purchases whose close does not exist yet. */
+  pendingCount: number;
+  /** The part of the pending purchases that fell due more than a week ago. */
+  overdueCents: number;
+  /** The cache has no close or no exchange rate for it. */
+  unpricedCents: number;
+};
+
+export type PositionEvents = UncountedAmounts & { quotes: Quotes; events: PositionEvent[] };
+
+function addPurchase(
+  position: PositionEvents,
+  plan: Plan,
+  { date, terms }: ScheduledPurchase,
+  settledUntil: IsoDate | undefined,
+  today: IsoDate,
+): void {
+  const { amountCents } = terms;
+  const result = findExecution(position.quotes, date);
+  const execution = typeof result === 'string' ? null : result;
+  if (result === 'pending' && !isOutdated(date, today)) {
+    position.pendingCount += 1;
+  } else if (execution || (settledUntil && date <= settledUntil)) {
+    position.events.push({
+      kind: 'purchase',
+      date: execution?.priceDate ?? date,
+      sourceId: plan.id,
+      amountCents,
+      execution,
+      feeCents: getFeeCents(terms),
+      reinvests: plan.reinvestsDistributions,
+    });
+  } else if (result === 'pending') {
+    position.pendingCount += 1;
+    position.overdueCents += amountCents;
+  } else {
+    position.unpricedCents += amountCents;
+  }
+}
+
+function listDistributionEvents(symbol: string, quotes: Quotes): PositionEvent[] {
+  return quotes.distributions.flatMap(({ date, amountPerUnit }) => {
+    const execution = findExecution(quotes, date);
+    if (typeof execution === 'string') return [];
+    return {
+      kind: 'distribution',
+      date: execution.priceDate,
+      sourceId: symbol,
+      amountCents: 0,
+      execution,
+      amountPerUnit,
+    };
+  });
+}
+
+function compareEvents(left: PositionEvent, right: PositionEvent): number {
+  return compareDates(left.date, right.date) || EVENT_RANKS[left.kind] - EVENT_RANKS[right.kind];
+}
+
+/** Expands the plans, transactions and distributions of `grandchild` into dated events, by symbol. */
+export function listPositionEvents(
+  grandchild: Grandchild,
+  getQuotes: GetQuotes,
+  today: IsoDate,
+): Map<string, PositionEvents> {
+  const { plans } = grandchild;
+  const { transactions, settledUntil } = selectEffectiveTransactions(
+    grandchild.transactions,
+    getQuotes,
+    today,
+  );
+  const positions = new Map<string, PositionEvents>();
+  for (const symbol of listSymbols([grandchild])) {
+    const quotes = getQuotes(symbol);
+    const events = listDistributionEvents(symbol, quotes);
+    positions.set(symbol, { quotes, events, pendingCount: 0, overdueCents: 0, unpricedCents: 0 });
+  }
+
+  for (const plan of plans) {
+    for (const purchase of listScheduledPurchases(plan, today)) {
+      const { symbol } = purchase.terms;
+      addPurchase(positions.get(symbol)!, plan, purchase, settledUntil.get(symbol), today);
+    }
+  }
+
+  const reinvestingSymbols = plans
+    .filter((plan) => plan.reinvestsDistributions)
+    .flatMap(listPlanSymbols);
+  for (const transaction of grandchild.transactions.filter(({ date }) => date <= today)) {
+    if (transactions.includes(transaction)) {
+      for (const symbol of listTransactionSymbols(transaction)) {
+        const reinvests = reinvestingSymbols.includes(symbol);
+        positions
+          .get(symbol)!
+          .events.push(buildTransactionEvent(transaction, symbol, getQuotes, reinvests));
+      }
+    } else if (transaction.kind === 'statement') {
+      positions.get(transaction.symbol)!.unpricedCents += transaction.additionalPaidInCents;
+    } else if (transaction.kind === 'fund_switch') {
+      positions.get(transaction.targetSymbol)!.unpricedCents += transaction.amountCents;
+    }
+  }
+
+  for (const { events } of positions.values()) events.sort(compareEvents);
+  return positions;
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+
+import { MonthField } from '@/components/ui/month-field';
+import { Notice } from '@/components/ui/notice';
+import { getTermsInMonth, type PlanChange } from '@/domain/plan/plan';
+import { addChange, removeChange } from '@/domain/plan/plan-edits';
+import { getMonth } from '@/domain/util/iso-month';
+import { describePlanChange } from '@/lib/plan-history-text';
+
+import { HistoryForm, type StoredPlanProps } from './history-form';
+import { MoreOptions } from './more-options';
+import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
+import { FundField } from '../../fund-search/fund-field';
+import { useDraft } from '../../hooks/use-draft';
+import { getDefaultMonth, validateChangeDraft } from '../change-draft';
+import { createTermsDraft, type TermsDraft } from '../terms-draft';
+
+export function ChangeForm({
+  storedChange,
+  ...props
+}: StoredPlanProps & { storedChange?: PlanChange }): ReactNode {
+  const { context, plan } = props;
+  const { portfolio, currency, today } = context;
+  const { t } = context.i18n;
+  const [chosenMonth, setChosenMonth] = useState(storedChange?.effectiveMonth);
+  // A field that the user has not touched shows the terms of the chosen month.
+  const [enteredTerms, updateTerms] = useDraft<Partial<TermsDraft>>(() => ({}));
+
+  const month = chosenMonth ?? getDefaultMonth(plan, today, enteredTerms.dayOfMonth);
+  const planWithoutLine = storedChange && removeChange(plan, storedChange.effectiveMonth);
+  const basePlan = planWithoutLine
+    ? addChange(planWithoutLine, { ...storedChange, effectiveMonth: month })
+    : plan;
+  const draft = { ...createTermsDraft(getTermsInMonth(basePlan, month), context), ...enteredTerms };
+  const { editedPlan, errors } = validateChangeDraft(basePlan, month, draft, context);
+  const change = editedPlan?.changes.find(({ effectiveMonth }) => effectiveMonth === month);
+  const termsProps = { draft, errors, currency, onChange: updateTerms };
+
+  return (
+    <HistoryForm
+      {...props}
+      action="change"
+      draft={{ month, ...draft }}
+      editedPlan={editedPlan}
+      planWithoutLine={planWithoutLine}
+      security={draft.security}
+    >
+      <MonthField
+        label={t('planHistory.fromMonth')}
+        value={month}
+        firstMonth={getMonth(plan.startDate)}
+        error={errors.month}
+        onChange={setChosenMonth}
+      />
+      <AmountAndDayFields {...termsProps} hasDay />
+      <FundField
+        portfolio={portfolio}
+        value={draft.security}
+        error={errors.security}
+        onChange={(security) => updateTerms({ security })}
+      />
+      <MoreOptions
+        isInUse={draft.intervalMonths !== 1 || draft.fee.text !== '' || errors.fee !== undefined}
+      >
+        <IntervalField {...termsProps} />
+        <FeeFields {...termsProps} />
+      </MoreOptions>
+      {editedPlan && change && (
+        <Notice
+          tone="neutral"
+          icon="pencil-outline"
+          title={describePlanChange(editedPlan, change, portfolio, context)}
+          message={t(change.symbol ? 'planHistory.unitsStay' : 'planHistory.earlierPurchasesStay')}
+        />
+      )}
+    </HistoryForm>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { PlanRow } from '@/components/portfolio/plan-row';
+import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
+import type { Plan } from '@/domain/plan/plan';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { describeInactivity, describeStart } from '@/lib/plan-text';
+import { getPlanRoute } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+
+export function EditorPlanRow({
+  portfolio,
+  plan,
+}: {
+  portfolio: Portfolio;
+  plan: Plan;
+}): ReactNode {
+  const context = usePlanTextContext(portfolio.currency);
+  const { openRoute } = useNavigator();
+  const occasion =
+    plan.note &&
+    context.i18n.t(`planOccasion.${plan.kind}`, {
+      note: plan.note,
+      year: plan.startDate.slice(0, 4),
+    });
+  return (
+    <PlanRow
+      plan={plan}
+      context={context}
+      details={[describeInactivity(plan, context) ?? occasion ?? describeStart(plan, context)]}
+      onPress={() => openRoute(getPlanRoute(portfolio.id, plan.id))}
+    />
+  );
+}

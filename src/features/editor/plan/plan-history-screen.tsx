@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+
+import { BackButton } from '@/components/navigation/header-buttons';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { GroupedList } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
+import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { Paragraph } from '@/components/ui/paragraph';
+import { findPlan, type Portfolio } from '@/domain/portfolio/portfolio';
+import { removePlan } from '@/domain/portfolio/portfolio-edits';
+import { describeAmount, describeOutlook } from '@/lib/plan-text';
+import { getPlanActionRoute, type PlanActionParams } from '@/lib/routes';
+import { useLastDefined } from '@/lib/use-last-defined';
+import { useNavigator } from '@/lib/use-navigator';
+
+import { CopyPlanButton } from './components/copy-plan-button';
+import { PlanActions } from './components/plan-actions';
+import { PlanPreview } from './components/plan-preview';
+import { listHistoryLines } from './history-lines';
+import { DeleteButton } from '../components/delete-button';
+import { useEditorContext } from '../hooks/use-editor-context';
+import { usePortfolioEdit } from '../hooks/use-portfolio-edit';
+
+type PlanHistoryScreenProps = { portfolio: Portfolio; planId: string };
+
+export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps): ReactNode {
+  const context = useEditorContext(portfolio);
+  const { t } = context.i18n;
+  const { goBack, openRoute } = useNavigator();
+  const { saveEdit } = usePortfolioEdit(portfolio);
+  const location = findPlan(portfolio, planId);
+  const plan = useLastDefined(location?.plan);
+  const grandchild = useLastDefined(location?.grandchild);
+  if (!plan || !grandchild) return <NotFoundScreen />;
+
+  function openAction(action: PlanActionParams['action'], month?: string): void {
+    openRoute(getPlanActionRoute(portfolio.id, { planId, action, month }));
+  }
+
+  async function deletePlan(): Promise<boolean> {
+    const isDeleted = await saveEdit((current) => removePlan(current, planId));
+    if (isDeleted) goBack();
+    return isDeleted;
+  }
+
+  return (
+    <Page header={<BackButton />}>
+      <Column gap="xs">
+        <PageTitle>{describeAmount(plan, context)}</PageTitle>
+        <Paragraph variant="label">
+          {t('planHistory.subtitle', {
+            name: grandchild.name,
+            outlook: describeOutlook(plan, context),
+          })}
+        </Paragraph>
+      </Column>
+      <PlanPreview
+        plans={[plan]}
+        grandchild={grandchild}
+        currency={portfolio.currency}
+        showsNextPurchase={false}
+      />
+      {plan.kind === 'monthly' && <PlanActions plan={plan} onOpen={openAction} />}
+      <Column gap="sm">
+        <SectionHeading>{t('planHistory.title')}</SectionHeading>
+        <Paragraph variant="label">{t('planHistory.hint')}</Paragraph>
+      </Column>
+      <GroupedList>
+        {listHistoryLines(plan, context).map(({ action, month, icon, title, details }) => (
+          <ListRow
+            key={`${action}-${month}`}
+            leading={<IconTile icon={icon} />}
+            title={title}
+            details={details}
+            onPress={() => openAction(action, month)}
+          />
+        ))}
+      </GroupedList>
+      <CopyPlanButton portfolio={portfolio} planId={planId} ownerId={grandchild.id} />
+      <DeleteButton
+        label={t('planEditor.delete')}
+        title={t('planEditor.deleteTitle')}
+        message={t(
+          plan.kind === 'monthly'
+            ? 'planEditor.deleteRecurringMessage'
+            : 'planEditor.deleteMessage',
+        )}
+        onDelete={deletePlan}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,133 @@
+import { describeTransaction } from '@/components/portfolio/transaction-text';
+import type { IconName } from '@/components/ui/icon';
+import type { Plan } from '@/domain/plan/plan';
+import type { Difference } from '@/domain/portfolio/differences';
+import {
+  getShortSecurityName,
+  type Grandchild,
+  type SecurityNames,
+} from '@/domain/portfolio/portfolio';
+import type { Transaction } from '@/domain/portfolio/transaction';
+import type { Pair } from '@/domain/util/pairing';
+import { describeAmount, describeStart, type PlanTextContext } from '@/lib/plan-text';
+
+import { listPlanDifferences, type Line } from './plan-difference-text';
+
+type DifferenceText = { icon: IconName; title: string; details: Line[] };
+
+/** `securityNames` must cover both the stored and the incoming portfolio. */
+export type DifferenceContext = PlanTextContext & SecurityNames;
+
+function describeGrandchildPair(
+  { previous, next }: Pair<Grandchild>,
+  { i18n }: DifferenceContext,
+): DifferenceText {
+  const { t, formatDate } = i18n;
+  const { name, birthDate, plans, transactions } = next ?? previous!;
+  const birthLine = birthDate && t('editor.born', { date: formatDate(birthDate) });
+  if (!previous)
+    return {
+      icon: 'account-plus-outline',
+      title: t('change.grandchildAdded', { name }),
+      details: [birthLine],
+    };
+  if (!next) {
+    const count = plans.length + transactions.length;
+    return {
+      icon: 'account-minus-outline',
+      title: t('change.grandchildRemoved', { name }),
+      details: [count > 0 && t('change.withEntries', { count })],
+    };
+  }
+  const isRenamed = previous.name !== name;
+  return {
+    icon: 'pencil-outline',
+    title: t(isRenamed ? 'change.renamed' : 'change.birthDate', { name }),
+    details: [
+      isRenamed && t('change.before', { previous: previous.name }),
+      previous.birthDate !== birthDate && (birthLine ?? t('change.noBirthDate')),
+    ],
+  };
+}
+
+function describePlanPair(
+  { previous, next }: Pair<Plan>,
+  name: string,
+  context: DifferenceContext,
+): DifferenceText {
+  const { t } = context.i18n;
+  const plan = next ?? previous!;
+  const securityName = getShortSecurityName(context, (previous ?? plan).symbol);
+  if (previous && next) {
+    const details = [...listPlanDifferences(previous, next, context, context), securityName];
+    return { icon: 'pencil-outline', title: t(`planChanged.${plan.kind}`, { name }), details };
+  }
+  const details = [
+    describeAmount(plan, context),
+    plan.note,
+    securityName,
+    describeStart(plan, context),
+  ];
+  if (!next) return { icon: 'minus', title: t(`planRemoved.${plan.kind}`, { name }), details };
+  return {
+    icon: plan.kind === 'oneoff' ? 'gift-outline' : 'plus',
+    title: t(`planAdded.${plan.kind}`, { name }),
+    details,
+  };
+}
+
+function describeTransactionPair(
+  { previous, next }: Pair<Transaction>,
+  name: string,
+  context: DifferenceContext,
+): DifferenceText {
+  const { t } = context.i18n;
+
+  function describeInOneLine(transaction: Transaction): string {
+    const { title, details } = describeTransaction(transaction, context, context);
+    const isEverything = transaction.kind === 'withdrawal' && transaction.closesPosition;
+    return [title, ...details, ...(isEverything ? [t('withdrawal.everything')] : [])].join(' · ');
+  }
+
+  if (!next)
+    return {
+      icon: 'minus',
+      title: t('change.entryRemoved', { name }),
+      details: [describeInOneLine(previous!)],
+    };
+  return {
+    icon: describeTransaction(next, context, context).icon,
+    title: t(previous ? 'change.entryChanged' : 'change.entryAdded', { name }),
+    details: [
+      describeInOneLine(next),
+      previous && t('change.before', { previous: describeInOneLine(previous) }),
+    ],
+  };
+}
+
+export function describeDifference(
+  difference: Difference,
+  context: DifferenceContext,
+): DifferenceText {
+  const { t } = context.i18n;
+  switch (difference.subject) {
+    case 'name':
+      return {
+        icon: 'pencil-outline',
+        title: t('change.renamed', { name: difference.next }),
+        details: [t('change.before', { previous: difference.previous })],
+      };
+    case 'currency':
+      return {
+        icon: 'cash-multiple',
+        title: t('change.currency', { currency: t(`currency.${difference.next}`) }),
+        details: [t('change.before', { previous: t(`currency.${difference.previous}`) })],
+      };
+    case 'grandchild':
+      return describeGrandchildPair(difference, context);
+    case 'plan':
+      return describePlanPair(difference, difference.grandchild.name, context);
+    case 'transaction':
+      return describeTransactionPair(difference, difference.grandchild.name, context);
+  }
+}
