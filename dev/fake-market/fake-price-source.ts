@@ -70,6 +70,7 @@ function buildPriceHistory(listing: FakeListing, from: IsoDate, to: IsoDate): Pr
   const points = selectPastPoints(listPricePoints(symbol), from, to);
   return {
     security: { symbol, name, currency, exchange, instrument: 'fund' },
+    splits: [],
     lastRepairDate: null,
     points,
     distributions: listDistributions(points, annualYield),

@@ -111,6 +111,7 @@ export function buildPriceHistory({
   currency = 'EUR',
   closes,
   distributions = {},
+  splits = [],
   staleSince = null,
   lastRepairDate = null,
 }): CachedPriceHistory {
@@ -122,6 +123,7 @@ export function buildPriceHistory({
       exchange: 'XETRA',
       instrument: 'fund',
     },
+    splits,
     staleSince,
     lastRepairDate,
     points: Object.entries(closes).map(([date, close]) => ({ date, close })),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tones, type Tone } from '@/theme/colors';
+import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 import type { TextVariant } from '@/theme/typography';
@@ -19,11 +20,12 @@ export function Badge({
   variant = 'captionStrong',
 }: BadgeProps): ReactNode {
   const { colors } = useTheme();
+  const { isStacked } = useLayout();
   const { content, container } = tones[tone];
   return (
     <Row>
       <Row gap="sm" style={[styles.badge, { backgroundColor: colors[container] }]}>
-        {icon && <Icon name={icon} color={content} size={20} />}
+        {icon && !isStacked && <Icon name={icon} color={content} size={20} />}
         <ThemedText variant={variant} color={content}>
           {label}
         </ThemedText>

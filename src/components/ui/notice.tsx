@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tones, type Tone } from '@/theme/colors';
+import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
@@ -31,6 +32,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const { isStacked } = useLayout();
   const { content, container } = tones[tone];
   const defaultIcon = tone === 'warning' ? 'alert-outline' : 'information-outline';
   return (
@@ -40,7 +42,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[container] }]}
     >
       <Row gap="md" align="flex-start">
-        <Icon name={icon ?? defaultIcon} color={content} />
+        {!isStacked && <Icon name={icon ?? defaultIcon} color={content} />}
         <Column isFlexible>
           {title !== undefined && (
             <ThemedText variant="labelStrong" color={content}>

@@ -45,10 +45,10 @@ export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): 
   });
 }
 
-/** Adds the dates of `right` that `left` lacks. Both ascend, and `left` has no date twice. */
-export function mergeByDate(left: DatedPoint[], right: DatedPoint[]): DatedPoint[] {
+/** Returns one point for each date, preferring `right`. Both ascend, and `left` has no date twice. */
+export function mergeByDate<Point extends DatedPoint>(left: Point[], right: Point[]): Point[] {
   if (right.length === 0) return left;
-  const merged: DatedPoint[] = [];
+  const merged: Point[] = [];
   let index = 0;
   let previousDate = '';
   for (const point of right) {

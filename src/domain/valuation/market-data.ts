@@ -9,12 +9,17 @@ export type FxPoint = { date: IsoDate; rate: number };
 /** `date` is the ex-date. `amountPerUnit` is in major units of the security's currency. */
 export type Distribution = { date: IsoDate; amountPerUnit: number };
 
+/** `ratio` is the number of new units per old unit: 10 for a 10:1 split. */
+export type Split = { date: IsoDate; ratio: number };
+
+export const INSTRUMENTS = ['fund', 'leveraged_fund', 'share'] as const;
+
 export type Security = {
   symbol: string;
   name: string;
   currency: string;
   exchange: string;
-  instrument: 'fund' | 'share';
+  instrument: (typeof INSTRUMENTS)[number];
 };
 
 /** `points` and `distributions` are in ascending date order. `points` has one entry per date. */
@@ -22,6 +27,8 @@ export type PriceHistory = {
   security: Security;
   points: PricePoint[];
   distributions: Distribution[];
+  /** The announced splits. `points` and `distributions` are already restated for them. */
+  splits: Split[];
   /** The latest date on which a fault in the provider's data was repaired. */
   lastRepairDate: IsoDate | null;
 };

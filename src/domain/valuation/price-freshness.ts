@@ -7,8 +7,10 @@ const MAX_PROVIDER_LAG_DAYS = 14;
 export type PriceAge = {
   /** The date of the prices that the security is valued at. */
   priceDate: IsoDate;
-  /** True when the provider has stopped delivering the security or its exchange rate. */
+  /** True when the provider has stopped delivering the security. */
   isStale: boolean;
+  /** Set when the closes go on, but are converted at the last rate that the provider delivered. */
+  rateStaleSince?: IsoDate;
 };
 
 /** True when a price of `date` must no longer be presented as today's. */
@@ -23,12 +25,13 @@ export function isStaleOn(closeDate: IsoDate, responseDate: IsoDate): boolean {
 
 /** Returns undefined for a security without a close. */
 export function getPriceAge(
-  { points, fxPoints, staleSince }: Quotes,
+  { points, fxPoints, staleSince, rateStaleSince }: Quotes,
   today: IsoDate,
 ): PriceAge | undefined {
   const closeDate = points.at(-1)?.date;
   if (!closeDate) return undefined;
   if (staleSince) return { priceDate: staleSince, isStale: true };
+  if (rateStaleSince) return { priceDate: closeDate, isStale: false, rateStaleSince };
   // A rate normally lags the close by a day, so it counts only once it is outdated.
   const rateDate = fxPoints?.at(-1)?.date ?? closeDate;
   const priceDate = isOutdated(rateDate, today) ? getEarlierDate(closeDate, rateDate) : closeDate;

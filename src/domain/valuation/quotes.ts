@@ -25,8 +25,8 @@ export type Quotes = {
   distributions: Distribution[];
   /** Null when the security is quoted in the portfolio currency. */
   fxPoints: FxPoint[] | null;
-  /** The earlier staleSince of the security and of its exchange rate. */
   staleSince: IsoDate | null;
+  rateStaleSince: IsoDate | null;
   lastRepairDate: IsoDate | null;
   /** The results of findExecution by date. Plans often share their dates. */
   executions: Map<IsoDate, ExecutionResult>;
@@ -66,7 +66,8 @@ export function selectQuotes(
     points: slicePointsUntil(history?.points ?? [], today),
     distributions: history?.distributions ?? [],
     fxPoints: pair ? slicePointsUntil(fxHistory?.points ?? [], today) : null,
-    staleSince: [history?.staleSince, fxHistory?.staleSince].filter(Boolean).sort()[0] ?? null,
+    staleSince: history?.staleSince ?? null,
+    rateStaleSince: fxHistory?.staleSince ?? null,
     lastRepairDate: history?.lastRepairDate ?? null,
     executions: new Map(),
   };

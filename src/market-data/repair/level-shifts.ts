@@ -1,17 +1,25 @@
 import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '@/domain/security/split-ratios';
 import { sumBy } from '@/domain/util/collections';
-import { isGap, isWithinDays } from '@/domain/util/dated-points';
+import { countPointsUntil, isWithinDays } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
-import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
+import type { Distribution, PricePoint, Split } from '@/domain/valuation/market-data';
 
-import { scaleSeries, type PriceSeries, type RepairContext, type Split } from './price-series';
+import { scaleSeries, type PriceSeries, type RepairContext } from './price-series';
 
 /** A smaller move is never a shift, even on the date of a split. */
 const MIN_SPLIT_SHIFT_FACTOR = 1.2;
-/** No fund moves by this factor in one day. */
-const MIN_FUND_SHIFT_FACTOR = 1.8;
-/** No fund moves by this factor across a gap. */
-export const MIN_GAP_SHIFT_FACTOR = 4;
+/** The smallest rise and fall between two closes that no market produces. */
+const IMPOSSIBLE_FACTORS = {
+  fund: { rise: 1.8, fall: 1.8 },
+  leveraged_fund: { rise: 4, fall: 4 },
+  share: { rise: 8, fall: Infinity },
+  currency: { rise: 4, fall: 4 },
+};
+/** Across a gap of more than LONG_GAP_DAYS, any smaller factor can be a market move. */
+const MIN_LONG_GAP_FACTOR = 4;
+const LONG_GAP_DAYS = 28;
+/** The largest market move that may coincide with a split or a switch of units. */
+const MAX_RATIO_TOLERANCE = 1.8;
 
 /** A partly applied split shifts the level weeks away from its event. */
 const MAX_SPLIT_DISTANCE_DAYS = 60;
@@ -27,7 +35,7 @@ function matchKnownRatio(move: Move, ratios: number[]): number | undefined {
   return matchRatio(
     move.next.close / move.previous.close,
     ratios,
-    Math.min(Math.cbrt(factor), MIN_FUND_SHIFT_FACTOR),
+    Math.min(Math.cbrt(factor), MAX_RATIO_TOLERANCE),
   );
 }
 
@@ -38,9 +46,11 @@ function isNearMove(split: Split, { previous, next }: Move): boolean {
   );
 }
 
-function isImpossibleForFund({ previous, next }: Move): boolean {
-  const minFactor = isGap(previous, next) ? MIN_GAP_SHIFT_FACTOR : MIN_FUND_SHIFT_FACTOR;
-  return getMoveFactor(previous.close, next.close) >= minFactor;
+function isImpossibleMove({ previous, next }: Move, { instrument }: RepairContext): boolean {
+  const factor = getMoveFactor(previous.close, next.close);
+  const { rise, fall } = IMPOSSIBLE_FACTORS[instrument];
+  if (factor < (next.close > previous.close ? rise : fall)) return false;
+  return factor >= MIN_LONG_GAP_FACTOR || isWithinDays(previous, next, LONG_GAP_DAYS);
 }
 
 /** True when adding the distributions back removes at least half of the move on a log scale. */
@@ -56,10 +66,8 @@ function isExplainedByDistribution(
   return remainingFactor < Math.sqrt(getMoveFactor(previous.close, next.close));
 }
 
-function findLevelShift(
-  move: Move,
-  { instrument, splits = [], minorUnit }: RepairContext,
-): LevelShift | undefined {
+function findLevelShift(move: Move, context: RepairContext): LevelShift | undefined {
+  const { splits = [], minorUnit } = context;
   const lastDate = move.previous.date;
   const splitRatios = splits.filter((split) => isNearMove(split, move)).map(({ ratio }) => ratio);
   const splitScale = matchKnownRatio(move, splitRatios);
@@ -67,11 +75,10 @@ function findLevelShift(
 
   const observedScale = move.next.close / move.previous.close;
   const unitScale = minorUnit && matchKnownRatio(move, [minorUnit.countPerMajorUnit]);
-  const fundScale =
-    instrument === 'fund' && isImpossibleForFund(move)
-      ? (matchUsualSplitRatio(observedScale) ?? unitScale ?? observedScale)
-      : undefined;
-  const scale = fundScale ?? unitScale;
+  const impliedScale = isImpossibleMove(move, context)
+    ? (matchUsualSplitRatio(observedScale) ?? unitScale ?? observedScale)
+    : undefined;
+  const scale = impliedScale ?? unitScale;
   return scale ? { lastDate, scale, isUnitSwitch: scale === unitScale } : undefined;
 }
 
@@ -91,21 +98,49 @@ function listLevelShifts(
   return shifts;
 }
 
-/** Returns the scale for the latest closes, which is 1 unless they are pounds labelled as pence. */
-function getLatestScale(shifts: LevelShift[], { minorUnit }: RepairContext): number {
+function multiplyScalesFrom(date: IsoDate, shifts: LevelShift[]): number {
+  return shifts.reduce((scale, shift) => (date <= shift.lastDate ? scale * shift.scale : scale), 1);
+}
+
+/** Returns the scale for the latest closes, which is 1 unless they are the faulty ones. */
+function getLatestScale(
+  { points }: PriceSeries,
+  shifts: LevelShift[],
+  { instrument, minorUnit }: RepairContext,
+): number {
+  // A currency has no splits, so the level in the middle of its series is the right one.
+  if (instrument === 'currency')
+    return 1 / multiplyScalesFrom(points[Math.floor(points.length / 2)]!.date, shifts);
+  // After a last switch downwards, a series in pence ends in pounds.
   const lastUnitScale = shifts.filter((shift) => shift.isUnitSwitch).at(-1)?.scale ?? 1;
   return minorUnit?.isQuoteUnit && lastUnitScale < 1 ? minorUnit.countPerMajorUnit : 1;
+}
+
+/** False when the provider has restated the distributions, although not the closes. */
+function affectsDistributions(
+  { lastDate, scale }: LevelShift,
+  distributions: Distribution[],
+): boolean {
+  const index = countPointsUntil(distributions, lastDate);
+  const earlierAmount = distributions[index - 1]?.amountPerUnit;
+  const laterAmount = (distributions[index + 1] ?? distributions[index])?.amountPerUnit;
+  if (!earlierAmount || !laterAmount) return true;
+  return (
+    getMoveFactor(earlierAmount * scale, laterAmount) <= getMoveFactor(earlierAmount, laterAmount)
+  );
 }
 
 /** Rescales across each unapplied split, switch of units or change of currency. */
 export function rescaleLevelShifts(series: PriceSeries, context: RepairContext): PriceSeries {
   const shifts = listLevelShifts(series, context);
   if (shifts.length === 0) return series;
-  const latestScale = getLatestScale(shifts, context);
-  return scaleSeries(series, (date) =>
-    shifts.reduce(
-      (scale, shift) => (date <= shift.lastDate ? scale * shift.scale : scale),
-      latestScale,
-    ),
+  const latestScale = getLatestScale(series, shifts, context);
+  const distributionShifts = shifts.filter(
+    (shift) => shift.isUnitSwitch || affectsDistributions(shift, series.distributions),
+  );
+  return scaleSeries(
+    series,
+    (date) => latestScale * multiplyScalesFrom(date, shifts),
+    (date) => latestScale * multiplyScalesFrom(date, distributionShifts),
   );
 }

@@ -1,3 +1,4 @@
+import { mergeByDate } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type {
   CachedFxHistory,
@@ -9,12 +10,18 @@ import type {
 import { isStaleOn } from '@/domain/valuation/price-freshness';
 
 import { mergeSeries } from './merge-series';
-import type { PriceSeries } from './price-series';
+import { scaleSeries, type PriceSeries } from './price-series';
 import { getLatestNewCloseDate } from './repeated-closes';
 
 function findStaleDate(points: PricePoint[], responseDate: IsoDate): IsoDate | null {
   const date = getLatestNewCloseDate(points);
   return isStaleOn(date, responseDate) ? date : null;
+}
+
+/** Without a common date, a listing that changed its currency is joined at its adjacent closes. */
+function convertToResponseCurrency(cached: PriceHistory, response: PriceHistory): PriceSeries {
+  if (cached.security.currency === response.security.currency) return cached;
+  return scaleSeries(cached, () => response.points[0]!.close / cached.points.at(-1)!.close);
 }
 
 /** Returns what the cache holds after `response`, which arrived on `responseDate`. */
@@ -23,10 +30,18 @@ export function mergePriceHistory(
   response: PriceHistory,
   responseDate: IsoDate,
 ): CachedPriceHistory {
+  const splits = mergeByDate(cached?.splits ?? [], response.splits);
+  const { instrument } = response.security;
   const { points, distributions } = cached
-    ? mergeSeries(cached, response, { instrument: response.security.instrument })
+    ? mergeSeries(convertToResponseCurrency(cached, response), response, { instrument, splits })
     : response;
-  return { ...response, points, distributions, staleSince: findStaleDate(points, responseDate) };
+  return {
+    ...response,
+    points,
+    distributions,
+    splits,
+    staleSince: findStaleDate(points, responseDate),
+  };
 }
 
 function toPriceSeries(fxPoints: FxPoint[]): PriceSeries {
@@ -43,8 +58,8 @@ export function mergeFxHistory(
   response: FxPoint[],
   responseDate: IsoDate,
 ): CachedFxHistory {
-  const { points } = mergeSeries(toPriceSeries(cached?.points ?? []), toPriceSeries(response), {
-    instrument: 'currency',
-  });
+  const { points } = cached
+    ? mergeSeries(toPriceSeries(cached.points), toPriceSeries(response), { instrument: 'currency' })
+    : toPriceSeries(response);
   return { points: toFxPoints(points), staleSince: findStaleDate(points, responseDate) };
 }

@@ -1,13 +1,15 @@
 import { countPointsUntil, sortByDate } from '@/domain/util/dated-points';
-import { countDaysBetween, type IsoDate } from '@/domain/util/iso-date';
+import type { IsoDate } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import { isDuplicate } from './distributions';
 import { scaleSeries, type PriceSeries, type RepairContext } from './price-series';
 import { repairSeries } from './repair-series';
+import { getLatestNewCloseDate } from './repeated-closes';
 
 /** An equal distribution within this distance is the same one, with a corrected ex-date. */
 const MAX_EX_DATE_CORRECTION_DAYS = 14;
+const MEDIAN_DATE_COUNT = 5;
 
 /** On a date that both series have, the response's close divided by the cached one. */
 type Restatement = { date: IsoDate; scale: number };
@@ -30,17 +32,22 @@ function comparePoints(
   return { restatements, missingPoints };
 }
 
-function findNearestRestatement(
-  restatements: Restatement[],
-  date: IsoDate,
-): Restatement | undefined {
-  const index = countPointsUntil(restatements, date);
-  const earlier = restatements[index - 1];
-  const later = restatements[index];
-  if (!earlier || !later) return earlier ?? later;
-  return countDaysBetween(earlier.date, date) <= countDaysBetween(date, later.date)
-    ? earlier
-    : later;
+/** Takes the median of the common dates around `date`, so that one wrong close rescales nothing. */
+function getRestatementScale(restatements: Restatement[], date: IsoDate): number {
+  const centerIndex = countPointsUntil(restatements, date) - Math.floor(MEDIAN_DATE_COUNT / 2);
+  const firstIndex = Math.max(Math.min(centerIndex, restatements.length - MEDIAN_DATE_COUNT), 0);
+  const scales = restatements
+    .slice(firstIndex, firstIndex + MEDIAN_DATE_COUNT)
+    .map(({ scale }) => scale);
+  return scales.sort((left, right) => left - right)[Math.floor(scales.length / 2)] ?? 1;
+}
+
+/** Drops the repetitions at the end of `response` if the cache has real closes for them. */
+function removeSupersededCloses(response: PriceSeries, cached: PriceSeries): PriceSeries {
+  const latestDate = getLatestNewCloseDate(response.points);
+  const endsInRepetitions = latestDate < response.points.at(-1)!.date;
+  if (!endsInRepetitions || getLatestNewCloseDate(cached.points) <= latestDate) return response;
+  return { ...response, points: response.points.filter(({ date }) => date <= latestDate) };
 }
 
 function isListedOnAnotherDate(
@@ -53,22 +60,22 @@ function isListedOnAnotherDate(
 }
 
 /**
- * `response` wins on every date that it has. Cached entries that it lacks are kept, and rescaled
- * like the nearest close that both have, because the provider restates past closes after a split.
+ * The response wins on every date that it has. Cached entries that it lacks are kept, and rescaled
+ * like the nearest closes that both have, because the provider restates past closes after a split.
  */
 export function mergeSeries(
   cached: PriceSeries,
-  response: PriceSeries,
+  fullResponse: PriceSeries,
   context: RepairContext,
 ): PriceSeries {
+  const response = removeSupersededCloses(fullResponse, cached);
   const { restatements, missingPoints } = comparePoints(cached.points, response.points);
   const exDates = new Set(response.distributions.map(({ date }) => date));
   const missingDistributions = cached.distributions.filter(({ date }) => !exDates.has(date));
   if (missingPoints.length === 0 && missingDistributions.length === 0) return response;
 
-  const kept = scaleSeries(
-    { points: missingPoints, distributions: missingDistributions },
-    (date) => findNearestRestatement(restatements, date)?.scale ?? 1,
+  const kept = scaleSeries({ points: missingPoints, distributions: missingDistributions }, (date) =>
+    getRestatementScale(restatements, date),
   );
   const keptDistributions = kept.distributions.filter(
     (entry) => !isListedOnAnotherDate(entry, response),

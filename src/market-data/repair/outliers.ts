@@ -2,10 +2,10 @@ import { getMoveFactor } from '@/domain/security/split-ratios';
 import { isGap } from '@/domain/util/dated-points';
 import type { PricePoint } from '@/domain/valuation/market-data';
 
-import { MIN_GAP_SHIFT_FACTOR } from './level-shifts';
 import { keepEntries, type PriceSeries, type RepairContext } from './price-series';
 
-const OUTLIER_FACTORS = { fund: 1.25, share: 1.25, currency: 1.08 };
+const OUTLIER_FACTORS = { fund: 1.25, leveraged_fund: 1.8, share: 1.25, currency: 1.08 };
+const GAP_OUTLIER_FACTOR = 4;
 
 function isOutlier(
   previous: PricePoint,
@@ -38,7 +38,7 @@ export function withholdUnconfirmedClose(
 ): PriceSeries {
   const [previous, latest] = series.points.slice(-2);
   if (!previous || !latest) return series;
-  const maxFactor = isGap(previous, latest) ? MIN_GAP_SHIFT_FACTOR : OUTLIER_FACTORS[instrument];
+  const maxFactor = isGap(previous, latest) ? GAP_OUTLIER_FACTOR : OUTLIER_FACTORS[instrument];
   if (getMoveFactor(previous.close, latest.close) < maxFactor) return series;
   return { ...series, points: series.points.slice(0, -1) };
 }

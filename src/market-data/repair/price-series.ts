@@ -1,14 +1,11 @@
 import type { IsoDate } from '@/domain/util/iso-date';
-import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
+import type { Distribution, PricePoint, Security, Split } from '@/domain/valuation/market-data';
 
 /** Closes are 32-bit floats at the provider, so 171.9 arrives as 171.89999389648438. */
 const SIGNIFICANT_DIGITS = 7;
 
 /** What a repair rule works on. A rule that finds no fault returns its input, not a copy. */
 export type PriceSeries = { points: PricePoint[]; distributions: Distribution[] };
-
-/** `ratio` is the number of new units per old unit: 10 for a 10:1 split. */
-export type Split = { date: IsoDate; ratio: number };
 
 export type MinorUnit = {
   countPerMajorUnit: number;
@@ -17,7 +14,7 @@ export type MinorUnit = {
 };
 
 export type RepairContext = {
-  instrument: 'fund' | 'share' | 'currency';
+  instrument: Security['instrument'] | 'currency';
   splits?: Split[];
   /** Set for a currency that the provider also quotes in a minor unit, such as pence. */
   minorUnit?: MinorUnit;
@@ -27,7 +24,11 @@ export function roundPrice(price: number): number {
   return Number(price.toPrecision(SIGNIFICANT_DIGITS));
 }
 
-export function scaleSeries(series: PriceSeries, getScale: (date: IsoDate) => number): PriceSeries {
+export function scaleSeries(
+  series: PriceSeries,
+  getScale: (date: IsoDate) => number,
+  getDistributionScale = getScale,
+): PriceSeries {
   return {
     points: series.points.map(({ date, close }) => ({
       date,
@@ -35,7 +36,7 @@ export function scaleSeries(series: PriceSeries, getScale: (date: IsoDate) => nu
     })),
     distributions: series.distributions.map(({ date, amountPerUnit }) => ({
       date,
-      amountPerUnit: roundPrice(amountPerUnit * getScale(date)),
+      amountPerUnit: roundPrice(amountPerUnit * getDistributionScale(date)),
     })),
   };
 }

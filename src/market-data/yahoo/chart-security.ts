@@ -9,18 +9,28 @@ const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 const FUND_INSTRUMENT_TYPES = ['ETF', 'MUTUALFUND', 'MONEYMARKET'];
 /** Yahoo lists some European funds with the instrument type EQUITY. */
 const FUND_NAME_PATTERN = /\b(ETF|UCITS)\b/;
+const LEVERAGED_NAME_PATTERN = /\b([2-9]x|leveraged)\b/i;
+
+function getInstrument(
+  name: string,
+  { instrumentType = '' }: YahooChartMeta,
+): Security['instrument'] {
+  if (LEVERAGED_NAME_PATTERN.test(name)) return 'leveraged_fund';
+  return FUND_INSTRUMENT_TYPES.includes(instrumentType) || FUND_NAME_PATTERN.test(name)
+    ? 'fund'
+    : 'share';
+}
 
 /** `symbol` is the requested one, because `meta.symbol` can be an alias of it. */
 export function buildSecurity(symbol: string, currency: string, meta: YahooChartMeta): Security {
   const name = normalizeName(meta.longName) || normalizeName(meta.shortName) || symbol;
-  const isFund =
-    FUND_INSTRUMENT_TYPES.includes(meta.instrumentType ?? '') || FUND_NAME_PATTERN.test(name);
+
   return {
     symbol,
     name,
     currency,
     exchange: normalizeName(meta.fullExchangeName) || normalizeName(meta.exchangeName),
-    instrument: isFund ? 'fund' : 'share',
+    instrument: getInstrument(name, meta),
   };
 }
 

@@ -1,11 +1,11 @@
 import { sortByDate, type DatedPoint } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
-import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
+import type { Distribution, PricePoint, Split } from '@/domain/valuation/market-data';
 
 import type { YahooChart } from './chart-request';
 import { getExchangeDate, getOpenTradingDate } from './exchange-dates';
 import { parseQuoteUnit, type QuoteUnit } from './quote-units';
-import { roundPrice, type PriceSeries, type Split } from '../repair/price-series';
+import { roundPrice, type PriceSeries } from '../repair/price-series';
 
 /** A listing without history still returns its current quote as one row. */
 const MIN_POINT_COUNT = 2;
@@ -31,7 +31,7 @@ export function readSeries(
   const points = allPoints.filter(isIncluded);
   if (allPoints.length < MIN_POINT_COUNT || points.length === 0) return null;
   const distributions = readDistributions(chart, quoteUnit).filter(isIncluded);
-  return { series: { points, distributions }, splits: readSplits(chart), quoteUnit };
+  return { series: { points, distributions }, splits: sortByDate(readSplits(chart)), quoteUnit };
 }
 
 function readPoints(

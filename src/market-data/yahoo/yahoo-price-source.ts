@@ -42,7 +42,7 @@ export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
     const security = buildSecurity(symbol, quoteUnit.currency, meta);
     const { instrument } = security;
     const repaired = repairSeries(series, { instrument, splits, minorUnit: quoteUnit.minorUnit });
-    return { security, ...repaired, lastRepairDate: findLastRepairDate(series, repaired) };
+    return { security, ...repaired, splits, lastRepairDate: findLastRepairDate(series, repaired) };
   }
 
   async function fetchFxHistory(pair: string, from: IsoDate, to: IsoDate): Promise<FxPoint[]> {

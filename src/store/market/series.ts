@@ -1,6 +1,11 @@
 import * as z from 'zod';
 
-import type { CachedPriceHistory, FxPoint, MarketData } from '@/domain/valuation/market-data';
+import {
+  INSTRUMENTS,
+  type CachedPriceHistory,
+  type FxPoint,
+  type MarketData,
+} from '@/domain/valuation/market-data';
 import { PRICE_SOURCE_ERROR_CODES } from '@/market-data/price-source';
 
 import type { RecordFormat } from '../records';
@@ -23,13 +28,14 @@ const priceHistorySchema: z.ZodType<CachedPriceHistory> = z.object({
     name: z.string(),
     currency: z.string().length(3),
     exchange: z.string(),
-    instrument: z.enum(['fund', 'share']).default('fund'),
+    instrument: z.enum(INSTRUMENTS).default('fund'),
   }),
   points: createPointsSchema(z.object({ date, close: z.number().positive() })),
   distributions: z.union([
     z.tuple([]),
     createPointsSchema(z.object({ date, amountPerUnit: z.number() })),
   ]),
+  splits: z.array(z.object({ date, ratio: z.number().positive() })).default([]),
   lastRepairDate: optionalDate,
   staleSince: optionalDate,
 });

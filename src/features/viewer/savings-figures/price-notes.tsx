@@ -59,17 +59,19 @@ function OutdatedNote({ portfolio, valuation, priceStatus }: NoteProps): ReactNo
 function StaleNotes({ portfolio, valuation }: NoteProps): ReactNode {
   const { t, formatDate, formatShortMoney } = useI18n();
   return valuation.priceAges
-    .filter((age) => age.isStale)
-    .map(({ symbol, priceDate, overdueCents }) => {
+    .filter((age) => age.isStale || age.rateStaleSince)
+    .map(({ symbol, priceDate, isStale, rateStaleSince, overdueCents }) => {
       const isHeld = valuation.holdings.some((holding) => holding.symbol === symbol);
       const name = getShortSecurityName(portfolio, symbol);
       const amount = formatShortMoney(overdueCents, portfolio.currency);
       return (
         <PriceWarning
           key={symbol}
-          title={t('prices.noneSince', { date: formatDate(priceDate) })}
-          message={isHeld ? t('prices.lastValueKept', { name }) : name}
-          details={[overdueCents > 0 && t('prices.overdue', { amount })]}
+          title={t('prices.noneSince', { date: formatDate(rateStaleSince ?? priceDate) })}
+          message={
+            isHeld ? t(isStale ? 'prices.lastValueKept' : 'prices.lastRateKept', { name }) : name
+          }
+          details={[isStale && overdueCents > 0 && t('prices.overdue', { amount })]}
         />
       );
     });

@@ -78,7 +78,7 @@ export const viewerTexts = {
     leftOut: 'Left out of the totals for now:',
     amountIn: '%{amount} in %{name}',
     noneSince: 'No prices since %{date}',
-    lastValueKept: '%{name} counts at its last known value.',
+    lastValueKept: '%{name} counts at its last known price.',
     disclaimer:
       'An overview, not a bank statement. Prices carry no guarantee. Not investment advice.',
     outdated: 'Prices are out of date',
@@ -86,6 +86,7 @@ export const viewerTexts = {
     overdue: '%{amount} fell due after the last price and is not counted yet.',
     estimated: 'The value is partly estimated',
     estimatedMessage: 'Some past prices are missing. They are estimated for:',
+    lastRateKept: '%{name} is converted at the last known exchange rate.',
   },
   priceError: {
     offline: 'This device is not connected to the internet.',
