@@ -76,7 +76,7 @@ export const longNamesAndLargeAmounts = buildPortfolio({
   securityNames,
   grandchildren: [
     {
-      id: 'emma',
+      ...emma,
       name: 'Maximiliane-Friederike Theresa',
       plans: [
         buildPlan({
