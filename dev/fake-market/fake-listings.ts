@@ -3,7 +3,10 @@ import type { Security } from '@/domain/valuation/market-data';
 import type { FakeSymbol } from './fake-series';
 
 export type FakeListing = Omit<Security, 'instrument'> & {
-  symbol: FakeSymbol;
+  /** The generated series to use, if it is not that of `symbol`. */
+  seriesSymbol?: FakeSymbol;
+  /** The last close of a fund that was merged into another one. */
+  lastDate?: string;
   isin: string;
   /** The fraction of the close that is distributed per year; 0 for an accumulating fund. */
   annualYield: number;
@@ -59,7 +62,6 @@ export const FAKE_LISTINGS: FakeListing[] = [
     exchange: 'NYSEArca',
     annualYield: 0.013,
   },
-  // Quoted in pence; a PriceSource delivers pounds.
   {
     symbol: 'ISF.L',
     isin: 'IE0005042456',
@@ -83,6 +85,16 @@ export const FAKE_LISTINGS: FakeListing[] = [
     currency: 'EUR',
     exchange: 'Amsterdam',
     annualYield: 0.018,
+  },
+  {
+    symbol: 'LCUW.DE',
+    seriesSymbol: 'IWDA.AS',
+    lastDate: '2025-02-20',
+    isin: 'LU1781541179',
+    name: 'Amundi MSCI World V UCITS ETF Acc',
+    currency: 'EUR',
+    exchange: 'XETRA',
+    annualYield: 0,
   },
   // Falls over every span of three months or more. Without distributions, nothing offsets the loss.
   {

@@ -1,5 +1,5 @@
 import { normalizeSecurityQuery } from '@/domain/security/identifiers';
-import { toIsoDate, type IsoDate } from '@/domain/util/iso-date';
+import { getEarlierDate, toIsoDate, type IsoDate } from '@/domain/util/iso-date';
 import {
   getHistoryStartDate,
   type FxPoint,
@@ -12,7 +12,7 @@ import {
 } from '@/market-data/price-source';
 
 import { FAKE_LISTINGS, type FakeListing } from './fake-listings';
-import { listDistributions, listFxPoints, listPricePoints } from './fake-series';
+import { listDistributions, listFxPoints, listPricePoints, type FakeSymbol } from './fake-series';
 
 export const FAKE_PROVIDER_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
 
@@ -66,8 +66,20 @@ function matchesQuery({ symbol, isin }: FakeListing, query: string): boolean {
 }
 
 function buildPriceHistory(listing: FakeListing, from: IsoDate, to: IsoDate): PriceHistory {
-  const { symbol, name, currency, exchange, annualYield } = listing;
-  const points = selectPastPoints(listPricePoints(symbol), from, to);
+  const {
+    symbol,
+    name,
+    currency,
+    exchange,
+    annualYield,
+    seriesSymbol = symbol,
+    lastDate = to,
+  } = listing;
+  const points = selectPastPoints(
+    listPricePoints(seriesSymbol as FakeSymbol),
+    from,
+    getEarlierDate(to, lastDate),
+  );
   return {
     security: { symbol, name, currency, exchange, instrument: 'fund' },
     splits: [],

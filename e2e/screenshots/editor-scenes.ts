@@ -44,7 +44,6 @@ export const editorScenes = {
   'editor-read-only': (app) => app.open('/edit/family', { portfolios: [receivedFamily] }),
   'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
   'editor-currency': pressInEditor('editor.currency'),
-  'editor-change-grandchild': pressInEditor('editor.changeNamed', { name: 'Emma' }),
   'editor-currency-confirmation': async (app) => {
     await pressInEditor('editor.currency')(app);
     await app.choose('currency.GBP');

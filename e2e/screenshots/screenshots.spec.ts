@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { editorScenes } from './editor-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
+import { transactionScenes } from './transaction-scenes';
 import { viewerScenes } from './viewer-scenes';
 import { test } from '../support/fixtures';
 import { listOverflowingTexts } from '../support/screen-checks';
@@ -28,6 +29,7 @@ async function growViewportToContent(page) {
 for (const [name, showScene] of Object.entries({
   ...viewerScenes,
   ...editorScenes,
+  ...transactionScenes,
   ...sharingScenes,
   ...settingsScenes,
 })) {

@@ -3,6 +3,8 @@ import {
   buildOneOffPlan,
   buildPlan,
   buildPortfolio,
+  buildStatement,
+  buildWithdrawal,
 } from '../../test/support/builders';
 
 const securityNames = {
@@ -11,22 +13,30 @@ const securityNames = {
   'IQQH.DE': 'iShares Global Clean Energy Transition UCITS ETF',
 };
 
-const emma = buildGrandchild('Emma', [
-  buildPlan({
-    amountCents: 5000,
-    dayOfMonth: 1,
-    startDate: '2021-03-01',
-    changes: [{ effectiveMonth: '2025-03', amountCents: 7500 }],
-    pauses: [{ firstMonth: '2023-06', lastMonth: '2023-08' }],
-  }),
-  buildOneOffPlan({ amountCents: 67_500, startDate: '2024-09-09', note: 'First day of school' }),
-]);
-const noah = buildGrandchild('Noah', [
-  buildPlan({ id: 'noah-plan', symbol: 'SPY', amountCents: 5000, startDate: '2022-01-01' }),
-]);
-const lina = buildGrandchild('Lina', [
-  buildPlan({ id: 'lina-plan', symbol: 'IQQH.DE', amountCents: 5000, startDate: '2026-01-01' }),
-]);
+const emma = buildGrandchild(
+  'Emma',
+  [
+    buildPlan({
+      amountCents: 5000,
+      dayOfMonth: 1,
+      startDate: '2021-03-01',
+      changes: [{ effectiveMonth: '2025-03', amountCents: 7500 }],
+      pauses: [{ firstMonth: '2023-06', lastMonth: '2023-08' }],
+    }),
+    buildOneOffPlan({ amountCents: 67_500, startDate: '2024-09-09', note: 'First day of school' }),
+  ],
+  { birthDate: '2013-02-02' },
+);
+const noah = buildGrandchild(
+  'Noah',
+  [buildPlan({ id: 'noah-plan', symbol: 'SPY', amountCents: 5000, startDate: '2022-01-01' })],
+  { birthDate: '2017-10-20' },
+);
+const lina = buildGrandchild(
+  'Lina',
+  [buildPlan({ id: 'lina-plan', symbol: 'IQQH.DE', amountCents: 5000, startDate: '2026-01-01' })],
+  { birthDate: '2024-05-11' },
+);
 
 export const family = buildPortfolio({
   revision: 7,
@@ -90,3 +100,33 @@ export const longNamesAndLargeAmounts = buildPortfolio({
     lina,
   ],
 });
+
+/** Emma has each kind of transaction, Noah is paid out, and Lina holds a merged fund. */
+export const longHistory = {
+  ...family,
+  securityNames: { ...securityNames, 'LCUW.DE': 'Amundi MSCI World V UCITS ETF Acc' },
+  grandchildren: [
+    {
+      ...emma,
+      transactions: [
+        buildWithdrawal({ date: '2026-05-12', amountCents: 45_000, note: 'Bicycle' }),
+        buildStatement({ date: '2026-12-30', units: 35.5521, close: 166 }),
+      ],
+    },
+    {
+      ...noah,
+      birthDate: '2008-11-03',
+      plans: [{ ...noah.plans[0], endDate: '2026-11-03' }],
+      transactions: [
+        buildWithdrawal({
+          symbol: 'SPY',
+          date: '2026-11-03',
+          amountCents: 380_000,
+          closesPosition: true,
+          note: '18th birthday',
+        }),
+      ],
+    },
+    { ...lina, plans: [{ ...lina.plans[0], symbol: 'LCUW.DE', startDate: '2024-06-01' }] },
+  ],
+};

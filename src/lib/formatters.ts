@@ -26,6 +26,10 @@ export type Formatters = {
   formatSignedMoney: (cents: number, currency: string) => string;
   /** +26.9% */
   formatSignedPercent: (ratio: number) => string;
+  /** 26.9% */
+  formatPercent: (ratio: number) => string;
+  /** 10, or 0.25 */
+  formatDecimal: (value: number) => string;
   /** 76% */
   formatRatio: (ratio: number) => string;
   formatUnits: (units: number) => string;
@@ -69,6 +73,10 @@ export function createFormatters(locale: string): Formatters {
     }).format(value);
   }
 
+  function formatPercent(ratio: number): string {
+    return formatNumber(ratio, 1, { style: 'percent' });
+  }
+
   function formatCurrency(cents: number, currency: string, digitCount = 2): string {
     return formatNumber(cents / 100, digitCount, { style: 'currency', currency });
   }
@@ -88,8 +96,9 @@ export function createFormatters(locale: string): Formatters {
       formatCurrency(cents, currency, cents % 100 === 0 ? 0 : 2),
     formatSignedMoney: (cents, currency) =>
       getSign(cents) + formatCurrency(Math.abs(cents), currency),
-    formatSignedPercent: (ratio) =>
-      getSign(ratio) + formatNumber(Math.abs(ratio), 1, { style: 'percent' }),
+    formatSignedPercent: (ratio) => getSign(ratio) + formatPercent(Math.abs(ratio)),
+    formatPercent,
+    formatDecimal: (value) => getNumberFormat({ maximumFractionDigits: 4 }).format(value),
     formatRatio: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
     formatUnits: (units) => formatNumber(units, 4),
     formatDate,

@@ -9,6 +9,15 @@ export type PlanActionParams = {
   month?: string;
 };
 
+export type TransactionParams = {
+  grandchildId: string;
+  form: 'statement' | 'opening_balance' | 'withdrawal' | 'fund_switch';
+  /** The position of a new transaction. An opening balance needs none. */
+  symbol?: string;
+  /** The stored transaction to correct. */
+  transactionId?: string;
+};
+
 export const routes = {
   start: '/',
   portfolioList: '/portfolios',
@@ -40,6 +49,20 @@ export function getGrandchildRoute(portfolioId: string, grandchildId: string): H
 
 export function getPortfolioEditorRoute(portfolioId: string): Href {
   return { pathname: '/edit/[portfolioId]', params: { portfolioId } };
+}
+
+export function getGrandchildEditorRoute(portfolioId: string, grandchildId: string): Href {
+  return {
+    pathname: '/edit/[portfolioId]/grandchildren/[grandchildId]',
+    params: { portfolioId, grandchildId },
+  };
+}
+
+export function getTransactionRoute(portfolioId: string, params: TransactionParams): Href {
+  return {
+    pathname: '/edit/[portfolioId]/grandchildren/[grandchildId]/[form]',
+    params: { portfolioId, ...params },
+  };
 }
 
 export function getNewPlanRoute(portfolioId: string, params: NewPlanParams): Href {

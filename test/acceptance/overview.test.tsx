@@ -33,7 +33,7 @@ describe('the gain', () => {
   it('names a loss in a word, so that it stays readable in grayscale', async () => {
     await launchWithPlans([losingGift]);
 
-    expect(screen.getByText('Loss')).toBeOnTheScreen();
+    expect(screen.getByText('Loss −20.0%')).toBeOnTheScreen();
   });
 
   it('is a sentence for screen readers', async () => {
@@ -184,7 +184,7 @@ describe('several portfolios', () => {
 it('limits the text size to 200%', async () => {
   await launchApp(createDevice({ portfolios: [buildPortfolio()], fontScale: 3 }));
 
-  expect(screen.getByText('Current value')).toHaveStyle({ fontSize: 36 });
+  expect(screen.getByText('Holdings')).toHaveStyle({ fontSize: 40 });
 });
 
 it('follows a German device', async () => {

@@ -9,7 +9,7 @@ async function setUpMonthlyPlan() {
   await press('Add a grandchild');
   await typeText('First name', 'Emma');
   await press('Save');
-  await press('Add a plan for Emma');
+  await press('Add a plan or gift for Emma');
   await searchFund('VWCE.DE');
   await typeText('Amount', '100');
   await press('Day of month: 1');

@@ -1,6 +1,12 @@
 import { upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
-import { buildOneOffPlan, buildPlan, buildPortfolio, buildPriceHistory } from '../support/builders';
+import {
+  buildFundSwitch,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+  buildPriceHistory,
+} from '../support/builders';
 import { loadStores } from '../support/load-stores';
 import { createDevice, setToday } from '../support/test-device';
 import { rejectWithRateLimit } from '../support/test-market';
@@ -170,4 +176,17 @@ it('sends a request that the user starts although the device reports no connecti
   await refreshStore.getState().refreshPrices({ isUserInitiated: true });
 
   expect(device.priceSource.requests).toEqual(['VWCE.DE']);
+});
+
+it('requests the security of a closed position once, and its successor daily', async () => {
+  const plans = [buildPlan({ endDate: '2026-05-15' })];
+  const device = createDevice({
+    portfolios: [buildPortfolio({ plans, transactions: [buildFundSwitch()] })],
+  });
+  await loadStores(device);
+  setToday('2026-06-11');
+
+  await loadStores(device);
+
+  expect(device.priceSource.requests).toEqual(['VWCE.DE', 'IQQH.DE', 'IQQH.DE']);
 });

@@ -125,7 +125,7 @@ export async function enterPin(digits) {
 }
 
 export async function searchFund(query) {
-  await typeText('ISIN or ticker', query);
+  await typeText(/^(ISIN or ticker|New fund)$/, query);
   await press('Search');
 }
 

@@ -35,6 +35,11 @@ export function GroupedList({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** The buttons at the end of a GroupedList. */
+export function ListActions({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.actions}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   card: {
     borderRadius: radii.card,
@@ -43,5 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   list: { paddingHorizontal: spacing.lg, paddingVertical: 0 },
+  actions: { gap: spacing.md, paddingVertical: spacing.lg },
   divider: { height: 1 },
 });

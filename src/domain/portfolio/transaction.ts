@@ -62,3 +62,7 @@ export function isClosingTransaction(transaction: Transaction): boolean {
   if (transaction.kind === 'statement') return transaction.units === 0;
   return transaction.kind === 'fund_switch' || transaction.closesPosition;
 }
+
+export function isOpeningBalance(transaction: Transaction): boolean {
+  return transaction.kind === 'statement' && transaction.additionalPaidInCents > 0;
+}

@@ -11,3 +11,7 @@ export function getGainDirection(gainCents: number): GainDirection {
 export function getGainRatio({ gainCents, paidInCents }: Totals): number | null {
   return paidInCents === 0 ? null : gainCents / paidInCents;
 }
+
+export function isPaidOut({ valueCents, withdrawnCents }: Totals): boolean {
+  return valueCents === 0 && withdrawnCents > 0;
+}

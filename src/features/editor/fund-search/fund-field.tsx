@@ -26,13 +26,14 @@ function listKnownSecurities(portfolios: Portfolio[]): ChosenSecurity[] {
 }
 
 type FundFieldProps = {
+  label?: string;
   portfolio: Portfolio;
   value: ChosenSecurity | null;
   error: string | undefined;
   onChange: (security: ChosenSecurity | null) => void;
 };
 
-export function FundField({ portfolio, value, error, onChange }: FundFieldProps): ReactNode {
+export function FundField({ label, portfolio, value, error, onChange }: FundFieldProps): ReactNode {
   const { t } = useI18n();
   const { refreshStore } = useStores();
   const knownSecurities = listKnownSecurities([portfolio, ...usePortfolios()]);
@@ -50,7 +51,7 @@ export function FundField({ portfolio, value, error, onChange }: FundFieldProps)
   return (
     <>
       <TextField
-        label={t('lookup.label')}
+        label={label ?? t('lookup.label')}
         placeholder={t('lookup.placeholder')}
         value={lookup.text}
         error={error}

@@ -1,5 +1,5 @@
 import type { PortfolioCurrency } from '@/domain/portfolio/currency';
-import { MAX_AMOUNT_CENTS, MIN_AMOUNT_CENTS } from '@/domain/util/limits';
+import { MAX_AMOUNT_CENTS, MAX_TRANSACTION_CENTS, MIN_AMOUNT_CENTS } from '@/domain/util/limits';
 import type { Result } from '@/domain/util/result';
 import type { Localization } from '@/lib/i18n/localization';
 
@@ -8,6 +8,8 @@ import { cleanNumberText, parseNumberInput, type NumberError } from './number-in
 type AmountError = NumberError | 'other_currency';
 
 export type InputContext = { currency: PortfolioCurrency; i18n: Localization };
+
+export const TRANSACTION_RANGE = { min: 1, max: MAX_TRANSACTION_CENTS };
 
 /** What people type before or after an amount, in lower case and without a full stop. */
 const CURRENCY_MARKS: Record<PortfolioCurrency, string[]> = {

@@ -26,3 +26,10 @@ export function checkFirstClose(
     firstCloseDate: i18n.formatDate(firstCloseDate),
   });
 }
+
+export function checkNotInFuture(
+  date: IsoDate,
+  { today, i18n }: EditorContext,
+): string | undefined {
+  return date > today ? i18n.t('editor.futureDate') : undefined;
+}

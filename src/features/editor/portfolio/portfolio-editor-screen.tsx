@@ -18,8 +18,8 @@ import { useStores } from '@/store/hooks/store-hooks';
 import { DeleteButton } from '../components/delete-button';
 import { CurrencyField } from './components/currency-field';
 import { GrandchildCard } from './components/grandchild-card';
-import { GrandchildSheet } from './components/grandchild-sheet';
 import { PortfolioNameField } from './components/portfolio-name-field';
+import { GrandchildSheet } from '../grandchild/components/grandchild-sheet';
 
 /** Every change is stored at once, so the screen has no save button. */
 export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
@@ -65,13 +65,8 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       <UnsharedChangesNotice portfolio={portfolio} />
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
       {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
-      {renderedGrandchildren.map((grandchild, index) => (
-        <GrandchildCard
-          key={grandchild.id}
-          portfolio={portfolio}
-          grandchild={grandchild}
-          sortOrder={index}
-        />
+      {renderedGrandchildren.map((grandchild) => (
+        <GrandchildCard key={grandchild.id} portfolio={portfolio} grandchild={grandchild} />
       ))}
       <LimitedAddButton
         label={t('editor.addGrandchild')}

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { BackButton } from '@/components/navigation/header-buttons';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Avatar } from '@/components/portfolio/avatar';
-import { GroupedList } from '@/components/ui/card';
 import { Column, Row, Spacer } from '@/components/ui/flex';
-import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { PageTitle } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
 import type { Grandchild, Portfolio } from '@/domain/portfolio/portfolio';
@@ -14,7 +13,7 @@ import { useHasPainted } from '@/lib/use-has-painted';
 import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 
-import { ViewerPlanRow } from './components/viewer-plan-row';
+import { EntryList } from './components/entry-list';
 import { PriceFooter } from '../labels/price-footer';
 import { SavingsFigures } from '../savings-figures/savings-figures';
 
@@ -29,7 +28,7 @@ function GrandchildDetail({
   const priceStatus = usePriceStatus([portfolio]);
   const valuation = useValuation(portfolio, grandchild);
   const { firstDate } = valuation;
-  const showsPlans = useHasPainted() && grandchild.plans.length > 0;
+  const hasPainted = useHasPainted();
   return (
     <Page header={<BackButton />}>
       <Row gap="sm">
@@ -50,18 +49,9 @@ function GrandchildDetail({
         </Column>
       </Row>
       <SavingsFigures portfolio={portfolio} grandchild={grandchild} priceStatus={priceStatus} />
-      {showsPlans && (
-        <>
-          <SectionHeading>{t('grandchild.plans')}</SectionHeading>
-          <GroupedList>
-            {grandchild.plans.map((plan) => (
-              <ViewerPlanRow key={plan.id} portfolio={portfolio} plan={plan} />
-            ))}
-          </GroupedList>
-        </>
-      )}
+      {hasPainted && <EntryList portfolio={portfolio} grandchild={grandchild} />}
       <Spacer />
-      <PriceFooter valuation={valuation} priceStatus={priceStatus} />
+      <PriceFooter grandchildren={[grandchild]} valuation={valuation} priceStatus={priceStatus} />
     </Page>
   );
 }

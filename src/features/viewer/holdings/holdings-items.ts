@@ -1,3 +1,4 @@
+import { sumBy } from '@/domain/util/collections';
 import { listRecentPurchases, type Purchase } from '@/domain/valuation/recent-purchases';
 import type { Holding, SecurityAmount, Valuation } from '@/domain/valuation/valuation';
 
@@ -6,6 +7,7 @@ const RECENT_PURCHASE_COUNT = 20;
 type RowContent =
   | { type: 'holding'; holding: Holding }
   | { type: 'unpriced'; unpricedAmount: SecurityAmount }
+  | { type: 'closed'; gainCents: number }
   | { type: 'purchase'; purchase: Purchase };
 
 export type GroupPosition = { isFirst: boolean; isLast: boolean };
@@ -22,9 +24,12 @@ function buildGroup(rows: RowContent[]): HoldingsItem[] {
 
 export function listHoldingsItems(valuation: Valuation): HoldingsItem[] {
   const { holdings, unpricedAmounts } = valuation;
+  // The gain of the securities that are no longer held, so that the rows add up to the Overview.
+  const gainCents = valuation.gainCents - sumBy(holdings, (holding) => holding.gainCents);
   const securityItems = buildGroup([
     ...holdings.map((holding): RowContent => ({ type: 'holding', holding })),
     ...unpricedAmounts.map((unpricedAmount): RowContent => ({ type: 'unpriced', unpricedAmount })),
+    ...(gainCents === 0 ? [] : [{ type: 'closed', gainCents } as const]),
   ]);
   const recentPurchases = listRecentPurchases(valuation, RECENT_PURCHASE_COUNT).slice(
     0,

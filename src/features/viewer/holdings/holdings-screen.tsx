@@ -15,7 +15,7 @@ import { PriceFooter } from '../labels/price-footer';
 import { NoPurchasesCard } from '../savings-figures/no-purchases-card';
 import { GroupSegment } from './components/group-segment';
 import { PurchaseRow } from './components/purchase-row';
-import { HoldingRow, UnpricedRow } from './components/security-rows';
+import { ClosedRow, HoldingRow, UnpricedRow } from './components/security-rows';
 import { listHoldingsItems, type HoldingsItem } from './holdings-items';
 
 export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
@@ -49,6 +49,9 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
             isLoading={priceStatus.isRefreshing}
           />
         )}
+        {item.type === 'closed' && (
+          <ClosedRow gainCents={item.gainCents} currency={portfolio.currency} />
+        )}
         {item.type === 'purchase' && <PurchaseRow portfolio={portfolio} purchase={item.purchase} />}
       </GroupSegment>
     );
@@ -72,7 +75,13 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
             pendingCount={valuation.pendingCount}
           />
         }
-        ListFooterComponent={<PriceFooter valuation={valuation} priceStatus={priceStatus} />}
+        ListFooterComponent={
+          <PriceFooter
+            grandchildren={portfolio.grandchildren}
+            valuation={valuation}
+            priceStatus={priceStatus}
+          />
+        }
         ListFooterComponentStyle={styles.footer}
       />
     </PageFrame>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FittedText } from '@/components/ui/fitted-text';
 import { ThemedText } from '@/components/ui/themed-text';
+import { isPaidOut } from '@/domain/valuation/gain';
 import { hasFigures, hasUncountedAmounts, type Valuation } from '@/domain/valuation/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { TextVariant } from '@/theme/typography';
@@ -24,6 +25,9 @@ export function ValueWithGain({
   const { t, formatMoney } = useI18n();
   const isIncomplete = hasUncountedAmounts(valuation);
   const datedLabel = useDatedValueLabel(valuation);
+  const [label, cents] = isPaidOut(valuation)
+    ? [t('summary.paidOut'), valuation.withdrawnCents]
+    : [datedLabel, valuation.valueCents];
   if (!hasFigures(valuation)) {
     return (
       <ThemedText variant="label" color="onSurfaceVariant">
@@ -33,12 +37,12 @@ export function ValueWithGain({
   }
   return (
     <>
-      {datedLabel !== undefined && (
+      {label !== undefined && (
         <ThemedText variant="label" color="onSurfaceVariant">
-          {datedLabel}
+          {label}
         </ThemedText>
       )}
-      <FittedText variant={variant}>{formatMoney(valuation.valueCents, currency)}</FittedText>
+      <FittedText variant={variant}>{formatMoney(cents, currency)}</FittedText>
       <GainLabel totals={valuation} currency={currency} figure={figure} />
       {isIncomplete && datedLabel === undefined && (
         <ThemedText variant="label" color="warning">

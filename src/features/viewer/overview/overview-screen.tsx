@@ -60,7 +60,12 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
         </GroupedList>
       )}
       <Spacer />
-      <PriceFooter valuation={valuation} priceStatus={priceStatus} note={sentNote} />
+      <PriceFooter
+        grandchildren={portfolio.grandchildren}
+        valuation={valuation}
+        priceStatus={priceStatus}
+        note={sentNote}
+      />
       {access === 'needs_pin' && (
         <Button
           label={t('common.edit')}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { TransactionButton } from '@/components/portfolio/transaction-button';
 import { Button } from '@/components/ui/button';
 import { Notice, type NoticeProps } from '@/components/ui/notice';
+import { getEditAccess } from '@/domain/lock/edit-access';
 import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { sumBy } from '@/domain/util/collections';
 import { findValueDate } from '@/domain/valuation/price-freshness';
@@ -11,7 +13,7 @@ import {
   type Valuation,
 } from '@/domain/valuation/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { useToday } from '@/store/hooks/store-hooks';
+import { useLockState, useToday } from '@/store/hooks/store-hooks';
 import type { PriceStatus } from '@/store/hooks/use-price-status';
 
 type NoteProps = { portfolio: Portfolio; valuation: Valuation; priceStatus: PriceStatus };
@@ -58,10 +60,13 @@ function OutdatedNote({ portfolio, valuation, priceStatus }: NoteProps): ReactNo
 
 function StaleNotes({ portfolio, valuation }: NoteProps): ReactNode {
   const { t, formatDate, formatShortMoney } = useI18n();
+  const canEdit = getEditAccess(portfolio.origin, useLockState()) === 'granted';
   return valuation.priceAges
     .filter((age) => age.isStale || age.rateStaleSince)
     .map(({ symbol, priceDate, isStale, rateStaleSince, overdueCents }) => {
-      const isHeld = valuation.holdings.some((holding) => holding.symbol === symbol);
+      const position = valuation.positions.find(
+        (entry) => entry.symbol === symbol && entry.units > 0,
+      );
       const name = getShortSecurityName(portfolio, symbol);
       const amount = formatShortMoney(overdueCents, portfolio.currency);
       return (
@@ -69,10 +74,20 @@ function StaleNotes({ portfolio, valuation }: NoteProps): ReactNode {
           key={symbol}
           title={t('prices.noneSince', { date: formatDate(rateStaleSince ?? priceDate) })}
           message={
-            isHeld ? t(isStale ? 'prices.lastValueKept' : 'prices.lastRateKept', { name }) : name
+            position ? t(isStale ? 'prices.lastValueKept' : 'prices.lastRateKept', { name }) : name
           }
           details={[isStale && overdueCents > 0 && t('prices.overdue', { amount })]}
-        />
+        >
+          {canEdit && isStale && position && (
+            <TransactionButton
+              portfolioId={portfolio.id}
+              grandchildId={position.grandchildId}
+              symbol={symbol}
+              form="fund_switch"
+              variant="quiet"
+            />
+          )}
+        </PriceWarning>
       );
     });
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { FittedText } from '@/components/ui/fitted-text';
-import { Column, Row } from '@/components/ui/flex';
+import { Row, WrappingRow } from '@/components/ui/flex';
 import { ThemedText } from '@/components/ui/themed-text';
+import { isPaidOut } from '@/domain/valuation/gain';
 import type { Valuation } from '@/domain/valuation/valuation';
 import { describeGain } from '@/lib/gain-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -13,39 +13,51 @@ import { tones, type ColorName } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
-import { estimateTextWidth, type TextVariant } from '@/theme/typography';
+import { estimateTextWidth, typography } from '@/theme/typography';
 
 import { useDatedValueLabel } from '../labels/use-dated-value-label';
 
-type MetricProps = {
-  label: string;
-  figure: string;
-  variant?: TextVariant;
-  color?: ColorName;
-  spokenLabel?: string;
-};
+/** With these limits, all three figures fit on a small phone at 200% font size. */
+const MAX_LABEL_SCALE = 1.5;
+const MAX_METRIC_SCALE = 1.7;
+/** The main figure stays this much larger than the others, however far it has to shrink. */
+const MIN_MAIN_FIGURE_LEAD = 1.2;
 
-function Metric({
-  label,
-  figure,
-  variant = 'heading',
-  color,
-  spokenLabel,
-}: MetricProps): ReactNode {
+type Figure = { label: string; amount: string; color?: ColorName; spokenLabel?: string };
+
+function Label({ children }: { children: string }): ReactNode {
+  return (
+    <ThemedText variant="label" color="onSurfaceVariant" maxScale={MAX_LABEL_SCALE}>
+      {children}
+    </ThemedText>
+  );
+}
+
+function FigureGroup({ figure, children }: { figure: Figure; children: ReactNode }): ReactNode {
   return (
     <View
       accessible
       role="group"
-      aria-label={spokenLabel ?? `${label}: ${figure}`}
-      style={styles.metric}
+      aria-label={figure.spokenLabel ?? `${figure.label}: ${figure.amount}`}
+      style={styles.figure}
     >
-      <ThemedText variant="label" color="onSurfaceVariant">
-        {label}
-      </ThemedText>
-      <FittedText variant={variant} color={color}>
-        {figure}
-      </FittedText>
+      {children}
     </View>
+  );
+}
+
+function Metrics({ figures, maxScale }: { figures: Figure[]; maxScale: number }): ReactNode {
+  return (
+    <WrappingRow gap="lg" align="flex-start" style={styles.metrics}>
+      {figures.map((figure) => (
+        <FigureGroup key={figure.label} figure={figure}>
+          <Label>{figure.label}</Label>
+          <FittedText variant="heading" color={figure.color} maxScale={maxScale}>
+            {figure.amount}
+          </FittedText>
+        </FigureGroup>
+      ))}
+    </WrappingRow>
   );
 }
 
@@ -54,50 +66,68 @@ type SummaryCardProps = { valuation: Valuation; currency: string; isRefreshing: 
 export function SummaryCard({ valuation, currency, isRefreshing }: SummaryCardProps): ReactNode {
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
-  const { colors, fontScale } = useTheme();
-  const { cardContentWidth, isNarrow } = useLayout();
-  const valueLabel = useDatedValueLabel(valuation) ?? t('summary.currentValue');
+  const { colors } = useTheme();
   const gain = describeGain(valuation, currency, i18n);
-  const paidInFigure = formatMoney(valuation.paidInCents, currency);
-  const gainFigure = `${gain.arrow} ${gain.amount}`;
+  const isLoss = gain.direction === 'loss';
 
-  const paidInWidth = Math.max(
-    estimateTextWidth(paidInFigure, 'heading'),
-    estimateTextWidth(t('summary.paidIn'), 'label'),
+  const value = {
+    label: useDatedValueLabel(valuation) ?? t('summary.currentValue'),
+    amount: formatMoney(valuation.valueCents, currency),
+  };
+  const withdrawn = {
+    label: t('summary.withdrawn'),
+    amount: formatMoney(valuation.withdrawnCents, currency),
+  };
+  const [mainFigure, lastFigure] = isPaidOut(valuation)
+    ? [{ ...withdrawn, label: t('summary.paidOut') }, value]
+    : [value, withdrawn];
+  const metrics = [
+    { label: t('summary.paidIn'), amount: formatMoney(valuation.paidInCents, currency) },
+    {
+      label: `${t(isLoss ? 'summary.loss' : 'summary.gain')} ${gain.percentage}`,
+      amount: `${gain.arrow} ${gain.amount}`,
+      color: tones[gain.direction].content,
+      spokenLabel: gain.sentence,
+    },
+  ];
+  const maxMainSize =
+    (typography.display.fontSize * useLayout().cardContentWidth) /
+    estimateTextWidth(mainFigure.amount, 'display');
+  const maxScale = Math.min(
+    MAX_METRIC_SCALE,
+    maxMainSize / MIN_MAIN_FIGURE_LEAD / typography.heading.fontSize,
   );
-  const metricsWidth = (paidInWidth + estimateTextWidth(gainFigure, 'heading')) * fontScale;
-  const isSideBySide = metricsWidth + spacing.md <= cardContentWidth;
-  const Metrics = isSideBySide ? Row : Column;
 
+  function getSentence(): string | undefined {
+    if (isPaidOut(valuation)) return t('summary.paidOutSentence');
+    if (!isLoss) return undefined;
+    return t(
+      valuation.withdrawnCents > 0 ? 'summary.lossAfterWithdrawalSentence' : 'summary.lossSentence',
+    );
+  }
+
+  const sentence = getSentence();
   return (
     <Card style={styles.card}>
-      <Column gap="sm">
-        <Metric
-          label={valueLabel}
-          figure={formatMoney(valuation.valueCents, currency)}
-          variant="display"
-        />
-        <View aria-hidden>
-          <Badge
-            label={`${gain.arrow} ${t('summary.sinceStart', { percentage: gain.percentage })}`}
-            tone={gain.direction}
-            variant={isNarrow ? 'labelStrong' : 'bodyStrong'}
-          />
-        </View>
-      </Column>
+      <FigureGroup figure={mainFigure}>
+        <Row style={isRefreshing && styles.besideSpinner}>
+          <Label>{mainFigure.label}</Label>
+        </Row>
+        <FittedText variant="display">{mainFigure.amount}</FittedText>
+      </FigureGroup>
       <Divider />
-      <Metrics gap="md" align="stretch">
-        <Metric label={t('summary.paidIn')} figure={paidInFigure} />
-        {isSideBySide && (
-          <View style={[styles.separator, { backgroundColor: colors.outlineVariant }]} />
-        )}
-        <Metric
-          label={t(gain.direction === 'loss' ? 'summary.loss' : 'summary.gain')}
-          figure={gainFigure}
-          color={tones[gain.direction].content}
-          spokenLabel={gain.sentence}
-        />
-      </Metrics>
+      <Metrics figures={metrics} maxScale={maxScale} />
+      {valuation.withdrawnCents > 0 && (
+        <FigureGroup figure={lastFigure}>
+          <WrappingRow gap="md" justify="space-between">
+            <Label>{lastFigure.label}</Label>
+            <FittedText variant="labelStrong" maxScale={maxScale}>
+              {lastFigure.amount}
+            </FittedText>
+          </WrappingRow>
+        </FigureGroup>
+      )}
+      {sentence !== undefined && <Label>{sentence}</Label>}
       {isRefreshing && (
         <ActivityIndicator
           accessible
@@ -111,8 +141,9 @@ export function SummaryCard({ valuation, currency, isRefreshing }: SummaryCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  metric: { flexGrow: 1 },
-  spinner: { position: 'absolute', top: spacing.md, right: spacing.md },
-  separator: { width: 1 },
+  card: { gap: spacing.md },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+  metrics: { rowGap: spacing.sm },
+  besideSpinner: { paddingRight: spacing.xxl },
+  spinner: { position: 'absolute', top: spacing.xl, right: spacing.xl },
 });

@@ -91,6 +91,7 @@ describe('a grandchild', () => {
 
   it('keeps their plans when renamed', async () => {
     const device = await openEditor();
+    await press('Emma');
     await press('Change Emma');
     await typeText('First name', 'Emmy');
 
@@ -103,6 +104,7 @@ describe('a grandchild', () => {
 
   it('is deleted after a confirmation', async () => {
     const device = await openEditor();
+    await press('Emma');
     await press('Change Emma');
     await press('Remove from the list');
 

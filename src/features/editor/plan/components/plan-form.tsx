@@ -13,6 +13,7 @@ import { useServices } from '@/services/services-context';
 
 import { MoreOptions } from './more-options';
 import { PlanPreview } from './plan-preview';
+import { StartDateRemedy } from './start-date-remedy';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
 import { EditorForm } from '../../components/editor-form';
 import { FundField } from '../../fund-search/fund-field';
@@ -85,6 +86,11 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
         value={draft.startDate}
         error={errors.startDate?.message}
         onChange={(startDate) => updateDraft({ startDate })}
+      />
+      <StartDateRemedy
+        portfolio={portfolio}
+        grandchild={grandchild}
+        remedy={errors.startDate?.remedy}
       />
       {isRecurring && (
         <OptionalDateField

@@ -85,6 +85,25 @@ export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowPr
   );
 }
 
+export function ClosedRow({
+  gainCents,
+  currency,
+}: {
+  gainCents: number;
+  currency: string;
+}): ReactNode {
+  const { t } = useI18n();
+  return (
+    <ListRow title={t('holdings.closed')}>
+      <GainLabel
+        totals={{ gainCents, paidInCents: 0, valueCents: 0, withdrawnCents: 0 }}
+        currency={currency}
+        figure="amount"
+      />
+    </ListRow>
+  );
+}
+
 type UnpricedRowProps = {
   portfolio: Portfolio;
   unpricedAmount: SecurityAmount;

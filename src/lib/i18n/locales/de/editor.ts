@@ -17,17 +17,12 @@ export const editorTexts: typeof englishTexts = {
     noGrandchildren:
       'Beginnen Sie mit einem Enkelkind. Danach legen Sie den Sparplan an, in den die Großeltern einzahlen.',
     addGrandchild: 'Enkelkind hinzufügen',
-    changeGrandchild: 'Namen ändern',
+    changeGrandchild: 'Name und Geburtsdatum',
     firstName: 'Vorname',
     change: 'Ändern',
     changeNamed: '%{name} ändern',
-    planCount: {
-      zero: 'Noch kein Sparplan',
-      one: '1 Sparplan',
-      other: '%{count} Sparpläne',
-    },
-    addPlan: 'Sparplan anlegen',
-    addPlanFor: 'Sparplan anlegen für %{name}',
+    addPlan: 'Sparplan oder Geschenk',
+    addPlanFor: 'Sparplan oder Geschenk für %{name} anlegen',
     deleteNamed: '„%{name}“ löschen?',
     deleteGrandchild: 'Aus der Liste löschen',
     deleteGrandchildMessage: {
@@ -44,6 +39,11 @@ export const editorTexts: typeof englishTexts = {
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',
     born: 'Geboren am %{date}',
+    birthDate: 'Geburtsdatum (optional)',
+    noBirthDate: 'Kein Geburtsdatum',
+    removeBirthDate: 'Geburtsdatum entfernen',
+    enterBirthDate: 'Geburtsdatum eintragen',
+    futureDate: 'Wählen Sie heute oder einen früheren Tag.',
   },
   currency: {
     EUR: 'Euro (€)',
@@ -216,8 +216,5 @@ export const editorTexts: typeof englishTexts = {
     3: 'Jetzt vierteljährlich',
     6: 'Jetzt halbjährlich',
     12: 'Jetzt jährlich',
-  },
-  withdrawal: {
-    everything: 'Alles',
   },
 };

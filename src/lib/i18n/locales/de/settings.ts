@@ -70,24 +70,25 @@ export const settingsTexts: typeof englishTexts = {
     calculation: 'So entstehen die Zahlen',
     purchases: 'Käufe',
     purchasesDetail:
-      'Mit jeder Einzahlung werden Fondsanteile zum Schlusskurs des Tages gekauft. An Wochenenden und Feiertagen zählt der nächste Börsentag.',
+      'Mit jeder Einzahlung werden nach Abzug der Gebühr Fondsanteile zum Schlusskurs des Tages gekauft. An Wochenenden und Feiertagen zählt der nächste Börsentag. Nach einem Abgleich zählen die Anteile aus dem Depotauszug.',
     value: 'Aktueller Wert',
     valueDetail:
       'Alle Anteile zum letzten Schlusskurs. Fonds in anderer Währung werden zum Tageskurs umgerechnet.',
     gain: 'Gewinn oder Verlust',
-    gainDetail: 'Der aktuelle Wert abzüglich aller Einzahlungen.',
+    gainDetail: 'Der aktuelle Wert plus alle Entnahmen, abzüglich aller Einzahlungen.',
     distributions: 'Ausschüttungen',
     distributionsDetail:
       'Manche Fonds schütten Geld aus. Es wird getrennt gezeigt oder wieder angelegt, wenn der Sparplan das vorsieht. Beides vor Steuern.',
     notIncluded: 'Nicht enthalten',
-    notIncludedDetail: 'Gebühren, Steuern und Verkäufe.',
+    notIncludedDetail:
+      'Steuern sowie Gebühren und Verkäufe, die Ihre Familie nicht eingetragen hat.',
     privacy: 'Was dieses Gerät verlässt',
     priceRequests: 'Kursabfragen',
     priceRequestsDetail:
       'Yahoo Finance erhält die gesuchte ISIN oder das Kürzel, die Kürzel Ihrer Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge Ihrer Familie erhält es nie.',
     sharing: 'Was Sie selbst senden',
     sharingDetail:
-      'Code, Link und Sicherung enthalten Namen, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
+      'Code, Link und Sicherung enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
     nothingElse: 'Sonst nichts',
     nothingElseDetail:
       'Lindling hat kein Konto, keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',

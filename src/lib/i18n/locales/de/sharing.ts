@@ -9,7 +9,7 @@ export const sharingTexts: typeof englishTexts = {
     revision: 'Version %{revision} · %{date}',
     link: 'Link teilen',
     image: 'Code als Bild senden',
-    privacy: 'Wer den Code oder den Link hat, kann Namen und Beträge sehen.',
+    privacy: 'Wer den Code oder den Link hat, kann Namen, Geburtsdaten und Beträge sehen.',
     message:
       'Hier ist das Depot „%{name}“ für die App Lindling. Tipp einfach auf den Link.\nWenn er sich nicht öffnet: Kopiere die ganze Nachricht, öffne Lindling, tipp auf „Code scannen“ und dann auf „Einfügen“.\n\n%{link}',
     linkOnlyTitle: 'Bitte als Link teilen',

@@ -12,11 +12,16 @@ export const viewerTexts: typeof englishTexts = {
   },
   summary: {
     currentValue: 'Aktueller Wert',
-    sinceStart: '%{percentage} seit Beginn',
     paidIn: 'Eingezahlt',
     gain: 'Gewinn',
     loss: 'Verlust',
     valueOn: 'Wert am %{date}',
+    withdrawn: 'Schon entnommen',
+    paidOut: 'Ausgezahlt',
+    paidOutSentence: 'Das ganze Ersparte wurde ausgezahlt.',
+    lossSentence: 'Der Wert schwankt mit den Kursen und liegt zurzeit unter den Einzahlungen.',
+    lossAfterWithdrawalSentence:
+      'Der Wert schwankt mit den Kursen; Entnahmen zählen nie als Verlust.',
   },
   gainWord: {
     gain: 'Gewinn',
@@ -89,6 +94,7 @@ export const viewerTexts: typeof englishTexts = {
     estimated: 'Der Wert ist teilweise geschätzt',
     estimatedMessage: 'Einige frühere Kurse fehlen. Sie sind geschätzt für:',
     lastRateKept: '%{name} wird zum letzten bekannten Wechselkurs umgerechnet.',
+    comparedOn: 'Zuletzt abgeglichen mit dem Depotauszug vom %{date}',
   },
   priceError: {
     offline: 'Dieses Gerät hat keine Internetverbindung.',
@@ -128,6 +134,7 @@ export const viewerTexts: typeof englishTexts = {
     recentPurchases: 'Letzte Käufe',
     estimated: 'Für %{amount} fehlen frühere Kurse. Sie sind geschätzt.',
     repaired: 'Lindling hat einen Fehler in den Kursdaten dieses Fonds korrigiert.',
+    closed: 'Frühere Fonds',
   },
   transaction: {
     withdrawal: '%{amount} entnommen',

@@ -15,17 +15,12 @@ export const editorTexts = {
     noGrandchildren:
       'Start with a grandchild. Then add the savings plan that the grandparents pay into.',
     addGrandchild: 'Add a grandchild',
-    changeGrandchild: 'Change name',
+    changeGrandchild: 'Name and birth date',
     firstName: 'First name',
     change: 'Change',
     changeNamed: 'Change %{name}',
-    planCount: {
-      zero: 'No plans yet',
-      one: '1 plan',
-      other: '%{count} plans',
-    },
-    addPlan: 'Add a plan',
-    addPlanFor: 'Add a plan for %{name}',
+    addPlan: 'Add a plan or gift',
+    addPlanFor: 'Add a plan or gift for %{name}',
     deleteNamed: 'Delete “%{name}”?',
     deleteGrandchild: 'Remove from the list',
     deleteGrandchildMessage: {
@@ -41,6 +36,11 @@ export const editorTexts = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     born: 'Born %{date}',
+    birthDate: 'Birth date (optional)',
+    noBirthDate: 'No birth date',
+    removeBirthDate: 'Remove birth date',
+    enterBirthDate: 'Enter the birth date',
+    futureDate: 'Choose today or an earlier day.',
   },
   currency: {
     EUR: 'Euro (€)',
@@ -209,8 +209,5 @@ export const editorTexts = {
     3: 'Now every 3 months',
     6: 'Now every 6 months',
     12: 'Now once a year',
-  },
-  withdrawal: {
-    everything: 'Everything',
   },
 };

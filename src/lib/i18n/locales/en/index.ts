@@ -3,6 +3,7 @@ import { editorTexts } from './editor';
 import { fundSearchTexts } from './fund-search';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
+import { transactionTexts } from './transactions';
 import { viewerTexts } from './viewer';
 
 export const en = {
@@ -11,5 +12,6 @@ export const en = {
   ...fundSearchTexts,
   ...settingsTexts,
   ...sharingTexts,
+  ...transactionTexts,
   ...viewerTexts,
 };

@@ -66,24 +66,24 @@ export const settingsTexts = {
     calculation: 'How the figures are worked out',
     purchases: 'Purchases',
     purchasesDetail:
-      'Each payment buys units of the fund at that day’s closing price. On weekends and holidays, the next trading day counts.',
+      'Each payment, less any fee, buys units of the fund at that day’s closing price. On weekends and holidays, the next trading day counts. After a comparison with a statement, its units count.',
     value: 'Current value',
     valueDetail:
       'All units at the latest closing price. A fund in another currency is converted at the day’s exchange rate.',
     gain: 'Gain or loss',
-    gainDetail: 'The current value minus everything that was paid in.',
+    gainDetail: 'The current value, plus what was taken out, minus everything that was paid in.',
     distributions: 'Payouts',
     distributionsDetail:
       'Some funds pay money out. It is shown separately, or buys more units if the plan says so. Both are before tax.',
     notIncluded: 'Not included',
-    notIncludedDetail: 'Fees, taxes and sales.',
+    notIncludedDetail: 'Taxes, and any fee or sale that your family has not entered.',
     privacy: 'What leaves this device',
     priceRequests: 'Price requests',
     priceRequestsDetail:
       'Yahoo Finance receives the ISIN or ticker that you search for, the tickers of your funds, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives your family’s names or amounts.',
     sharing: 'What you send yourself',
     sharingDetail:
-      'A code, a link or a backup holds names, funds, amounts and dates, and is not encrypted. It goes only where you send it.',
+      'A code, a link or a backup holds names, birth dates, funds, amounts and dates, and is not encrypted. It goes only where you send it.',
     nothingElse: 'Nothing else',
     nothingElseDetail:
       'Lindling has no account, server, advertising or tracking. A backup or transfer of the whole device, if you make one, can include its data.',

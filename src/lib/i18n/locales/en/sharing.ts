@@ -6,7 +6,7 @@ export const sharingTexts = {
     revision: 'Version %{revision} · %{date}',
     link: 'Share link',
     image: 'Send code as a picture',
-    privacy: 'Anyone with the code or link can see the names and amounts.',
+    privacy: 'Anyone with the code or link can see the names, birth dates and amounts.',
     message:
       'Here are the savings in “%{name}” for the Lindling app. Tap the link.\nIf it does not open, copy this whole message, open Lindling, tap “Scan a code” and then “Paste”.\n\n%{link}',
     linkOnlyTitle: 'Share it as a link',

@@ -10,11 +10,16 @@ export const viewerTexts = {
   },
   summary: {
     currentValue: 'Current value',
-    sinceStart: '%{percentage} since the start',
     paidIn: 'Paid in',
     gain: 'Gain',
     loss: 'Loss',
     valueOn: 'Value on %{date}',
+    withdrawn: 'Already taken out',
+    paidOut: 'Paid out',
+    paidOutSentence: 'Everything that was saved has been paid out.',
+    lossSentence: 'The value moves with the prices, and is now below what was paid in.',
+    lossAfterWithdrawalSentence:
+      'The value moves with the prices; money taken out never counts as a loss.',
   },
   gainWord: {
     gain: 'gain',
@@ -87,6 +92,7 @@ export const viewerTexts = {
     estimated: 'The value is partly estimated',
     estimatedMessage: 'Some past prices are missing. They are estimated for:',
     lastRateKept: '%{name} is converted at the last known exchange rate.',
+    comparedOn: 'Last compared with a statement of %{date}',
   },
   priceError: {
     offline: 'This device is not connected to the internet.',
@@ -126,6 +132,7 @@ export const viewerTexts = {
     recentPurchases: 'Recent purchases',
     estimated: 'Past prices are missing for %{amount}, so they are estimated.',
     repaired: 'Lindling corrected an error in this fund’s price data.',
+    closed: 'Funds no longer held',
   },
   transaction: {
     withdrawal: '%{amount} taken out',

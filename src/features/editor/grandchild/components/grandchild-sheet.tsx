@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { OptionalDateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetModal } from '@/components/ui/sheet-modal';
 import { TextField } from '@/components/ui/text-field';
@@ -12,10 +13,11 @@ import {
 } from '@/domain/portfolio/portfolio';
 import { removeGrandchild, upsertGrandchild } from '@/domain/portfolio/portfolio-edits';
 import { MAX_GRANDCHILD_NAME_LENGTH } from '@/domain/util/limits';
-import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 
+import { useEditorContext } from '../../hooks/use-editor-context';
 import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
+import { checkNotInFuture } from '../../input/date-validation';
 import { validateName } from '../../input/name-validation';
 
 type GrandchildSheetProps = {
@@ -23,21 +25,27 @@ type GrandchildSheetProps = {
   /** Without one, the sheet adds a grandchild. */
   grandchild?: Grandchild;
   onClose: () => void;
+  /** Without it, the sheet offers no deletion. */
+  onDeleted?: () => void;
 };
 
 export function GrandchildSheet({
   portfolio,
   grandchild,
   onClose,
+  onDeleted,
 }: GrandchildSheetProps): ReactNode {
-  const { t } = useI18n();
+  const context = useEditorContext(portfolio);
+  const { t } = context.i18n;
   const { crypto } = useServices();
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
   const [grandchildId] = useState(() => grandchild?.id ?? crypto.createUuid());
   const [text, setText] = useState(grandchild?.name ?? '');
+  const [birthDate, setBirthDate] = useState(grandchild?.birthDate ?? null);
   const [nameError, setNameError] = useState<string>();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
+  const birthDateError = birthDate ? checkNotInFuture(birthDate, context) : undefined;
   const title = t(grandchild ? 'editor.changeGrandchild' : 'editor.addGrandchild');
 
   function changeText(newText: string): void {
@@ -45,20 +53,21 @@ export function GrandchildSheet({
     setNameError(undefined);
   }
 
-  async function saveName(): Promise<void> {
+  async function saveGrandchild(): Promise<void> {
     const name = validateName(text, MAX_GRANDCHILD_NAME_LENGTH, t);
     if (!name.ok) return setNameError(name.error);
     const duplicate = findGrandchildByName(portfolio.grandchildren, name.value);
     if (duplicate && duplicate.id !== grandchildId)
       return setNameError(t('editor.nameTaken', { name: duplicate.name }));
-    if (
-      await saveEdit((current) => upsertGrandchild(current, { id: grandchildId, name: name.value }))
-    )
-      onClose();
+    if (birthDateError) return;
+    const fields = { id: grandchildId, name: name.value, birthDate };
+    if (await saveEdit((current) => upsertGrandchild(current, fields))) onClose();
   }
 
   async function deleteGrandchild(): Promise<void> {
-    if (await saveEdit((current) => removeGrandchild(current, grandchildId))) onClose();
+    if (!(await saveEdit((current) => removeGrandchild(current, grandchildId)))) return;
+    onClose();
+    onDeleted?.();
   }
 
   if (grandchild && isConfirmingDeletion) {
@@ -82,7 +91,12 @@ export function GrandchildSheet({
         title={title}
         onClose={onClose}
         actions={
-          <Button label={t('common.save')} icon="check" variant="primary" onPress={saveName} />
+          <Button
+            label={t('common.save')}
+            icon="check"
+            variant="primary"
+            onPress={saveGrandchild}
+          />
         }
       >
         <TextField
@@ -90,12 +104,21 @@ export function GrandchildSheet({
           value={text}
           error={nameError ?? errorMessage}
           onChangeText={changeText}
-          onSubmitEditing={saveName}
+          onSubmitEditing={saveGrandchild}
           autoCapitalize="words"
           autoCorrect={false}
           autoFocus={!grandchild}
         />
-        {grandchild && (
+        <OptionalDateField
+          label={t('editor.birthDate')}
+          placeholder={t('editor.noBirthDate')}
+          clearLabel={t('editor.removeBirthDate')}
+          value={birthDate}
+          initialDate={context.today}
+          error={birthDateError}
+          onChange={setBirthDate}
+        />
+        {onDeleted && (
           <Button
             label={t('editor.deleteGrandchild')}
             icon="trash-can-outline"

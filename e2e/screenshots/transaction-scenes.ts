@@ -1,0 +1,41 @@
+import { longHistory } from '../support/portfolios';
+
+function openPage(path, query?) {
+  return (app) =>
+    app.open(`/edit/family/grandchildren/${path}`, { portfolios: [longHistory], query });
+}
+
+function fillStatement(unitsText) {
+  return async (app) => {
+    await openPage('emma/statement', { symbol: 'VWCE.DE' })(app);
+    await app.fill('statement.units', unitsText);
+  };
+}
+
+export const transactionScenes = {
+  'grandchild-editor': openPage('emma'),
+  'grandchild-editor-contradiction': openPage('noah'),
+  'grandchild-editor-merged-fund': openPage('lina'),
+  'grandchild-editor-sheet': async (app) => {
+    await openPage('emma')(app);
+    await app.press('editor.changeNamed', { name: 'Emma' });
+  },
+  statement: fillStatement('35.4521'),
+  'statement-large-difference': fillStatement('3.5521'),
+  'opening-balance': async (app) => {
+    await openPage('emma/opening_balance')(app);
+    await app.searchFund('VTI');
+    await app.fill('statement.units', '21.4');
+    await app.fill('openingBalance.paidIn', '4000');
+  },
+  'withdrawal-too-large': async (app) => {
+    await openPage('emma/withdrawal', { transactionId: 'withdrawal' })(app);
+    await app.fill('withdrawal.amount', '45000');
+    await app.press('withdrawal.save');
+  },
+  'withdrawal-everything': async (app) => {
+    await openPage('emma/withdrawal', { symbol: 'VWCE.DE' })(app);
+    await app.choose('withdrawal.everything');
+  },
+  'fund-switch': openPage('lina/fund_switch', { symbol: 'LCUW.DE' }),
+};

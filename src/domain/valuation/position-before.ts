@@ -1,0 +1,64 @@
+import { getUnitValueCents, selectQuotes } from './quotes';
+import { computeValuation, type Valuation, type ValuationInput } from './valuation';
+import type { Grandchild } from '../portfolio/portfolio';
+import type { Transaction } from '../portfolio/transaction';
+import { upsertById } from '../util/collections';
+
+/** A stated amount within this fraction of the computed value needs no note. */
+const AMOUNT_TOLERANCE = 0.05;
+
+/** `valueCents` is undefined when some of the position's money has no price. */
+export type PositionState = { units: number; valueCents: number | undefined };
+
+type Market = Omit<ValuationInput, 'grandchildren'>;
+
+/** Reads the ledger entry of `transaction` from the valuation of its grandchild. */
+function readSoldUnits(
+  { id, symbol }: Transaction,
+  { positions }: Valuation,
+  { marketData, currency, today }: Market,
+): PositionState {
+  const entries = positions.find((position) => position.symbol === symbol)?.entries;
+  const entry = entries?.find(({ sourceId }) => sourceId === id);
+  if (!entry) return { units: 0, valueCents: undefined };
+  const units = Math.abs(entry.units);
+  const unitValueCents =
+    units === 0
+      ? 0
+      : getUnitValueCents(selectQuotes(marketData, symbol, currency, today), entry.date);
+  const isPriced = entry.atCostCents === 0 && unitValueCents !== undefined;
+  return { units, valueCents: isPriced ? Math.round(units * unitValueCents) : undefined };
+}
+
+/** Returns what a transaction finds in its position, by closing the position in its stead. */
+export function computePositionBefore(
+  { id, kind, date, symbol }: Pick<Transaction, 'id' | 'kind' | 'date' | 'symbol'>,
+  grandchild: Grandchild,
+  market: Market,
+): PositionState {
+  const closing: Transaction =
+    kind === 'statement'
+      ? { id, date, symbol, kind, units: 0, close: 1, additionalPaidInCents: 0 }
+      : { id, date, symbol, kind: 'withdrawal', amountCents: 0, closesPosition: true, note: null };
+  const grandchildren = [
+    { ...grandchild, transactions: upsertById(grandchild.transactions, closing) },
+  ];
+  return readSoldUnits(closing, computeValuation({ ...market, grandchildren }), market);
+}
+
+export function isFarFromValue(amountCents: number, valueCents: number): boolean {
+  return Math.abs(amountCents - valueCents) > valueCents * AMOUNT_TOLERANCE;
+}
+
+/** Returns the computed value of what a stored sale sold, if its amount is far from that. */
+export function findContradictingValue(
+  transaction: Transaction,
+  valuation: Valuation,
+  market: Market,
+): number | undefined {
+  if (transaction.kind === 'statement') return undefined;
+  const { valueCents } = readSoldUnits(transaction, valuation, market);
+  return valueCents !== undefined && isFarFromValue(transaction.amountCents, valueCents)
+    ? valueCents
+    : undefined;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import type { GrandchildProps } from '@/components/navigation/grandchild-route';
+import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
+import { GroupedList, ListActions } from '@/components/ui/card';
+import { listPlans } from '@/domain/portfolio/portfolio';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { getNewPlanRoute } from '@/lib/routes';
+import { useNavigator } from '@/lib/use-navigator';
+
+import { EditorPlanRow } from './editor-plan-row';
+
+export function PlanList({
+  portfolio,
+  grandchild,
+  firstRow,
+}: GrandchildProps & { firstRow?: ReactNode }): ReactNode {
+  const { t } = useI18n();
+  const { openRoute } = useNavigator();
+  return (
+    <GroupedList>
+      {firstRow}
+      {grandchild.plans.map((plan) => (
+        <EditorPlanRow key={plan.id} portfolio={portfolio} plan={plan} />
+      ))}
+      <ListActions>
+        <LimitedAddButton
+          label={t('editor.addPlan')}
+          spokenLabel={t('editor.addPlanFor', { name: grandchild.name })}
+          icon="plus"
+          variant="tonal"
+          isCompact
+          limit="plan_limit"
+          currentCount={listPlans(portfolio.grandchildren).length}
+          onPress={() => openRoute(getNewPlanRoute(portfolio.id, { grandchildId: grandchild.id }))}
+        />
+      </ListActions>
+    </GroupedList>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { Paragraph } from '@/components/ui/paragraph';
+import { listScheduledPurchases } from '@/domain/plan/schedule';
+import type { Statement } from '@/domain/portfolio/transaction';
+import { sumBy } from '@/domain/util/collections';
+
+import { StatementFields } from './statement-fields';
+import { TransactionForm, type TransactionProps } from './transaction-form';
+import { AmountField } from '../../components/amount-field';
+import { getChosenSecurity } from '../../fund-search/chosen-security';
+import { FundField } from '../../fund-search/fund-field';
+import { useDraft } from '../../hooks/use-draft';
+import { readAmountInput, TRANSACTION_RANGE } from '../../input/amount-input';
+import { formatHundredthsInput } from '../../input/number-input';
+import { createStatementDraft, readStatementDraft } from '../statement-draft';
+
+export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNode {
+  const { context, grandchild, id, stored } = props;
+  const { portfolio, currency } = context;
+  const { t, decimalSeparator, formatDate, formatMoney } = context.i18n;
+  const [draft, updateDraft] = useDraft(() => ({
+    ...createStatementDraft(stored, context),
+    security: stored ? getChosenSecurity(portfolio, { symbol: stored.symbol, isin: null }) : null,
+    paidInText: stored ? formatHundredthsInput(stored.additionalPaidInCents, decimalSeparator) : '',
+  }));
+  const symbol = draft.security?.symbol;
+  const reading = readStatementDraft(draft, { id, symbol, grandchild }, context);
+  const { result } = reading;
+  const paidIn = readAmountInput(draft.paidInText, context, TRANSACTION_RANGE);
+  const recordedCents = sumBy(
+    grandchild.plans.flatMap((plan) => listScheduledPurchases(plan, draft.date)),
+    ({ terms }) => (terms.symbol === symbol ? terms.amountCents : 0),
+  );
+
+  return (
+    <TransactionForm
+      {...props}
+      title={t('openingBalance.title')}
+      saveLabel={t('common.save')}
+      draft={draft}
+      transaction={
+        result && paidIn.ok
+          ? { ...result.statement, additionalPaidInCents: paidIn.value }
+          : undefined
+      }
+      newSecurity={draft.security}
+    >
+      <Paragraph variant="label">{t('openingBalance.message')}</Paragraph>
+      <FundField
+        portfolio={portfolio}
+        value={draft.security}
+        error={symbol ? undefined : t('planError.fund_missing')}
+        onChange={(security) => updateDraft({ security, splitRatio: undefined })}
+      />
+      <StatementFields draft={draft} reading={reading} onChange={updateDraft} />
+      <AmountField
+        label={t('openingBalance.paidIn')}
+        hint={
+          recordedCents > 0
+            ? t('openingBalance.recorded', { amount: formatMoney(recordedCents, currency) })
+            : undefined
+        }
+        currency={currency}
+        value={draft.paidInText}
+        error={paidIn.ok ? undefined : paidIn.error}
+        onChangeText={(paidInText) => updateDraft({ paidInText })}
+      />
+      {result?.valueCents !== undefined && (
+        <Notice
+          title={t('transactionEditor.worth', {
+            value: formatMoney(result.valueCents, currency),
+            date: formatDate(draft.date),
+          })}
+          message={t('statement.countsOn')}
+        />
+      )}
+    </TransactionForm>
+  );
+}

@@ -1,0 +1,96 @@
+import type { Grandchild } from '@/domain/portfolio/portfolio';
+import type { Statement } from '@/domain/portfolio/transaction';
+import { findPointOnOrBefore } from '@/domain/util/dated-points';
+import type { IsoDate } from '@/domain/util/iso-date';
+import { getUnitValueCents, selectQuotes } from '@/domain/valuation/quotes';
+import { getStatementScale } from '@/domain/valuation/statement-units';
+
+import type { EditorContext } from '../hooks/use-editor-context';
+import { checkNotInFuture } from '../input/date-validation';
+import { formatUnitsInput, readUnitsInput } from '../input/units-input';
+
+export type StatementDraft = {
+  date: IsoDate;
+  unitsText: string;
+  /** Today's units per unit on the statement. Undefined follows the announced splits. */
+  splitRatio?: number;
+};
+
+export type StatementReading = {
+  errors: { date?: string; units?: string };
+  /** The product of the splits that the provider has announced since the date. */
+  announcedRatio: number;
+  splitRatio: number;
+  /** Undefined while a field is invalid. `units` are today's units. */
+  result?: { statement: Statement; units: number; valueCents: number | undefined };
+};
+
+export function createStatementDraft(
+  stored: Statement | undefined,
+  { marketData, currency, today, i18n }: EditorContext,
+): StatementDraft {
+  if (!stored) return { date: today, unitsText: '' };
+  return {
+    date: stored.date,
+    unitsText: formatUnitsInput(stored.units, i18n.decimalSeparator),
+    splitRatio: getStatementScale(stored, selectQuotes(marketData, stored.symbol, currency, today)),
+  };
+}
+
+export function readStatementDraft(
+  draft: StatementDraft,
+  { id, symbol, grandchild }: { id: string; symbol: string | undefined; grandchild: Grandchild },
+  context: EditorContext,
+): StatementReading {
+  const { marketData, currency, today, i18n } = context;
+  const { date } = draft;
+  const history = marketData.priceHistories[symbol ?? ''];
+  const laterSplits = history?.splits.filter((split) => split.date > date) ?? [];
+  const announcedRatio = laterSplits.reduce((product, split) => product * split.ratio, 1);
+  const splitRatio = draft.splitRatio ?? announcedRatio;
+  const point = history && findPointOnOrBefore(history.points, date);
+
+  function checkDate(): string | undefined {
+    if (!symbol) return undefined;
+    if (!history) return i18n.t('statement.noPrices');
+    if (!point)
+      return i18n.t('planError.start_before_first_close', {
+        firstCloseDate: i18n.formatDate(history.points[0]!.date),
+      });
+    const isTaken = grandchild.transactions.some(
+      (other) =>
+        other.kind === 'statement' &&
+        other.id !== id &&
+        other.symbol === symbol &&
+        other.date === date,
+    );
+    return isTaken ? i18n.t('statement.dateTaken') : undefined;
+  }
+
+  const units = readUnitsInput(draft.unitsText, i18n);
+  const errors = {
+    date: checkNotInFuture(date, context) ?? checkDate(),
+    units: units.ok ? undefined : units.error,
+  };
+  if (!symbol || !point || !units.ok || errors.date) return { errors, announcedRatio, splitRatio };
+
+  const close = point.close * splitRatio;
+  const statement: Statement = {
+    id,
+    kind: 'statement',
+    date,
+    symbol,
+    units: units.value,
+    close,
+    additionalPaidInCents: 0,
+  };
+  const currentUnits = units.value * splitRatio;
+  const unitValueCents = getUnitValueCents(selectQuotes(marketData, symbol, currency, today), date);
+  const valueCents = unitValueCents && Math.round(currentUnits * unitValueCents);
+  return {
+    errors,
+    announcedRatio,
+    splitRatio,
+    result: { statement, units: currentUnits, valueCents },
+  };
+}

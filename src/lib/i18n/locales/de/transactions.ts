@@ -1,0 +1,90 @@
+import type { transactionTexts as englishTexts } from '../en/transactions';
+
+export const transactionTexts: typeof englishTexts = {
+  grandchildEditor: {
+    summary: 'Depotauszüge und mehr',
+    holds: 'Heutiger Bestand',
+    plans: 'Sparpläne und Geschenke',
+    otherEntries: 'Weitere Einträge',
+    staleMessage:
+      'Wurde der Fonds verschmolzen oder verkauft, tragen Sie ein, wohin das Geld ging.',
+    checkAmount: 'Bitte prüfen: Lindling errechnet für diesen Tag jetzt %{value}.',
+  },
+  transactionAction: {
+    statement: 'Mit Auszug abgleichen',
+    opening_balance: 'Anfangs\u00ADbestand eintragen',
+    withdrawal: 'Entnahme eintragen',
+    fund_switch: 'Fonds\u00ADwechsel eintragen',
+  },
+  transactionEditor: {
+    remove: 'Eintrag entfernen',
+    removeTitle: 'Diesen Eintrag entfernen?',
+    removeMessage: 'Die Zahlen werden dann ohne ihn berechnet.',
+    removeSaleMessage:
+      'Die Zahlen werden dann ohne ihn berechnet. Ein Sparplan, der damit endete oder wechselte, bleibt so, bis Sie seinen Verlauf korrigieren.',
+    worth: 'Wert am %{date}: %{value}.',
+    presetHint:
+      'Lindling errechnet für diesen Tag %{value}. Nehmen Sie den Betrag der Bank, wenn Sie ihn haben.',
+    farFromValue:
+      'Das weicht um mehr als 5\u00A0% von %{value} ab. Bitte prüfen Sie Betrag und Datum.',
+    nothingHeld: 'An diesem Tag gab es keine Anteile dieses Fonds.',
+  },
+  statement: {
+    date: 'Datum des Depotauszugs',
+    units: 'Anteile laut Auszug',
+    counted: 'Laut Lindling',
+    stated: 'Laut Auszug',
+    agrees: 'Die Zahlen stimmen überein.',
+    more: '%{percentage} mehr Anteile.',
+    fewer: '%{percentage} weniger Anteile.',
+    nothingCounted: 'Lindling hat für diesen Tag keine Anteile gezählt.',
+    smallDifference: 'Gebühren und die Uhrzeit des Kaufs erklären oft kleine Unterschiede.',
+    countsOn: 'Ab diesem Tag rechnet Lindling mit dem Auszug weiter.',
+    largeDifference:
+      'Das ist ein großer Unterschied. Fehlt ein Sparplan, eine Entnahme oder ein Split? Oder wurden Komma und Punkt verwechselt?',
+    split: 'Der Fonds wurde seither gesplittet',
+    splitDetail: 'Aus jedem Anteil im Auszug sind heute %{ratio} geworden.',
+    noPrices:
+      'Die Kurse dieses Fonds sind noch nicht geladen. Versuchen Sie es erneut, wenn Sie online sind.',
+    dateTaken: 'Für diesen Tag gibt es schon einen Auszug dieses Fonds.',
+    save: 'Auszug übernehmen',
+    saveAnyway: 'Trotzdem übernehmen',
+  },
+  unitsError: {
+    missing: 'Bitte geben Sie die Zahl der Anteile ein.',
+    negative: 'Bitte ohne Minus.',
+    invalid: 'Bitte eine Zahl eingeben, etwa 38%{separator}1521.',
+    ambiguous:
+      'Das ist nicht eindeutig. Schreiben Sie „%{separator}“ vor den Nachkommastellen und Tausender ohne Trennzeichen.',
+    too_large: 'Möglich sind höchstens %{limit} Anteile.',
+  },
+  openingBalance: {
+    title: 'Anfangsbestand',
+    message: 'Beginnen Sie mit einem Depotauszug, statt alles Frühere einzutragen.',
+    paidIn: 'Bisher eingezahlt',
+    recorded: 'Ohne die %{amount}, die die Sparpläne hier bis zu diesem Tag schon enthalten.',
+  },
+  withdrawal: {
+    title: 'Entnahme',
+    source: 'Aus dem Fonds',
+    extent: 'Wie viel',
+    part: 'Ein Betrag',
+    everything: 'Alles',
+    amount: 'Entnommener Betrag',
+    notePlaceholder: 'z. B. Fahrrad',
+    tooLarge:
+      'Der Fonds war an diesem Tag nur %{value} wert. Wurde alles entnommen, wählen Sie „Alles“.',
+    endPlans: { one: 'Auch den Sparplan beenden', other: 'Auch die Sparpläne beenden' },
+    save: 'Entnahme speichern',
+  },
+  fundSwitch: {
+    title: 'Fondswechsel',
+    message: 'Bei Verkauf oder Verschmelzung: Alle Anteile des alten Fonds gehen in den neuen.',
+    source: 'Alter Fonds',
+    target: 'Neuer Fonds',
+    amount: 'Umgeschichteter Betrag',
+    sameFund: 'Wählen Sie einen anderen Fonds als den alten.',
+    movePlans: { one: 'Auch den Sparplan umstellen', other: 'Auch die Sparpläne umstellen' },
+    save: 'Wechsel speichern',
+  },
+};
