@@ -64,6 +64,7 @@ export function resumePlan(
   const firstMonth = getFirstIdleMonth(plan, today);
   const pauses = plan.pauses.filter((pause) => pause.firstMonth < firstMonth);
   if (resumeMonth > firstMonth) pauses.push({ firstMonth, lastMonth: addMonths(resumeMonth, -1) });
+  pauses.push(...plan.pauses.filter((pause) => pause.firstMonth > resumeMonth));
   return { ...plan, pauses, endDate: hasEnded(plan, today) ? null : plan.endDate };
 }
 

@@ -3,6 +3,7 @@ import type { Grandchild, Portfolio } from './portfolio';
 import type { Transaction } from './transaction';
 import type { Plan } from '../plan/plan';
 import { hasSameContent } from '../util/content';
+import { countDaysBetween } from '../util/iso-date';
 import { pairItems, type Pair } from '../util/pairing';
 import { isSameName } from '../util/text';
 
@@ -20,6 +21,28 @@ function isSamePlan(left: Plan, right: Plan): boolean {
   );
 }
 
+/** A gift's date is corrected by days. A larger distance means another gift. */
+const MAX_GIFT_CORRECTION_DAYS = 14;
+
+/** True when only the security or only the start date tells the two plans apart. */
+function isCorrectedPlan(left: Plan, right: Plan): boolean {
+  if (
+    left.kind !== right.kind ||
+    left.amountCents !== right.amountCents ||
+    left.note !== right.note
+  )
+    return false;
+  if (left.symbol !== right.symbol) return left.startDate === right.startDate;
+  return (
+    left.kind === 'monthly' ||
+    Math.abs(countDaysBetween(left.startDate, right.startDate)) <= MAX_GIFT_CORRECTION_DAYS
+  );
+}
+
+function isCorrectedTransaction(left: Transaction, right: Transaction): boolean {
+  return hasSameContent({ ...left, date: right.date }, right);
+}
+
 function isSameTransaction(left: Transaction, right: Transaction): boolean {
   return left.symbol === right.symbol && left.kind === right.kind && left.date === right.date;
 }
@@ -28,9 +51,9 @@ function isSameTransaction(left: Transaction, right: Transaction): boolean {
 function listDifferingPairs<Entry>(
   previousEntries: Entry[],
   nextEntries: Entry[],
-  isSameEntry: (left: Entry, right: Entry) => boolean,
+  criteria: ((left: Entry, right: Entry) => boolean)[],
 ): Pair<Entry>[] {
-  return pairItems(previousEntries, nextEntries, [hasSameContent, isSameEntry]).filter(
+  return pairItems(previousEntries, nextEntries, [hasSameContent, ...criteria]).filter(
     ({ previous, next }) => !hasSameContent(previous, next),
   );
 }
@@ -43,12 +66,14 @@ function listGrandchildDifferences({ previous, next }: Pair<Grandchild>): Differ
   const ownDifference: Difference = { subject: 'grandchild', previous, next };
   if (!next) return [ownDifference];
   const isUnchanged = previous && hasSameContent(getOwnFields(previous), getOwnFields(next));
-  const planPairs = listDifferingPairs(previous?.plans ?? [], next.plans, isSamePlan);
-  const transactionPairs = listDifferingPairs(
-    previous?.transactions ?? [],
-    next.transactions,
+  const planPairs = listDifferingPairs(previous?.plans ?? [], next.plans, [
+    isSamePlan,
+    isCorrectedPlan,
+  ]);
+  const transactionPairs = listDifferingPairs(previous?.transactions ?? [], next.transactions, [
     isSameTransaction,
-  );
+    isCorrectedTransaction,
+  ]);
   return [
     ...(isUnchanged ? [] : [ownDifference]),
     ...planPairs.map((pair): Difference => ({ subject: 'plan', grandchild: next, ...pair })),

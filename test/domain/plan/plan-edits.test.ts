@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { planSchema } from '@/domain/plan/plan';
+import { findPauseInMonth, planSchema } from '@/domain/plan/plan';
 import {
   addChange,
   addPause,
@@ -100,9 +100,11 @@ function applyAction(plan, model, action) {
     return { ...plan, endDate: model.endDate };
   }
   if (action.type === 'resume' && isIdle && action.month >= getFirstIdleMonth(plan, LAST_DATE)) {
+    const interruptedPause = findPauseInMonth(plan, action.month);
+    if (interruptedPause)
+      setPaused(model, { ...interruptedPause, firstMonth: action.month }, false);
     for (const { cell, date } of listModelMonths(model))
-      cell.isPaused =
-        cell.name < action.month && (cell.isPaused || date > (model.endDate ?? LAST_DATE));
+      if (cell.name < action.month && date > (model.endDate ?? LAST_DATE)) cell.isPaused = true;
     model.endDate = null;
     return resumePlan(plan, action.month, LAST_DATE);
   }
@@ -175,4 +177,10 @@ it('copies the current terms without the history', () => {
   expect(copyPlan(plan, '2026-06-10')).toEqual(
     buildPlan({ amountCents: 7500, symbol: 'SPY', startDate: '2026-06-15' }),
   );
+});
+
+it('keeps a planned pause when an ended plan is resumed before it', () => {
+  const plan = buildPlan({ pauses: [{ firstMonth: '2026-10', lastMonth: '2026-12' }] });
+
+  expect(resumePlan({ ...plan, endDate: '2026-06-10' }, '2026-06', '2026-06-10')).toEqual(plan);
 });

@@ -46,11 +46,7 @@ describe('the stored result', () => {
 describe('the list of changes', () => {
   it.each([
     ['a new amount', { plans: [buildPlan({ amountCents: 5000 })] }, ['plan_changed']],
-    [
-      'a new start date',
-      { plans: [buildPlan({ startDate: '2026-03-11' })] },
-      ['plan_added', 'plan_removed'],
-    ],
+    ['a new start date', { plans: [buildPlan({ startDate: '2026-03-11' })] }, ['plan_changed']],
     [
       'a second plan with the same symbol, kind and start',
       { plans: [buildPlan({ amountCents: 5000 }), buildPlan()] },

@@ -8,11 +8,19 @@ type DeleteButtonProps = {
   label: string;
   title: string;
   message: string;
+  /** Shown after a failure. It defaults to that of a failed write. */
+  errorMessage?: string;
   /** Resolves to false when the deletion could not be stored. */
   onDelete: () => Promise<boolean>;
 };
 
-export function DeleteButton({ label, title, message, onDelete }: DeleteButtonProps): ReactNode {
+export function DeleteButton({
+  label,
+  title,
+  message,
+  errorMessage,
+  onDelete,
+}: DeleteButtonProps): ReactNode {
   const { t } = useI18n();
   const [step, setStep] = useState<'closed' | 'confirming' | 'failed'>('closed');
 
@@ -34,7 +42,9 @@ export function DeleteButton({ label, title, message, onDelete }: DeleteButtonPr
           message={message}
           confirmLabel={t('common.delete')}
           isDestructive
-          errorMessage={step === 'failed' ? t('saveError.write_failed') : undefined}
+          errorMessage={
+            step === 'failed' ? (errorMessage ?? t('saveError.write_failed')) : undefined
+          }
           onConfirm={confirmDeletion}
           onClose={() => setStep('closed')}
         />

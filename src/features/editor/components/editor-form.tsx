@@ -27,8 +27,16 @@ type EditorFormProps = {
   draft: unknown;
   /** What the primary button stores; undefined while a field is invalid. */
   edit: PortfolioEdit | undefined;
+  /** Why `edit` is undefined, when no single field is the cause. */
+  formError?: string;
   /** Offers to remove the stored entry that the form corrects. */
-  removal?: { label: string; title: string; message: string; edit: PortfolioEdit };
+  removal?: {
+    label: string;
+    title: string;
+    message: string;
+    errorMessage?: string;
+    edit: PortfolioEdit;
+  };
   children: ReactNode;
 };
 
@@ -76,7 +84,7 @@ export function EditorForm(props: EditorFormProps): ReactNode {
 
   const footer = (
     <>
-      <ErrorMessage message={errorMessage} />
+      <ErrorMessage message={(failureCount > 0 && props.formError) || errorMessage} />
       <Button label={saveLabel} icon="check" variant="primary" onPress={submitForm} />
     </>
   );

@@ -12,7 +12,7 @@ import { getEarlierDate, type IsoDate } from '@/domain/util/iso-date';
 import { addMonths, getDateInMonth, getMonth, type IsoMonth } from '@/domain/util/iso-month';
 import { MAX_DATE } from '@/domain/util/limits';
 
-import { readTermsDraft, type TermsDraft, type TermsErrors } from './terms-draft';
+import { createTermsDraft, readTermsDraft, type TermsDraft, type TermsErrors } from './terms-draft';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkFirstClose } from '../input/date-validation';
 
@@ -44,40 +44,88 @@ export function checkPlanMonth(
   return undefined;
 }
 
-/** The ISIN belongs to the symbol, so it is set exactly when the symbol is. */
-function selectNewTerms(
-  { isin, ...terms }: RecurringTerms,
+const TERM_KEYS = {
+  security: 'symbol',
+  amountText: 'amountCents',
+  fee: 'fee',
+  dayOfMonth: 'dayOfMonth',
+  intervalMonths: 'intervalMonths',
+} as const;
+
+/**
+ * Returns the terms that differ from the month before. If none does, the entered ones count: the
+ * same interval can start a new rhythm, and the same amount can end an earlier, temporary raise.
+ */
+function selectStatedTerms(
+  terms: RecurringTerms,
   previousTerms: RecurringTerms,
+  enteredKeys: string[],
 ): Omit<PlanChange, 'effectiveMonth'> {
-  const newTerms = Object.fromEntries(
-    Object.entries(terms).filter(
-      ([key, value]) => !hasSameContent(value, previousTerms[key as keyof typeof terms]),
-    ),
-  );
-  return newTerms.symbol ? { ...newTerms, isin } : newTerms;
+  const allKeys = Object.values(TERM_KEYS);
+  const differingKeys = allKeys.filter((key) => !hasSameContent(terms[key], previousTerms[key]));
+  const keys =
+    differingKeys.length > 0 ? differingKeys : allKeys.filter((key) => enteredKeys.includes(key));
+  const statedTerms = Object.fromEntries(keys.map((key) => [key, terms[key]]));
+  return keys.includes('symbol') ? { ...statedTerms, isin: terms.isin } : statedTerms;
 }
 
-type ChangeResult = { editedPlan?: RecurringPlan; errors: TermsErrors & { month?: string } };
+type ChangeResult = {
+  /** The entered terms, and those of the chosen month for every field that is untouched. */
+  draft: TermsDraft;
+  editedPlan?: RecurringPlan;
+  errors: TermsErrors & { month?: string; form?: string };
+};
 
-/** `draft` holds all terms of `effectiveMonth`. The change stores those that differ from the month before. */
-export function validateChangeDraft(
+type ChangeInput = {
+  month: IsoMonth;
+  enteredTerms: Partial<TermsDraft>;
+  storedChange?: PlanChange;
+};
+
+function checkChangeMonth(
   plan: RecurringPlan,
-  effectiveMonth: IsoMonth,
-  draft: TermsDraft,
+  { month, storedChange }: ChangeInput,
+  context: EditorContext,
+): string | undefined {
+  if (month === storedChange?.effectiveMonth) return undefined;
+  if (month === getMonth(plan.startDate)) return context.i18n.t('planError.change_in_first_month');
+  if (storedChange && plan.changes.some(({ effectiveMonth }) => effectiveMonth === month))
+    return context.i18n.t('planError.month_taken');
+  return checkPlanMonth(plan, month, context);
+}
+
+export function validateChange(
+  plan: RecurringPlan,
+  input: ChangeInput,
   context: EditorContext,
 ): ChangeResult {
   const { t } = context.i18n;
+  const { month, enteredTerms } = input;
+  const previousChange =
+    input.storedChange ?? plan.changes.find(({ effectiveMonth }) => effectiveMonth === month);
+  const basePlan = removeChange(plan, previousChange?.effectiveMonth ?? month);
+  const previousTerms = getTermsInMonth(basePlan, month);
+  const draft = {
+    ...createTermsDraft({ ...previousTerms, ...previousChange }, context),
+    ...enteredTerms,
+  };
   const { terms, errors } = readTermsDraft(draft, context);
-  const monthError = checkPlanMonth(plan, effectiveMonth, context);
-  if (!terms || monthError) return { errors: { ...errors, month: monthError } };
+  const monthError = checkChangeMonth(plan, input, context);
+  if (!terms || monthError) return { draft, errors: { ...errors, month: monthError } };
 
-  const otherChangesPlan = removeChange(plan, effectiveMonth);
-  const newTerms = selectNewTerms(terms, getTermsInMonth(otherChangesPlan, effectiveMonth));
-  if (Object.keys(newTerms).length === 0) return { editedPlan: otherChangesPlan, errors };
-  const editedPlan = addChange(otherChangesPlan, { ...newTerms, effectiveMonth });
-  if (hasExcessiveFee(editedPlan)) return { errors: { fee: t('planError.fee_too_high') } };
-  const month =
-    newTerms.symbol &&
-    checkFirstClose(newTerms.symbol, getPurchaseDate(editedPlan, effectiveMonth), context);
-  return month ? { errors: { month } } : { editedPlan, errors };
+  const enteredKeys = Object.entries(TERM_KEYS).flatMap(([field, key]) =>
+    field in enteredTerms ? key : [],
+  );
+  const statedTerms = selectStatedTerms(terms, previousTerms, [
+    ...enteredKeys,
+    ...Object.keys(previousChange ?? {}),
+  ]);
+  if (Object.keys(statedTerms).length === 0)
+    return { draft, errors: { form: t('planError.nothing_changed') } };
+  const editedPlan = addChange(basePlan, { ...statedTerms, effectiveMonth: month });
+  if (hasExcessiveFee(editedPlan)) return { draft, errors: { fee: t('planError.fee_too_high') } };
+  const priceError =
+    statedTerms.symbol &&
+    checkFirstClose(statedTerms.symbol, getPurchaseDate(editedPlan, month), context);
+  return priceError ? { draft, errors: { month: priceError } } : { draft, editedPlan, errors };
 }

@@ -41,7 +41,8 @@ function checkStartDate(
       : { message: t('planError.start_too_old', values), remedy: 'birth_date' };
   }
   const firstChange = storedPlan?.kind === 'monthly' ? storedPlan.changes[0] : undefined;
-  if (firstChange && firstChange.effectiveMonth <= getMonth(startDate))
+  const isLater = storedPlan && startDate > storedPlan.startDate;
+  if (isLater && firstChange && firstChange.effectiveMonth <= getMonth(startDate))
     return {
       message: t('planError.start_after_change', {
         month: formatMonth(firstChange.effectiveMonth),

@@ -1,6 +1,7 @@
 import { describeTransaction } from '@/components/portfolio/transaction-text';
 import type { IconName } from '@/components/ui/icon';
 import type { Plan } from '@/domain/plan/plan';
+import { getCurrentTerms } from '@/domain/plan/schedule';
 import type { Difference } from '@/domain/portfolio/differences';
 import {
   getShortSecurityName,
@@ -57,7 +58,8 @@ function describePlanPair(
 ): DifferenceText {
   const { t } = context.i18n;
   const plan = next ?? previous!;
-  const securityName = getShortSecurityName(context, (previous ?? plan).symbol);
+  const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
+  const securityName = getShortSecurityName(context, symbol);
   if (previous && next) {
     const details = [...listPlanDifferences(previous, next, context, context), securityName];
     return { icon: 'pencil-outline', title: t(`planChanged.${plan.kind}`, { name }), details };

@@ -1,6 +1,7 @@
-import type { Plan, RecurringPlan } from '@/domain/plan/plan';
+import type { Pause, Plan, RecurringPlan } from '@/domain/plan/plan';
 import { getShortSecurityName, type SecurityNames } from '@/domain/portfolio/portfolio';
 import { hasSameContent } from '@/domain/util/content';
+import { addMonths } from '@/domain/util/iso-month';
 import { describeFee, describePausePeriod, describePlanChange } from '@/lib/plan-history-text';
 import { describeEnd, type PlanTextContext } from '@/lib/plan-text';
 
@@ -27,6 +28,13 @@ function listEntryLines<Entry>(
   ];
 }
 
+function describePause(pause: Pause, context: PlanTextContext): string {
+  const { t, formatMonth } = context.i18n;
+  const sentence = t('change.pause', { period: describePausePeriod(pause, context) });
+  if (pause.lastMonth === null) return sentence;
+  return `${sentence} ${t('change.resumes', { month: formatMonth(addMonths(pause.lastMonth, 1)) })}`;
+}
+
 function listScheduleLines(
   previous: RecurringPlan,
   next: RecurringPlan,
@@ -46,7 +54,7 @@ function listScheduleLines(
       [previous, next],
       (plan) => plan.pauses,
       (pause) => pause.firstMonth,
-      (_plan, pause) => t('change.pause', { period: describePausePeriod(pause, context) }),
+      (_plan, pause) => describePause(pause, context),
       context,
     ),
     previous.intervalMonths !== next.intervalMonths && t(`newInterval.${next.intervalMonths}`),

@@ -22,7 +22,7 @@ it.each([
   ],
   [
     { pauses: [{ firstMonth: '2026-07', lastMonth: '2026-09' }] },
-    'The plan is paused: July to September 2026.',
+    'The plan is paused: July to September 2026. It goes on from October 2026.',
   ],
   [{ intervalMonths: 3 }, 'Now every 3 months'],
   [{ dayOfMonth: 1 }, 'Now on day 1 of the month'],

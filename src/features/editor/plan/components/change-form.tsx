@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { MonthField } from '@/components/ui/month-field';
 import { Notice } from '@/components/ui/notice';
-import { getTermsInMonth, type PlanChange } from '@/domain/plan/plan';
-import { addChange, removeChange } from '@/domain/plan/plan-edits';
-import { getMonth } from '@/domain/util/iso-month';
+import type { PlanChange } from '@/domain/plan/plan';
+import { removeChange } from '@/domain/plan/plan-edits';
+import { getLaterDate } from '@/domain/util/iso-date';
+import { addMonths, getMonth } from '@/domain/util/iso-month';
 import { describePlanChange } from '@/lib/plan-history-text';
 
 import { HistoryForm, type StoredPlanProps } from './history-form';
@@ -12,8 +13,8 @@ import { MoreOptions } from './more-options';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
 import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
-import { getDefaultMonth, validateChangeDraft } from '../change-draft';
-import { createTermsDraft, type TermsDraft } from '../terms-draft';
+import { getDefaultMonth, validateChange } from '../change-draft';
+import type { TermsDraft } from '../terms-draft';
 
 export function ChangeForm({
   storedChange,
@@ -26,13 +27,15 @@ export function ChangeForm({
   // A field that the user has not touched shows the terms of the chosen month.
   const [enteredTerms, updateTerms] = useDraft<Partial<TermsDraft>>(() => ({}));
 
-  const month = chosenMonth ?? getDefaultMonth(plan, today, enteredTerms.dayOfMonth);
+  const secondMonth = addMonths(getMonth(plan.startDate), 1);
+  const month =
+    chosenMonth ?? getLaterDate(getDefaultMonth(plan, today, enteredTerms.dayOfMonth), secondMonth);
   const planWithoutLine = storedChange && removeChange(plan, storedChange.effectiveMonth);
-  const basePlan = planWithoutLine
-    ? addChange(planWithoutLine, { ...storedChange, effectiveMonth: month })
-    : plan;
-  const draft = { ...createTermsDraft(getTermsInMonth(basePlan, month), context), ...enteredTerms };
-  const { editedPlan, errors } = validateChangeDraft(basePlan, month, draft, context);
+  const { draft, editedPlan, errors } = validateChange(
+    plan,
+    { month, enteredTerms, storedChange },
+    context,
+  );
   const change = editedPlan?.changes.find(({ effectiveMonth }) => effectiveMonth === month);
   const termsProps = { draft, errors, currency, onChange: updateTerms };
 
@@ -42,6 +45,7 @@ export function ChangeForm({
       action="change"
       draft={{ month, ...draft }}
       editedPlan={editedPlan}
+      formError={errors.form}
       planWithoutLine={planWithoutLine}
       security={draft.security}
     >

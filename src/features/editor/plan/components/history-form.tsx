@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RecurringPlan } from '@/domain/plan/plan';
+import { hasExcessiveFee, type RecurringPlan } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { describeAmount } from '@/lib/plan-text';
 
@@ -23,6 +23,7 @@ type HistoryFormProps = StoredPlanProps & {
   editedPlan: RecurringPlan | undefined;
   /** Set when the form corrects a stored line, which can then be removed too. */
   planWithoutLine?: RecurringPlan;
+  formError?: string;
   security?: ChosenSecurity | null;
   children: ReactNode;
 };
@@ -34,6 +35,7 @@ export function HistoryForm(props: HistoryFormProps): ReactNode {
     label: t('planHistory.remove'),
     title: t('planHistory.removeTitle'),
     message: t('planHistory.removeMessage'),
+    errorMessage: hasExcessiveFee(planWithoutLine) ? t('planError.fee_too_high') : undefined,
     edit: createPlanEdit({ plan, grandchild }, planWithoutLine),
   };
   return (
@@ -45,6 +47,7 @@ export function HistoryForm(props: HistoryFormProps): ReactNode {
       draft={props.draft}
       edit={editedPlan && createPlanEdit({ plan, grandchild }, editedPlan, props.security)}
       removal={removal}
+      formError={props.formError}
     >
       {props.children}
       {editedPlan && (

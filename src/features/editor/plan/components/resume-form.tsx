@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { MonthField } from '@/components/ui/month-field';
+import { Notice } from '@/components/ui/notice';
 import { Paragraph } from '@/components/ui/paragraph';
 import { getFirstIdleMonth, resumePlan } from '@/domain/plan/plan-edits';
-import { getFirstOpenMonth } from '@/domain/plan/schedule';
+import { findNextPurchase, getFirstOpenMonth } from '@/domain/plan/schedule';
 import { getLaterDate } from '@/domain/util/iso-date';
+import { describeAmount } from '@/lib/plan-text';
 
+import { checkPlanMonth } from '../change-draft';
 import { HistoryForm, type StoredPlanProps } from './history-form';
 
 /** Continues a plan that has ended or has an open pause. */
@@ -15,16 +18,20 @@ export function ResumeForm(props: StoredPlanProps): ReactNode {
   const { t, formatMonth } = i18n;
   const firstIdleMonth = getFirstIdleMonth(plan, today);
   const [month, setMonth] = useState(getLaterDate(getFirstOpenMonth(plan, today), firstIdleMonth));
+  const resumedPlan = resumePlan(plan, month, today);
+  const runningPlans = props.grandchild.plans.filter(
+    (other) => other.id !== plan.id && other.kind === 'monthly' && findNextPurchase(other, today),
+  );
   const error =
     month < firstIdleMonth
       ? t('planError.resume_too_early', { month: formatMonth(firstIdleMonth) })
-      : undefined;
+      : checkPlanMonth(resumedPlan, month, props.context);
   return (
     <HistoryForm
       {...props}
       action="resume"
       draft={month}
-      editedPlan={error ? undefined : resumePlan(plan, month, today)}
+      editedPlan={error ? undefined : resumedPlan}
     >
       <Paragraph variant="label">{t('planHistory.resumeMessage')}</Paragraph>
       <MonthField
@@ -34,6 +41,13 @@ export function ResumeForm(props: StoredPlanProps): ReactNode {
         error={error}
         onChange={setMonth}
       />
+      {runningPlans.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('planHistory.alsoRunning')}
+          details={runningPlans.map((other) => describeAmount(other, props.context))}
+        />
+      )}
     </HistoryForm>
   );
 }

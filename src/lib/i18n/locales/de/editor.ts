@@ -125,6 +125,11 @@ export const editorTexts: typeof englishTexts = {
     fee_too_high: 'Die Gebühr muss in jedem Monat des Sparplans kleiner sein als der Betrag.',
     percentage_invalid:
       'Bitte einen Prozentsatz unter 100 mit höchstens zwei Stellen nach dem Komma.',
+    change_in_first_month:
+      'Das ist der erste Monat des Sparplans. Um ihn von Anfang an zu ändern, gehen Sie zurück und tippen Sie auf die letzte Zeile im Verlauf.',
+    month_taken:
+      'In diesem Monat gibt es schon eine Änderung. Korrigieren Sie stattdessen diese Zeile.',
+    nothing_changed: 'Es wurde noch nichts geändert.',
   },
   saveError: {
     portfolio_limit: 'Auf einem Gerät sind höchstens %{limit} Depots möglich.',
@@ -199,6 +204,7 @@ export const editorTexts: typeof englishTexts = {
     remove: 'Diese Zeile entfernen',
     removeTitle: 'Diese Zeile entfernen?',
     removeMessage: 'Der Sparplan zählt dann so, als hätte es das nie gegeben.',
+    alsoRunning: 'Er läuft dann zusätzlich zu:',
   },
   planTerm: {
     raised: 'Erhöht auf %{amount}',

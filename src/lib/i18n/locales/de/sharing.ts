@@ -98,6 +98,7 @@ export const sharingTexts: typeof englishTexts = {
     entryAdded: 'Neuer Eintrag für %{name}',
     entryChanged: 'Eintrag für %{name} geändert',
     entryRemoved: 'Eintrag für %{name} entfernt',
+    resumes: 'Ab %{month} läuft er weiter.',
   },
   planAdded: {
     monthly: 'Neuer Sparplan für %{name}',

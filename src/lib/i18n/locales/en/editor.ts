@@ -120,6 +120,10 @@ export const editorTexts = {
     resume_too_early: 'Choose %{month} or a later month.',
     fee_too_high: 'The fee must be less than the amount, in every month of the plan.',
     percentage_invalid: 'Enter a percentage below 100, with at most two decimals.',
+    change_in_first_month:
+      'That is the plan’s first month. To change it from the start, go back and tap the last line of its history.',
+    month_taken: 'That month has a change already. Correct that line instead.',
+    nothing_changed: 'Nothing has been changed yet.',
   },
   saveError: {
     portfolio_limit: 'A device can hold at most %{limit} portfolios.',
@@ -192,6 +196,7 @@ export const editorTexts = {
     remove: 'Remove this line',
     removeTitle: 'Remove this line?',
     removeMessage: 'The plan then counts as if this had never happened.',
+    alsoRunning: 'It then runs in addition to:',
   },
   planTerm: {
     raised: 'Raised to %{amount}',

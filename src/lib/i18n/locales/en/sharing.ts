@@ -94,6 +94,7 @@ export const sharingTexts = {
     entryAdded: 'New entry for %{name}',
     entryChanged: 'Entry changed for %{name}',
     entryRemoved: 'Entry removed for %{name}',
+    resumes: 'It goes on from %{month}.',
   },
   planAdded: {
     monthly: 'New plan for %{name}',
