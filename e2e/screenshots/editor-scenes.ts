@@ -58,12 +58,12 @@ export const editorScenes = {
   'plan-filled': async (app) => {
     await searchInNewPlan('VTI')(app);
     await app.fill('planEditor.amount', '50');
-    await app.pickDate('planEditor.startDate', '2024-01-01');
+    await app.pickDate('startLabel.monthly', '2024-01-01');
     await app.press('planEditor.moreOptions');
   },
   'plan-invalid': async (app) => {
     await searchInNewPlan('VWCE.DE')(app);
-    await app.pickDate('planEditor.startDate', '2018-01-01');
+    await app.pickDate('startLabel.monthly', '2018-01-01');
     await app.fill('planEditor.amount', '0');
     await app.press('planEditor.save');
   },

@@ -14,10 +14,11 @@ type NewPlanScreenProps = { portfolio: Portfolio; params: NewPlanParams };
 export function NewPlanScreen({ portfolio, params }: NewPlanScreenProps): ReactNode {
   const context = useEditorContext(portfolio);
   const { grandchildId, copyOfPlanId = '' } = params;
-  if (!portfolio.grandchildren.some(({ id }) => id === grandchildId)) return <NotFoundScreen />;
+  const grandchild = portfolio.grandchildren.find(({ id }) => id === grandchildId);
+  if (!grandchild) return <NotFoundScreen />;
   const original = findPlan(portfolio, copyOfPlanId);
   const initialDraft = original
     ? createDraftFromPlan(copyPlan(original.plan, context.today), grandchildId, context)
-    : createEmptyDraft(grandchildId, context.today);
+    : createEmptyDraft(grandchild, context);
   return <PlanForm portfolio={portfolio} initialDraft={initialDraft} />;
 }

@@ -1,5 +1,5 @@
 import type { Plan } from '@/domain/plan/plan';
-import { findPlan, type PlanLocation } from '@/domain/portfolio/portfolio';
+import { findPlan, type PlanLocation, type Portfolio } from '@/domain/portfolio/portfolio';
 import { setSecurityName, upsertPlan } from '@/domain/portfolio/portfolio-edits';
 import type { PortfolioEdit } from '@/store/portfolio-store';
 
@@ -19,4 +19,10 @@ export function createPlanEdit(
     const edited = upsertPlan(portfolio, grandchild.id, newPlan);
     return security ? setSecurityName(edited, security.symbol, security.name) : edited;
   };
+}
+
+/** Applies all of `edits` in one revision, or none. */
+export function combineEdits(edits: PortfolioEdit[]): PortfolioEdit {
+  return (portfolio) =>
+    edits.reduce<Portfolio | null>((current, edit) => current && edit(current), portfolio);
 }

@@ -1,9 +1,15 @@
-import { hasExcessiveFee, type Plan, type RecurringTerms } from '@/domain/plan/plan';
+import {
+  hasExcessiveFee,
+  listPlanSymbols,
+  type Plan,
+  type RecurringTerms,
+} from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
-import { getMonth } from '@/domain/util/iso-month';
+import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
-import type { PlanDraft } from './plan-draft';
+import { getDayOfMonth, getRhythm, getStartDate, type PlanDraft } from './plan-draft';
 import { readTermsDraft, type TermsErrors } from './terms-draft';
+import type { ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkFirstClose, getEarliestStartDate } from '../input/date-validation';
 import { readNoteInput } from '../input/name-validation';
@@ -51,6 +57,32 @@ function checkStartDate(
   return undefined;
 }
 
+function hasDistributions(symbols: string[], { marketData }: EditorContext): boolean {
+  return symbols.some((symbol) => marketData.priceHistories[symbol]?.distributions.length);
+}
+
+/** True when the first security or a later one of `storedPlan` distributes. */
+export function needsReinvestmentChoice(
+  security: ChosenSecurity | null,
+  storedPlan: Plan | undefined,
+  context: EditorContext,
+): boolean {
+  const laterSymbols = storedPlan ? listPlanSymbols(storedPlan).slice(1) : [];
+  return hasDistributions([security?.symbol ?? '', ...laterSymbols], context);
+}
+
+/** True when `security` distributes and no security of `plan` has done so. */
+export function addsDistributions(
+  plan: Plan,
+  security: ChosenSecurity | null,
+  context: EditorContext,
+): boolean {
+  return (
+    hasDistributions([security?.symbol ?? ''], context) &&
+    !hasDistributions(listPlanSymbols(plan), context)
+  );
+}
+
 /** The changes and pauses of a stored plan stay as they are. */
 function buildPlan(
   draft: PlanDraft,
@@ -58,33 +90,61 @@ function buildPlan(
   note: string | null,
   { planId, storedPlan }: PlanTarget,
 ): Plan {
-  const { kind, startDate, endDate, reinvestsDistributions } = draft;
+  const { kind, endDate } = draft;
   const { dayOfMonth, intervalMonths, ...purchaseTerms } = terms;
-  const fields = { ...purchaseTerms, id: planId, startDate, note, reinvestsDistributions };
+  // A yearly date after the 28th moves back to that day, so that the gift stays in its month.
+  const isYearlyDate = getRhythm(draft) === 'yearly' && draft.dayOfMonth === null;
+  const startDate = isYearlyDate
+    ? getDateInMonth(getMonth(draft.startDate), dayOfMonth)
+    : draft.startDate;
+  const fields = {
+    ...purchaseTerms,
+    id: planId,
+    startDate,
+    note,
+    reinvestsDistributions: draft.reinvestsDistributions ?? false,
+  };
   if (kind === 'oneoff') return { ...(storedPlan?.kind === kind && storedPlan), ...fields, kind };
   const history = storedPlan?.kind === kind ? storedPlan : { changes: [], pauses: [] };
   return { ...history, ...fields, kind, dayOfMonth, intervalMonths, endDate };
 }
 
 /** `plan` is undefined while a field is invalid. */
+export type PlanResult = { grandchild: Grandchild; plan?: Plan; errors: PlanErrors };
+
 export function validatePlanDraft(
-  draft: PlanDraft,
+  sharedDraft: PlanDraft,
   target: PlanTarget,
   context: EditorContext,
-): { plan?: Plan; errors: PlanErrors } {
+): PlanResult {
   const { t } = context.i18n;
-  const { kind, startDate, endDate } = draft;
-  const { terms, errors: termsErrors } = readTermsDraft(draft, context);
+  const { grandchild, storedPlan } = target;
+  const startDate = getStartDate(sharedDraft, grandchild, context.today);
+  const draft = { ...sharedDraft, startDate: startDate ?? sharedDraft.startDate };
+  const { terms, errors: termsErrors } = readTermsDraft(
+    { ...draft, dayOfMonth: getDayOfMonth(draft) },
+    context,
+  );
   const note = readNoteInput(draft.noteText, t);
   const plan = terms && note.ok ? buildPlan(draft, terms, note.value, target) : undefined;
-  const endsBeforeStart = kind === 'monthly' && endDate !== null && endDate < startDate;
+  const endsBeforeStart =
+    draft.kind === 'monthly' && draft.endDate !== null && draft.endDate < draft.startDate;
 
   const errors: PlanErrors = {
     ...termsErrors,
     fee: plan && hasExcessiveFee(plan) ? t('planError.fee_too_high') : termsErrors.fee,
-    startDate: checkStartDate(draft, target, context),
+    startDate: startDate
+      ? checkStartDate(draft, target, context)
+      : { message: t('planError.birthday_missing'), remedy: 'birth_date' },
     endDate: endsBeforeStart ? t('planError.end_before_start') : undefined,
     note: note.ok ? undefined : note.error,
   };
-  return { plan: Object.values(errors).some(Boolean) ? undefined : plan, errors };
+  const lacksChoice =
+    draft.reinvestsDistributions === null &&
+    needsReinvestmentChoice(draft.security, storedPlan, context);
+  return {
+    grandchild,
+    plan: lacksChoice || Object.values(errors).some(Boolean) ? undefined : plan,
+    errors,
+  };
 }

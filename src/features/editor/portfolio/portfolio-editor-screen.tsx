@@ -15,6 +15,7 @@ import { useHasPainted } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/hooks/store-hooks';
 
+import { KnownGrandchildren } from './components/known-grandchildren';
 import { DeleteButton } from '../components/delete-button';
 import { CurrencyField } from './components/currency-field';
 import { GrandchildCard } from './components/grandchild-card';
@@ -68,6 +69,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       {renderedGrandchildren.map((grandchild) => (
         <GrandchildCard key={grandchild.id} portfolio={portfolio} grandchild={grandchild} />
       ))}
+      <KnownGrandchildren portfolio={portfolio} />
       <LimitedAddButton
         label={t('editor.addGrandchild')}
         icon="account-plus-outline"

@@ -14,7 +14,10 @@ function validateFields(
   { firstCloseDate = '2006-01-02', birthDate = null, storedPlan } = {},
 ) {
   const draft = {
-    ...createEmptyDraft('emma', planTextContext.today),
+    ...createEmptyDraft(buildGrandchild('Emma'), {
+      ...planTextContext,
+      portfolio: buildPortfolio(),
+    }),
     security: { symbol: 'VWCE.DE', isin: null, name: 'World ETF' },
     amountText: '100',
     ...fields,

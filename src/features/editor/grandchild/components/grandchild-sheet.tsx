@@ -18,7 +18,7 @@ import { useServices } from '@/services/services-context';
 import { useEditorContext } from '../../hooks/use-editor-context';
 import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
 import { checkNotInFuture } from '../../input/date-validation';
-import { validateName } from '../../input/name-validation';
+import { isVisiblySameName, validateName } from '../../input/name-validation';
 
 type GrandchildSheetProps = {
   portfolio: Portfolio;
@@ -56,9 +56,10 @@ export function GrandchildSheet({
   async function saveGrandchild(): Promise<void> {
     const name = validateName(text, MAX_GRANDCHILD_NAME_LENGTH, t);
     if (!name.ok) return setNameError(name.error);
-    const duplicate = findGrandchildByName(portfolio.grandchildren, name.value);
-    if (duplicate && duplicate.id !== grandchildId)
-      return setNameError(t('editor.nameTaken', { name: duplicate.name }));
+    const duplicate = portfolio.grandchildren.find(
+      (other) => other.id !== grandchildId && isVisiblySameName(other.name, name.value),
+    );
+    if (duplicate) return setNameError(t('editor.nameTaken', { name: duplicate.name }));
     if (birthDateError) return;
     const fields = { id: grandchildId, name: name.value, birthDate };
     if (await saveEdit((current) => upsertGrandchild(current, fields))) onClose();

@@ -8,8 +8,10 @@ import { getLaterDate } from '@/domain/util/iso-date';
 import { addMonths, getMonth } from '@/domain/util/iso-month';
 import { describePlanChange } from '@/lib/plan-history-text';
 
+import { addsDistributions } from '../plan-validation';
 import { HistoryForm, type StoredPlanProps } from './history-form';
 import { MoreOptions } from './more-options';
+import { ReinvestmentField } from './reinvestment-field';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
 import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
@@ -27,6 +29,8 @@ export function ChangeForm({
   // A field that the user has not touched shows the terms of the chosen month.
   const [enteredTerms, updateTerms] = useDraft<Partial<TermsDraft>>(() => ({}));
 
+  const [reinvestmentChoice, setReinvestmentChoice] = useState<boolean | null>(null);
+
   const secondMonth = addMonths(getMonth(plan.startDate), 1);
   const month =
     chosenMonth ?? getLaterDate(getDefaultMonth(plan, today, enteredTerms.dayOfMonth), secondMonth);
@@ -37,6 +41,8 @@ export function ChangeForm({
     context,
   );
   const change = editedPlan?.changes.find(({ effectiveMonth }) => effectiveMonth === month);
+  const needsChoice = addsDistributions(plan, draft.security, context);
+  const reinvestsDistributions = needsChoice ? reinvestmentChoice : plan.reinvestsDistributions;
   const termsProps = { draft, errors, currency, onChange: updateTerms };
 
   return (
@@ -44,7 +50,11 @@ export function ChangeForm({
       {...props}
       action="change"
       draft={{ month, ...draft }}
-      editedPlan={editedPlan}
+      editedPlan={
+        editedPlan && reinvestsDistributions !== null
+          ? { ...editedPlan, reinvestsDistributions }
+          : undefined
+      }
       formError={errors.form}
       planWithoutLine={planWithoutLine}
       security={draft.security}
@@ -63,6 +73,9 @@ export function ChangeForm({
         error={errors.security}
         onChange={(security) => updateTerms({ security })}
       />
+      {needsChoice && (
+        <ReinvestmentField value={reinvestmentChoice} onChange={setReinvestmentChoice} />
+      )}
       <MoreOptions
         isInUse={draft.intervalMonths !== 1 || draft.fee.text !== '' || errors.fee !== undefined}
       >

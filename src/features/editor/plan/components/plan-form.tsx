@@ -1,50 +1,70 @@
 import { useState, type ReactNode } from 'react';
 
-import { GroupedList } from '@/components/ui/card';
-import { DateField, OptionalDateField } from '@/components/ui/date-field';
-import { Field } from '@/components/ui/field';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SwitchRow } from '@/components/ui/switch-row';
+import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { TextField } from '@/components/ui/text-field';
 import type { Plan } from '@/domain/plan/plan';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { getLaterDate } from '@/domain/util/iso-date';
+import { memoize } from '@/domain/util/memoize';
 import { useServices } from '@/services/services-context';
 
+import { GrandchildField } from './grandchild-field';
 import { MoreOptions } from './more-options';
 import { PlanPreview } from './plan-preview';
-import { StartDateRemedy } from './start-date-remedy';
+import { ReinvestmentField } from './reinvestment-field';
+import { DateFields, OccasionField, RhythmField } from './schedule-fields';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
 import { EditorForm } from '../../components/editor-form';
 import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
 import { useEditorContext } from '../../hooks/use-editor-context';
-import type { PlanDraft } from '../plan-draft';
-import { createPlanEdit } from '../plan-storage';
-import { validatePlanDraft } from '../plan-validation';
+import { getDayOfMonth, getRhythm, type PlanDraft } from '../plan-draft';
+import { combineEdits, createPlanEdit } from '../plan-storage';
+import { needsReinvestmentChoice, validatePlanDraft } from '../plan-validation';
 
 type PlanFormProps = { portfolio: Portfolio; initialDraft: PlanDraft; storedPlan?: Plan };
 
 export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps): ReactNode {
   const context = useEditorContext(portfolio);
-  const { currency, today, marketData } = context;
+  const { currency } = context;
   const { t } = context.i18n;
-  const [newPlanId] = useState(useServices().crypto.createUuid);
+  const { crypto } = useServices();
+  // One id for each grandchild's new plan, so that saving twice stores it once.
+  const [getNewPlanId] = useState(() => memoize<string, string>(() => crypto.createUuid()));
   const [draft, updateDraft] = useDraft(() => initialDraft);
-  const { grandchildren } = portfolio;
-  const grandchild = grandchildren.find(({ id }) => id === draft.grandchildId) ?? grandchildren[0]!;
-  const { plan, errors } = validatePlanDraft(
-    draft,
-    { planId: storedPlan?.id ?? newPlanId, grandchild, storedPlan },
-    context,
+
+  const results = portfolio.grandchildren
+    .filter(({ id }) => draft.grandchildIds.includes(id))
+    .map((grandchild) =>
+      validatePlanDraft(
+        draft,
+        { planId: storedPlan?.id ?? getNewPlanId(grandchild.id), grandchild, storedPlan },
+        context,
+      ),
+    );
+  if (!results[0]) return <NotFoundScreen />;
+  const { errors, grandchild } = results[0];
+  const plans = results.flatMap(({ plan }) => plan ?? []);
+  const isValid = plans.length === results.length;
+  const edits = results.flatMap((result) =>
+    result.plan
+      ? createPlanEdit(
+          { grandchild: result.grandchild, plan: storedPlan },
+          result.plan,
+          draft.security,
+        )
+      : [],
   );
-  const isRecurring = draft.kind === 'monthly';
+
+  const isMonthly = getRhythm(draft) === 'monthly';
   const hasHistory =
     storedPlan?.kind === 'monthly' && storedPlan.changes.length + storedPlan.pauses.length > 0;
-  const hasDistributions = Boolean(
-    draft.security && marketData.priceHistories[draft.security.symbol]?.distributions.length,
-  );
-  const termsProps = { draft, errors, currency, onChange: updateDraft };
+  const scheduleProps = { context, draft, onChange: updateDraft };
+  const termsProps = {
+    draft: { ...draft, dayOfMonth: getDayOfMonth(draft) },
+    errors,
+    currency,
+    onChange: updateDraft,
+  };
 
   return (
     <EditorForm
@@ -53,60 +73,38 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
       subtitle={storedPlan?.kind === 'monthly' ? t('planEditor.editSubtitle') : undefined}
       saveLabel={t('planEditor.save')}
       draft={draft}
-      edit={plan && createPlanEdit({ grandchild, plan: storedPlan }, plan, draft.security)}
+      edit={isValid ? combineEdits(edits) : undefined}
     >
-      <Field label={t('planEditor.grandchild')}>
-        <SegmentedControl
-          label={t('planEditor.grandchild')}
-          options={grandchildren.map(({ id, name }) => ({ value: id, label: name }))}
-          value={grandchild.id}
-          onChange={(grandchildId) => updateDraft({ grandchildId })}
-        />
-      </Field>
+      <GrandchildField
+        grandchildren={portfolio.grandchildren}
+        selectedIds={draft.grandchildIds}
+        allowsSeveral={!storedPlan}
+        onChange={(grandchildIds) => updateDraft({ grandchildIds })}
+      />
+      {!hasHistory && <RhythmField {...scheduleProps} />}
+      {!storedPlan && <OccasionField {...scheduleProps} />}
+      <AmountAndDayFields {...termsProps} hasDay={isMonthly} />
       <FundField
         portfolio={portfolio}
         value={draft.security}
         error={errors.security}
         onChange={(security) => updateDraft({ security })}
       />
-      {!hasHistory && (
-        <SegmentedControl
-          label={t('planEditor.kind')}
-          options={[
-            { value: 'monthly', label: t(`interval.${draft.intervalMonths}`) },
-            { value: 'oneoff', label: t('planEditor.oneOff') },
-          ]}
-          value={draft.kind}
-          onChange={(kind) => updateDraft({ kind })}
+      {needsReinvestmentChoice(draft.security, storedPlan, context) && (
+        <ReinvestmentField
+          value={draft.reinvestsDistributions}
+          onChange={(reinvestsDistributions) => updateDraft({ reinvestsDistributions })}
         />
       )}
-      <AmountAndDayFields {...termsProps} hasDay={isRecurring} />
-      <DateField
-        label={t(isRecurring ? 'planEditor.startDate' : 'planEditor.date')}
-        value={draft.startDate}
-        error={errors.startDate?.message}
-        onChange={(startDate) => updateDraft({ startDate })}
-      />
-      <StartDateRemedy
-        portfolio={portfolio}
-        grandchild={grandchild}
-        remedy={errors.startDate?.remedy}
-      />
-      {isRecurring && (
-        <OptionalDateField
-          label={t('planEditor.endDate')}
-          placeholder={t('planEditor.noEnd')}
-          clearLabel={t('planEditor.removeEndDate')}
-          value={draft.endDate}
-          initialDate={getLaterDate(today, draft.startDate)}
-          error={errors.endDate}
-          onChange={(endDate) => updateDraft({ endDate })}
-        />
-      )}
+      <DateFields {...scheduleProps} results={results} />
       <MoreOptions
-        isInUse={draft.noteText !== '' || draft.fee.text !== '' || draft.reinvestsDistributions}
+        isInUse={
+          (draft.noteText !== '' && !draft.occasion) ||
+          draft.fee.text !== '' ||
+          errors.fee !== undefined
+        }
       >
-        {isRecurring && <IntervalField {...termsProps} />}
+        {isMonthly && <IntervalField {...termsProps} />}
         <TextField
           label={t('planEditor.note')}
           placeholder={t('planEditor.notePlaceholder')}
@@ -115,22 +113,8 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
           onChangeText={(noteText) => updateDraft({ noteText })}
         />
         <FeeFields {...termsProps} />
-        {hasDistributions && (
-          <GroupedList>
-            <SwitchRow
-              title={t('planEditor.reinvest')}
-              detail={t(
-                draft.reinvestsDistributions ? 'planEditor.reinvestOn' : 'planEditor.reinvestOff',
-              )}
-              isOn={draft.reinvestsDistributions}
-              onToggle={() =>
-                updateDraft({ reinvestsDistributions: !draft.reinvestsDistributions })
-              }
-            />
-          </GroupedList>
-        )}
       </MoreOptions>
-      {plan && <PlanPreview plans={[plan]} grandchild={grandchild} currency={currency} />}
+      {isValid && <PlanPreview plans={plans} grandchild={grandchild} currency={currency} />}
     </EditorForm>
   );
 }

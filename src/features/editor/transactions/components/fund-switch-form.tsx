@@ -11,6 +11,8 @@ import { getChosenSecurity } from '../../fund-search/chosen-security';
 import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
 import { checkFirstClose } from '../../input/date-validation';
+import { ReinvestmentField } from '../../plan/components/reinvestment-field';
+import { addsDistributions } from '../../plan/plan-validation';
 import { createSaleDraft, readSaleDraft } from '../sale-draft';
 
 export function FundSwitchForm({
@@ -22,6 +24,7 @@ export function FundSwitchForm({
   const { t } = context.i18n;
   const [draft, updateDraft] = useDraft(() => ({
     ...createSaleDraft(props, initialSymbol, true),
+    reinvestsDistributions: null as boolean | null,
     target: stored
       ? getChosenSecurity(portfolio, { symbol: stored.targetSymbol, isin: null })
       : null,
@@ -39,6 +42,9 @@ export function FundSwitchForm({
       : checkFirstClose(target.symbol, date, context);
   }
 
+  const movedPlans = target && draft.affectsPlans ? plans : [];
+  const needsChoice = movedPlans.some((plan) => addsDistributions(plan, target, context));
+  const lacksChoice = needsChoice && draft.reinvestsDistributions === null;
   const targetError = checkTarget();
   return (
     <TransactionForm
@@ -48,13 +54,14 @@ export function FundSwitchForm({
       saveLabel={t('fundSwitch.save')}
       draft={draft}
       transaction={
-        amountCents && target && !targetError
+        amountCents && target && !targetError && !lacksChoice
           ? { id, kind: 'fund_switch', date, symbol, amountCents, targetSymbol: target.symbol }
           : undefined
       }
-      changedPlans={
-        target && draft.affectsPlans ? plans.map((plan) => movePlan(plan, target, date)) : []
-      }
+      changedPlans={movedPlans.map((plan) => ({
+        ...movePlan(plan, target!, date),
+        reinvestsDistributions: draft.reinvestsDistributions ?? plan.reinvestsDistributions,
+      }))}
       newSecurity={target}
     >
       <Paragraph variant="label">{t('fundSwitch.message')}</Paragraph>
@@ -72,6 +79,12 @@ export function FundSwitchForm({
         label={t('fundSwitch.movePlans', { count: plans.length })}
         plans={plans}
       />
+      {needsChoice && (
+        <ReinvestmentField
+          value={draft.reinvestsDistributions}
+          onChange={(reinvestsDistributions) => updateDraft({ reinvestsDistributions })}
+        />
+      )}
     </TransactionForm>
   );
 }

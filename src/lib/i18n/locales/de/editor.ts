@@ -60,14 +60,13 @@ export const editorTexts: typeof englishTexts = {
     CZK: 'Tschechische Krone (CZK)',
   },
   planEditor: {
-    newTitle: 'Neuer Sparplan',
+    newTitle: 'Sparplan oder Geschenk',
     editTitle: 'Sparplan korrigieren',
     grandchild: 'Für',
     kind: 'Art des Sparplans',
     oneOff: 'Einmalig',
     amount: 'Betrag',
     dayOfMonth: 'Tag im Monat',
-    startDate: 'Beginn',
     date: 'Datum',
     endDate: 'Ende (optional)',
     noEnd: 'Kein Ende',
@@ -76,9 +75,6 @@ export const editorTexts: typeof englishTexts = {
     interval: 'Wie oft',
     note: 'Anlass (optional)',
     notePlaceholder: 'z. B. Zur Einschulung',
-    reinvest: 'Ausschüttungen wieder anlegen',
-    reinvestOn: 'Mit jeder Ausschüttung seit Beginn werden Anteile gekauft, vor Steuern.',
-    reinvestOff: 'Ausschüttungen werden getrennt ausgewiesen, vor Steuern.',
     previewCount: {
       one: 'Bisher 1 Kauf.',
       other: 'Bisher %{count} Käufe.',
@@ -100,6 +96,8 @@ export const editorTexts: typeof englishTexts = {
     feeHint:
       'Sie geht vom Betrag ab. Bucht die Bank sie zusätzlich ab, rechnen Sie sie zum Betrag hinzu.',
     previewPaidIn: '%{paidIn} eingezahlt.',
+    dateFor: 'Datum für %{name}',
+    dayMoved: 'Es zählt jedes Jahr am 28. dieses Monats.',
   },
   interval: {
     1: 'Monatlich',
@@ -109,7 +107,7 @@ export const editorTexts: typeof englishTexts = {
     12: 'Jährlich',
   },
   planError: {
-    fund_missing: 'Bitte geben Sie die ISIN oder das Kürzel des Fonds ein.',
+    fund_missing: 'Bitte wählen Sie einen Fonds.',
     start_too_old:
       'Der Beginn darf höchstens zehn Jahre zurückliegen: frühestens %{earliestDate}. Mit dem Geburtsdatum von %{name} geht es bis zu diesem Tag zurück.',
     start_before_first_close:
@@ -130,6 +128,7 @@ export const editorTexts: typeof englishTexts = {
     month_taken:
       'In diesem Monat gibt es schon eine Änderung. Korrigieren Sie stattdessen diese Zeile.',
     nothing_changed: 'Es wurde noch nichts geändert.',
+    birthday_missing: 'Wählen Sie das Datum oder tragen Sie das Geburtsdatum ein.',
   },
   saveError: {
     portfolio_limit: 'Auf einem Gerät sind höchstens %{limit} Depots möglich.',
@@ -222,5 +221,21 @@ export const editorTexts: typeof englishTexts = {
     3: 'Jetzt vierteljährlich',
     6: 'Jetzt halbjährlich',
     12: 'Jetzt jährlich',
+  },
+  startLabel: {
+    monthly: 'Beginn',
+    yearly: 'Zum ersten Mal am',
+    oneoff: 'Datum',
+  },
+  occasion: {
+    label: 'Anlässe',
+    birthday: 'Geburtstag',
+    christmas: 'Weihnachten',
+  },
+  reinvestment: {
+    label: 'Dieser Fonds schüttet aus. Was geschieht mit den Ausschüttungen?',
+    reinvested: 'Sie werden wieder angelegt',
+    paidOut: 'Sie gehen auf ein Konto',
+    missing: 'Bitte wählen Sie eines von beiden. Ihr Depotauszug zeigt, was zutrifft.',
   },
 };

@@ -57,14 +57,13 @@ export const editorTexts = {
     CZK: 'Czech koruna (CZK)',
   },
   planEditor: {
-    newTitle: 'New plan',
+    newTitle: 'New plan or gift',
     editTitle: 'Correct the plan',
     grandchild: 'For',
     kind: 'Type of plan',
     oneOff: 'One-off',
     amount: 'Amount',
     dayOfMonth: 'Day of month',
-    startDate: 'Start date',
     date: 'Date',
     endDate: 'End date (optional)',
     noEnd: 'No end',
@@ -73,9 +72,6 @@ export const editorTexts = {
     interval: 'How often',
     note: 'Occasion (optional)',
     notePlaceholder: 'e.g. First day of school',
-    reinvest: 'Reinvest payouts',
-    reinvestOn: 'Every payout since the start buys more units, before tax.',
-    reinvestOff: 'Payouts are shown separately, before tax.',
     previewCount: {
       one: '1 purchase so far.',
       other: '%{count} purchases so far.',
@@ -96,6 +92,8 @@ export const editorTexts = {
     feeKind: 'Kind of fee',
     feeHint: 'It comes out of the amount. If the bank charges it on top, add it to the amount.',
     previewPaidIn: '%{paidIn} paid in.',
+    dateFor: 'Date for %{name}',
+    dayMoved: 'Each year, it counts on the 28th of that month.',
   },
   interval: {
     1: 'Monthly',
@@ -105,7 +103,7 @@ export const editorTexts = {
     12: 'Yearly',
   },
   planError: {
-    fund_missing: 'Enter the ISIN or ticker of the fund.',
+    fund_missing: 'Choose a fund.',
     start_too_old:
       'The start can be at most ten years ago: %{earliestDate} or later. With the birth date of %{name}, it can go back to that day.',
     start_before_first_close:
@@ -124,6 +122,7 @@ export const editorTexts = {
       'That is the plan’s first month. To change it from the start, go back and tap the last line of its history.',
     month_taken: 'That month has a change already. Correct that line instead.',
     nothing_changed: 'Nothing has been changed yet.',
+    birthday_missing: 'Choose the date, or enter the birth date.',
   },
   saveError: {
     portfolio_limit: 'A device can hold at most %{limit} portfolios.',
@@ -214,5 +213,21 @@ export const editorTexts = {
     3: 'Now every 3 months',
     6: 'Now every 6 months',
     12: 'Now once a year',
+  },
+  startLabel: {
+    monthly: 'Start date',
+    yearly: 'First date',
+    oneoff: 'Date',
+  },
+  occasion: {
+    label: 'Occasions',
+    birthday: 'Birthday',
+    christmas: 'Christmas',
+  },
+  reinvestment: {
+    label: 'This fund pays out. What happens to the payouts?',
+    reinvested: 'They buy more units',
+    paidOut: 'They go to an account',
+    missing: 'Choose one of the two. Your statement shows which applies.',
   },
 };
