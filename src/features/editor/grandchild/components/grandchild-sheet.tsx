@@ -7,7 +7,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetModal } from '@/components/ui/sheet-modal';
 import { TextField } from '@/components/ui/text-field';
 import {
-  findGrandchildByName,
   type Grandchild,
   type Portfolio,
 } from '@/domain/portfolio/portfolio';

@@ -44,6 +44,7 @@ export const editorTexts: typeof englishTexts = {
     removeBirthDate: 'Geburtsdatum entfernen',
     enterBirthDate: 'Geburtsdatum eintragen',
     futureDate: 'Wählen Sie heute oder einen früheren Tag.',
+    knownGrandchildren: 'Aus Ihren anderen Depots übernehmen',
   },
   currency: {
     EUR: 'Euro (€)',

@@ -41,6 +41,7 @@ export const editorTexts = {
     removeBirthDate: 'Remove birth date',
     enterBirthDate: 'Enter the birth date',
     futureDate: 'Choose today or an earlier day.',
+    knownGrandchildren: 'Add from your other portfolios',
   },
   currency: {
     EUR: 'Euro (€)',
