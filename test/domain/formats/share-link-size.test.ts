@@ -14,6 +14,7 @@ import {
   buildPlan,
   buildPortfolio,
 } from '../../support/builders';
+import { buildLongTermFamily } from '../../support/long-term-family';
 
 const funds = ['VWCE.DE', 'EUNL.DE', 'IQQH.DE'].map((symbol) =>
   FAKE_LISTINGS.find((listing) => listing.symbol === symbol),
@@ -61,17 +62,8 @@ it('fits three grandchildren with six plans in 600 bytes', () => {
   expect(link.length).toBeLessThanOrEqual(600);
 });
 
-it('fits eighteen yearly raises and a yearly gift for three grandchildren in a QR code', () => {
-  const link = buildFamilyLink((index) => [
-    {
-      startDate: `${2008 + index}-01-01`,
-      changes: Array.from({ length: 18 }, (_, year) => ({
-        effectiveMonth: `${2009 + index + year}-0${1 + ((year * 5 + index) % 9)}`,
-        amountCents: 2500 + 337 * year + 1013 * index,
-      })),
-    },
-    { intervalMonths: 12, startDate: `${2008 + index}-0${index + 4}-15`, note: 'Birthday' },
-  ]);
+it('fits eighteen years of plans and transactions for three grandchildren in a QR code', () => {
+  const link = buildShareLink(buildLongTermFamily('2026-06-10'), '2026-06-10');
 
   expect(fitsInQrCode(link)).toBe(true);
 });
