@@ -1,5 +1,4 @@
 import {
-  findPauseInMonth,
   getTermsInMonth,
   type Plan,
   type PurchaseTerms,
@@ -9,6 +8,7 @@ import {
 import { addCalendarDays, getEarlierDate, type IsoDate } from '../util/iso-date';
 import {
   fromMonthIndex,
+  getDateAtMonthIndex,
   getDateInMonth,
   getMonth,
   toMonthIndex,
@@ -36,6 +36,17 @@ function getAnchorIndex(plan: RecurringPlan, month: IsoMonth): number {
   return toMonthIndex(plan.startDate) + (hasDayPassed ? 1 : 0);
 }
 
+/** Returns the indexes of the paused months up to `lastIndex`. */
+function getPausedMonthIndexes({ pauses }: RecurringPlan, lastIndex: number): Set<number> {
+  const monthIndexes = new Set<number>();
+  for (const { firstMonth, lastMonth } of pauses) {
+    const endIndex = lastMonth ? Math.min(toMonthIndex(lastMonth), lastIndex) : lastIndex;
+    for (let index = toMonthIndex(firstMonth); index <= endIndex; index += 1)
+      monthIndexes.add(index);
+  }
+  return monthIndexes;
+}
+
 /** Walks the calendar months, so no month can have two purchases. */
 function listRecurringPurchases(
   plan: RecurringPlan,
@@ -46,22 +57,25 @@ function listRecurringPurchases(
   const firstIndex = Math.max(toMonthIndex(plan.startDate), toMonthIndex(afterDate));
   const lastIndex = toMonthIndex(lastDate);
   const firstMonth = fromMonthIndex(firstIndex);
-  const laterChanges = plan.changes.filter((change) => change.effectiveMonth > firstMonth);
+  const changes = new Map(
+    plan.changes.map((change) => [toMonthIndex(change.effectiveMonth), change]),
+  );
+  const pausedIndexes = getPausedMonthIndexes(plan, lastIndex);
   let terms = getTermsInMonth(plan, firstMonth);
   let anchorIndex = getAnchorIndex(plan, firstMonth);
 
   const purchases: ScheduledPurchase[] = [];
   for (let monthIndex = firstIndex; monthIndex <= lastIndex; monthIndex += 1) {
-    const month = fromMonthIndex(monthIndex);
-    if (laterChanges[0]?.effectiveMonth === month) {
-      const change = laterChanges.shift()!;
+    const change = changes.get(monthIndex);
+    if (change) {
       terms = { ...terms, ...change };
       if (change.intervalMonths) anchorIndex = monthIndex;
     }
-    if ((monthIndex - anchorIndex) % terms.intervalMonths !== 0 || findPauseInMonth(plan, month))
+    if ((monthIndex - anchorIndex) % terms.intervalMonths !== 0 || pausedIndexes.has(monthIndex))
       continue;
-    const date = getDateInMonth(month, terms.dayOfMonth);
-    if (date >= plan.startDate && date > afterDate && date <= lastDate)
+    const date = getDateAtMonthIndex(monthIndex, terms.dayOfMonth);
+    const isInnerMonth = monthIndex > firstIndex && monthIndex < lastIndex;
+    if (isInnerMonth || (date >= plan.startDate && date > afterDate && date <= lastDate))
       purchases.push({ date, terms });
   }
   return purchases;
@@ -89,7 +103,7 @@ function getSearchEndDate(plan: Plan, date: IsoDate): IsoDate {
     pauses.at(-1)?.lastMonth,
   ];
   const lastIndex = Math.max(...lastEvents.map((event) => toMonthIndex(event ?? date)));
-  return getDateInMonth(fromMonthIndex(lastIndex + MAX_INTERVAL_MONTHS + 1), 1);
+  return getDateAtMonthIndex(lastIndex + MAX_INTERVAL_MONTHS + 1, 1);
 }
 
 /** Lists the purchases after `date`, at least until the last change of `plan` has taken effect. */

@@ -45,19 +45,41 @@ export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): 
   });
 }
 
-/** Returns one point for each date, preferring `right`. Both ascend, and `left` has no date twice. */
-export function mergeByDate<Point extends DatedPoint>(left: Point[], right: Point[]): Point[] {
-  if (right.length === 0) return left;
-  const merged: Point[] = [];
+/** Returns the `points` whose date is not in `knownPoints`. Both ascend, and neither has a date twice. */
+export function listMissingPoints<Point extends DatedPoint>(
+  points: readonly Point[],
+  knownPoints: readonly DatedPoint[],
+): Point[] {
+  const missingPoints: Point[] = [];
+  const pointCount = points.length;
+  const knownCount = knownPoints.length;
   let index = 0;
-  let previousDate = '';
-  for (const point of right) {
-    const { date } = point;
-    if (date === previousDate) continue;
-    while (index < left.length && left[index]!.date < date) merged.push(left[index++]!);
-    if (left[index]?.date === date) index += 1;
-    merged.push(point);
-    previousDate = date;
+  let knownIndex = 0;
+  while (index < pointCount && knownIndex < knownCount) {
+    const { date } = points[index]!;
+    const knownDate = knownPoints[knownIndex]!.date;
+    if (date === knownDate) {
+      index += 1;
+      knownIndex += 1;
+    } else if (date > knownDate) knownIndex += 1;
+    else missingPoints.push(points[index++]!);
   }
-  return merged.concat(left.slice(index));
+  return missingPoints.concat(points.slice(index));
+}
+
+/** Returns one point for each date, preferring `right`. Both ascend, and neither has a date twice. */
+export function mergeByDate<Point extends DatedPoint>(left: Point[], right: Point[]): Point[] {
+  const merged: Point[] = [];
+  const leftCount = left.length;
+  const rightCount = right.length;
+  let leftIndex = 0;
+  let rightIndex = 0;
+  while (leftIndex < leftCount && rightIndex < rightCount) {
+    const leftDate = left[leftIndex]!.date;
+    const rightDate = right[rightIndex]!.date;
+    if (leftDate < rightDate) merged.push(left[leftIndex++]!);
+    else if (leftDate === rightDate) leftIndex += 1;
+    else merged.push(right[rightIndex++]!);
+  }
+  return merged.concat(left.slice(leftIndex), right.slice(rightIndex));
 }

@@ -34,3 +34,7 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
 export function getDateInMonth(month: IsoMonth, dayOfMonth: number): IsoDate {
   return `${month}-${TWO_DIGIT_NUMBERS[dayOfMonth]}`;
 }
+
+export function getDateAtMonthIndex(monthIndex: number, dayOfMonth: number): IsoDate {
+  return getDateInMonth(fromMonthIndex(monthIndex), dayOfMonth);
+}

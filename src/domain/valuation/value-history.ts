@@ -1,16 +1,17 @@
 import type { LedgerEntry } from './ledger';
+import type { FxPoint } from './market-data';
 import type { Position } from './positions';
 import { selectQuotes, type Quotes } from './quotes';
 import type { Valuation, ValuationInput } from './valuation';
-import { groupItems } from '../util/collections';
+import { groupItems, listUnique } from '../util/collections';
 import {
   countPointsBefore,
   countPointsUntil,
+  listMissingPoints,
   mergeByDate,
   type DatedPoint,
 } from '../util/dated-points';
 import type { IsoDate } from '../util/iso-date';
-import { MIN_DATE } from '../util/limits';
 import { memoize } from '../util/memoize';
 
 /** `paidInCents` and `withdrawnCents` are totals up to `date`. */
@@ -26,55 +27,142 @@ const MIN_UNITS = 5e-7;
 
 type Security = { quotes: Quotes; positions: Position[] };
 
+/** What the entries of one day change, apart from units. */
+type CashChange = { atCostCents: number; paidInCents: number; withdrawnCents: number };
+
+/** The change in one security's units, by day index. */
+type UnitChanges = Map<number, number>;
+
+/** `units` are held from the day at `startIndex` until the day before `endIndex`. */
+type HoldingPeriod = { startIndex: number; endIndex: number; units: number };
+
+function listAtCostDays(entries: LedgerEntry[]): DatedPoint[] {
+  const dates = entries.filter((entry) => entry.atCostCents !== 0).map((entry) => entry.date);
+  return listUnique(dates).map((date) => ({ date }));
+}
+
 /** Lists the trading days since `firstDate`, and the dates of the entries that have no price. */
 function listDays(securities: Security[], firstDate: IsoDate): DatedPoint[] {
   const dayLists = securities.flatMap(({ quotes: { points }, positions }): DatedPoint[][] => [
     points.slice(countPointsUntil(points, firstDate)),
-    ...positions.map(({ entries }) => entries.filter((entry) => entry.atCostCents !== 0)),
+    ...positions.map(({ entries }) => listAtCostDays(entries)),
   ]);
-  return dayLists.reduce(mergeByDate, [{ date: firstDate }]);
+  // Securities of one exchange share their trading days, so most lists need no merge.
+  return dayLists.reduce(
+    (days, dayList) => mergeByDate(days, listMissingPoints(dayList, days)),
+    [{ date: firstDate }],
+  );
 }
 
-/** Adds one security's value to each point, in a single pass over its series. */
-function addSecurityValues(
-  history: HistoryPoint[],
-  { points, fxPoints }: Quotes,
-  unitChanges: Float64Array,
-): void {
-  const rates = fxPoints ?? [{ date: MIN_DATE, rate: 1 }];
-  const lastPointIndex = points.length - 1;
-  const lastRateIndex = rates.length - 1;
-  if (lastPointIndex < 0 || lastRateIndex < 0) return;
-  let pointIndex = 0;
-  let rateIndex = 0;
+/** `cashChanges` is indexed like `days`, and `unitChanges` like `securities`. */
+function sumChangesByDay(
+  securities: Security[],
+  days: DatedPoint[],
+): { cashChanges: (CashChange | undefined)[]; unitChanges: UnitChanges[] } {
+  // An entry between two trading days counts from the later one.
+  const getDayIndex = memoize((date: IsoDate) =>
+    Math.min(countPointsBefore(days, date), days.length - 1),
+  );
+  const cashChanges = new Array<CashChange | undefined>(days.length).fill(undefined);
+  const unitChanges = securities.map(({ positions }) => {
+    const changes: UnitChanges = new Map();
+    for (const { entries } of positions) {
+      for (const { kind, date, amountCents, units, atCostCents } of entries) {
+        const dayIndex = getDayIndex(date);
+        changes.set(dayIndex, (changes.get(dayIndex) ?? 0) + units);
+        const cash = (cashChanges[dayIndex] ??= {
+          atCostCents: 0,
+          paidInCents: 0,
+          withdrawnCents: 0,
+        });
+        cash.atCostCents += atCostCents;
+        if (kind === 'purchase' || kind === 'statement') cash.paidInCents += amountCents;
+        else if (kind === 'withdrawal') cash.withdrawnCents += amountCents;
+      }
+    }
+    return changes;
+  });
+  return { cashChanges, unitChanges };
+}
+
+function listHoldingPeriods(unitChanges: UnitChanges, dayCount: number): HoldingPeriod[] {
+  const dayIndexes = Int32Array.from(unitChanges.keys()).sort();
+  const periods: HoldingPeriod[] = [];
   let units = 0;
-  for (let index = 0; index < history.length; index += 1) {
-    units += unitChanges[index]!;
-    if (units < MIN_UNITS) continue;
-    const day = history[index]!;
-    const { date } = day;
-    while (pointIndex < lastPointIndex && points[pointIndex + 1]!.date <= date) pointIndex += 1;
-    while (rateIndex < lastRateIndex && rates[rateIndex + 1]!.date <= date) rateIndex += 1;
-    day.valueCents += units * points[pointIndex]!.close * rates[rateIndex]!.rate * 100;
+  dayIndexes.forEach((startIndex, index) => {
+    units += unitChanges.get(startIndex)!;
+    if (units >= MIN_UNITS)
+      periods.push({ startIndex, endIndex: dayIndexes[index + 1] ?? dayCount, units });
+  });
+  return periods;
+}
+
+/** Adds the value of `periods` to `values`. `days` has the date of every close after its first day. */
+function addSecurityValues(
+  values: Float64Array,
+  days: DatedPoint[],
+  { points }: Quotes,
+  periods: HoldingPeriod[],
+): void {
+  if (points.length === 0) return;
+  let dayIndex = -1;
+  let pointIndex = 0;
+  let close = 0;
+  for (const { startIndex, endIndex, units } of periods) {
+    if (dayIndex !== startIndex) {
+      pointIndex = countPointsUntil(points, days[startIndex]!.date);
+      close = points[Math.max(pointIndex - 1, 0)]!.close;
+    }
+    for (dayIndex = startIndex; dayIndex < endIndex; dayIndex += 1) {
+      const point = points[pointIndex];
+      if (point?.date === days[dayIndex]!.date) {
+        close = point.close;
+        pointIndex += 1;
+      }
+      values[dayIndex]! += units * close;
+    }
   }
 }
 
-/** Records the change that `entry` makes to each figure, except the value of its units. */
-function addChanges(day: HistoryPoint, { kind, amountCents, atCostCents }: LedgerEntry): void {
-  day.valueCents += atCostCents;
-  if (kind === 'purchase' || kind === 'statement') day.paidInCents += amountCents;
-  if (kind === 'withdrawal') day.withdrawnCents += amountCents;
+/** Adds `foreignValues` to `values`, each at the latest rate on or before its day. */
+function addConvertedValues(
+  values: Float64Array,
+  days: DatedPoint[],
+  foreignValues: Float64Array,
+  fxPoints: FxPoint[],
+): void {
+  let rateIndex = 0;
+  let nextPoint = fxPoints[0];
+  let rate = nextPoint?.rate ?? 0;
+  const dayCount = days.length;
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    const { date } = days[dayIndex]!;
+    while (nextPoint && nextPoint.date <= date) {
+      rate = nextPoint.rate;
+      rateIndex += 1;
+      nextPoint = fxPoints[rateIndex];
+    }
+    values[dayIndex]! += foreignValues[dayIndex]! * rate;
+  }
 }
 
-/** Turns the changes of each day into totals. */
-function accumulateChanges(history: HistoryPoint[]): void {
-  for (let index = 1; index < history.length; index += 1) {
-    const previousDay = history[index - 1]!;
-    const day = history[index]!;
-    day.valueCents += previousDay.valueCents;
-    day.paidInCents += previousDay.paidInCents;
-    day.withdrawnCents += previousDay.withdrawnCents;
+/** Returns the value of all units on each day, in major units. Each currency is converted once. */
+function computeDailyValues(
+  securities: Security[],
+  days: DatedPoint[],
+  unitChanges: UnitChanges[],
+): Float64Array {
+  const values = new Float64Array(days.length);
+  const holdings = securities.map(({ quotes }, index) => ({
+    quotes,
+    periods: listHoldingPeriods(unitChanges[index]!, days.length),
+  }));
+  for (const [fxPoints, group] of groupItems(holdings, ({ quotes }) => quotes.fxPoints)) {
+    const groupValues = fxPoints ? new Float64Array(days.length) : values;
+    for (const { quotes, periods } of group) addSecurityValues(groupValues, days, quotes, periods);
+    if (fxPoints) addConvertedValues(values, days, groupValues, fxPoints);
   }
+  return values;
 }
 
 /**
@@ -92,33 +180,23 @@ export function computeValueHistory(
       quotes: selectQuotes(marketData, symbol, currency, today),
     }),
   );
-  const history = listDays(securities, valuation.firstDate).map(({ date }) => ({
-    date,
-    valueCents: 0,
-    paidInCents: 0,
-    withdrawnCents: 0,
-  }));
-  // An entry between two trading days counts from the later one.
-  const getDayIndex = memoize((date: IsoDate) =>
-    Math.min(countPointsBefore(history, date), history.length - 1),
-  );
+  const days = listDays(securities, valuation.firstDate);
+  const { cashChanges, unitChanges } = sumChangesByDay(securities, days);
+  const values = computeDailyValues(securities, days, unitChanges);
 
-  const unitChanges = securities.map(() => new Float64Array(history.length));
-  securities.forEach(({ positions }, securityIndex) => {
-    for (const { entries } of positions) {
-      for (const entry of entries) {
-        const dayIndex = getDayIndex(entry.date);
-        unitChanges[securityIndex]![dayIndex]! += entry.units;
-        addChanges(history[dayIndex]!, entry);
-      }
+  let atCostCents = 0;
+  let paidInCents = 0;
+  let withdrawnCents = 0;
+  const history = days.map(({ date }, dayIndex) => {
+    const change = cashChanges[dayIndex];
+    if (change) {
+      atCostCents += change.atCostCents;
+      paidInCents += change.paidInCents;
+      withdrawnCents += change.withdrawnCents;
     }
+    const valueCents = Math.round(values[dayIndex]! * 100) + atCostCents;
+    return { date, valueCents, paidInCents, withdrawnCents };
   });
-  accumulateChanges(history);
-  securities.forEach(({ quotes }, index) =>
-    addSecurityValues(history, quotes, unitChanges[index]!),
-  );
-
-  for (const day of history) day.valueCents = Math.round(day.valueCents);
   history.at(-1)!.valueCents = valuation.valueCents;
   return history;
 }

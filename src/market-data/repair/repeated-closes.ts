@@ -18,15 +18,26 @@ function isConstantByDesign(points: PricePoint[]): boolean {
   );
 }
 
+function getRunAt(points: PricePoint[], index: number): Run {
+  const { close } = points[index]!;
+  let firstIndex = index;
+  let lastIndex = index;
+  while (points[firstIndex - 1]?.close === close) firstIndex -= 1;
+  while (points[lastIndex + 1]?.close === close) lastIndex += 1;
+  return { close, firstIndex, lastIndex };
+}
+
+function isLongRun({ firstIndex, lastIndex }: Run): boolean {
+  return lastIndex - firstIndex + 1 >= MIN_RUN_LENGTH;
+}
+
 function listFaultyRuns(points: PricePoint[]): Run[] {
   const runs: Run[] = [];
-  let firstIndex = 0;
-  for (let index = 1; index <= points.length; index += 1) {
-    const { close } = points[firstIndex]!;
-    if (points[index]?.close === close) continue;
-    if (index - firstIndex >= MIN_RUN_LENGTH)
-      runs.push({ close, firstIndex, lastIndex: index - 1 });
-    firstIndex = index;
+  // A run of MIN_RUN_LENGTH closes must include an index that the loop visits.
+  for (let index = 0; index < points.length; index += MIN_RUN_LENGTH) {
+    const run = getRunAt(points, index);
+    if (isLongRun(run)) runs.push(run);
+    index = run.lastIndex;
   }
   return runs.length > 0 && !isConstantByDesign(points) ? runs : [];
 }
@@ -49,7 +60,7 @@ export function removeRepeatedCloses(series: PriceSeries): PriceSeries {
 
 /** Returns the date of the latest close that is no mere repetition. `points` must not be empty. */
 export function getLatestNewCloseDate(points: PricePoint[]): IsoDate {
-  const lastIndex = points.length - 1;
-  const finalRun = listFaultyRuns(points).find((run) => run.lastIndex === lastIndex);
-  return points[finalRun?.firstIndex ?? lastIndex]!.date;
+  const finalRun = getRunAt(points, points.length - 1);
+  const isFaulty = isLongRun(finalRun) && !isConstantByDesign(points);
+  return points[isFaulty ? finalRun.firstIndex : finalRun.lastIndex]!.date;
 }

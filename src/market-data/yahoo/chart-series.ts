@@ -31,7 +31,18 @@ export function readSeries(
   const points = allPoints.filter(isIncluded);
   if (allPoints.length < MIN_POINT_COUNT || points.length === 0) return null;
   const distributions = readDistributions(chart, quoteUnit).filter(isIncluded);
-  return { series: { points, distributions }, splits: sortByDate(readSplits(chart)), quoteUnit };
+  return {
+    series: { points, distributions },
+    splits: keepLastRowPerDate(readSplits(chart)),
+    quoteUnit,
+  };
+}
+
+/** The result ascends by date. The provider can send a date twice, usually the last one. */
+function keepLastRowPerDate<Row extends DatedPoint>(rows: Row[]): Row[] {
+  const isAscending = rows.every((row, index) => index === 0 || rows[index - 1]!.date <= row.date);
+  const sortedRows = isAscending ? rows : sortByDate(rows);
+  return sortedRows.filter((row, index) => row.date !== sortedRows[index + 1]?.date);
 }
 
 function readPoints(
@@ -39,16 +50,14 @@ function readPoints(
   { divisor }: QuoteUnit,
 ): PricePoint[] {
   const latestTradeDate = getExchangeDate(meta.regularMarketTime, meta);
-  // The last date can appear twice; the later row replaces the earlier one.
-  const pointsByDate = new Map<IsoDate, PricePoint>();
+  const points: PricePoint[] = [];
   indicators?.quote[0]?.close?.forEach((rowClose, index) => {
     const date = getExchangeDate(timestamps?.[index], meta);
     // The latest close can be null until the next trading period opens.
     const close = rowClose ?? (date === latestTradeDate ? meta.regularMarketPrice : null);
-    if (date && isValidClose(close))
-      pointsByDate.set(date, { date, close: roundPrice(close / divisor) });
+    if (date && isValidClose(close)) points.push({ date, close: roundPrice(close / divisor) });
   });
-  return sortByDate([...pointsByDate.values()]);
+  return keepLastRowPerDate(points);
 }
 
 /** A dividend in another currency than the listing's is left out, because its rate is unknown. */

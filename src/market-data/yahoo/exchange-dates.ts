@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/util/iso-date';
+import { getDateAtMonthIndex } from '@/domain/util/iso-month';
 
 import type { YahooChartMeta } from './chart-request';
 
@@ -14,7 +15,11 @@ export function getExchangeDate(timestamp: unknown, meta: YahooChartMeta): IsoDa
   // The row of the latest trade has that trade's time, which can be just before midnight.
   const margin = timestamp === meta.regularMarketTime ? 0 : DAYLIGHT_SAVING_MARGIN_SECONDS;
   const localTime = new Date((timestamp + meta.gmtoffset + margin) * 1000);
-  return Number.isNaN(localTime.getTime()) ? null : localTime.toISOString().slice(0, 10);
+  const year = localTime.getUTCFullYear();
+  const hasFourDigitYear = year >= 1000 && year <= 9999;
+  if (!hasFourDigitYear) return null;
+  // toISOString is slower, and a response has 5,000 timestamps.
+  return getDateAtMonthIndex(year * 12 + localTime.getUTCMonth(), localTime.getUTCDate());
 }
 
 /** Returns the date whose bar holds a live price instead of a close, or null after the close. */
