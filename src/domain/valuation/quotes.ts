@@ -4,6 +4,7 @@ import {
   type FxPoint,
   type MarketData,
   type PricePoint,
+  type Split,
 } from './market-data';
 import {
   countPointsUntil,
@@ -23,6 +24,7 @@ const MAX_HOLIDAY_DAYS = 4;
 export type Quotes = {
   points: PricePoint[];
   distributions: Distribution[];
+  splits: Split[];
   /** Null when the security is quoted in the portfolio currency. */
   fxPoints: FxPoint[] | null;
   staleSince: IsoDate | null;
@@ -65,6 +67,7 @@ export function selectQuotes(
   return {
     points: slicePointsUntil(history?.points ?? [], today),
     distributions: history?.distributions ?? [],
+    splits: history?.splits ?? [],
     fxPoints: pair ? slicePointsUntil(fxHistory?.points ?? [], today) : null,
     staleSince: history?.staleSince ?? null,
     rateStaleSince: fxHistory?.staleSince ?? null,

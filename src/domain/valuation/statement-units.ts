@@ -1,7 +1,9 @@
+import type { Split } from './market-data';
 import type { Quotes } from './quotes';
 import type { Statement } from '../portfolio/transaction';
 import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '../security/split-ratios';
-import { countPointsUntil } from '../util/dated-points';
+import { countPointsUntil, isGap } from '../util/dated-points';
+import type { IsoDate } from '../util/iso-date';
 
 /** A smaller difference between the stored and the current close is a correction, not a split. */
 const MIN_RESTATEMENT_FACTOR = 1.04;
@@ -9,22 +11,30 @@ const ROUNDING_TOLERANCE = 1.0001;
 /** A statement stores the latest close that the device had, which can be this many closes old. */
 const MAX_STORED_CLOSE_LAG = 60;
 
+function multiplyRatiosAfter(date: IsoDate, splits: Split[]): number {
+  return splits
+    .filter((split) => split.date > date)
+    .reduce((product, { ratio }) => product * ratio, 1);
+}
+
 /** Returns the number of today's units per unit of `statement`. */
 export function getStatementScale(
   { date, close }: Pick<Statement, 'date' | 'close'>,
-  { points }: Quotes,
+  { points, splits }: Quotes,
 ): number {
-  const pointCount = Math.max(countPointsUntil(points, date), 1);
+  const pointCount = countPointsUntil(points, date);
   const recentPoints = points.slice(Math.max(pointCount - MAX_STORED_CLOSE_LAG, 0), pointCount);
-  const currentClose = recentPoints.at(-1)?.close ?? close;
-  const factor = getMoveFactor(close, currentClose);
-  if (factor < MIN_RESTATEMENT_FACTOR || recentPoints.some((point) => point.close === close))
-    return 1;
+  const point = recentPoints.at(-1);
+  if (!point) return multiplyRatiosAfter(date, splits);
+  if (recentPoints.some((recentPoint) => recentPoint.close === close)) return 1;
 
-  const scale = close / currentClose;
-  return (
-    matchRatio(scale, [Math.round(factor)], ROUNDING_TOLERANCE) ??
-    matchUsualSplitRatio(scale) ??
-    scale
-  );
+  const scale = close / point.close;
+  const factor = getMoveFactor(close, point.close);
+  const exactRatio = matchRatio(scale, [Math.round(factor)], ROUNDING_TOLERANCE);
+  if (exactRatio) return exactRatio;
+
+  // If the series lacks the close of `date`, `scale` includes a market move of unknown size.
+  const lacksClose = date > points.at(-1)!.date || isGap(point, { date });
+  if (lacksClose) return multiplyRatiosAfter(date, splits);
+  return factor < MIN_RESTATEMENT_FACTOR ? 1 : (matchUsualSplitRatio(scale) ?? scale);
 }
