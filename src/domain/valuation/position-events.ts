@@ -6,16 +6,16 @@ import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
 import { listTransactionSymbols } from '../portfolio/transaction';
-import { compareDates, type IsoDate } from '../util/iso-date';
+import type { IsoDate } from '../util/iso-date';
 
-/** The order of events within one day. */
+/** The order of events within one day. Those of equal rank keep the order of their transactions. */
 const EVENT_RANKS = {
   distribution: 0,
   purchase: 1,
   switch_in: 2,
-  withdrawal: 3,
-  switch_out: 4,
-  statement: 5,
+  switch_out: 2,
+  withdrawal: 2,
+  statement: 3,
 };
 
 /** Money that has fallen due and is in no total. */
@@ -76,7 +76,8 @@ function listDistributionEvents(symbol: string, quotes: Quotes): PositionEvent[]
 }
 
 function compareEvents(left: PositionEvent, right: PositionEvent): number {
-  return compareDates(left.date, right.date) || EVENT_RANKS[left.kind] - EVENT_RANKS[right.kind];
+  if (left.date === right.date) return EVENT_RANKS[left.kind] - EVENT_RANKS[right.kind];
+  return left.date < right.date ? -1 : 1;
 }
 
 /** Expands the plans, transactions and distributions of `grandchild` into dated events, by symbol. */
@@ -108,15 +109,17 @@ export function listPositionEvents(
   const reinvestingSymbols = plans
     .filter((plan) => plan.reinvestsDistributions)
     .flatMap(listPlanSymbols);
-  for (const transaction of grandchild.transactions.filter(({ date }) => date <= today)) {
-    if (transactions.includes(transaction)) {
-      for (const symbol of listTransactionSymbols(transaction)) {
-        const reinvests = reinvestingSymbols.includes(symbol);
-        positions
-          .get(symbol)!
-          .events.push(buildTransactionEvent(transaction, symbol, getQuotes, reinvests));
-      }
-    } else if (transaction.kind === 'statement') {
+  for (const transaction of transactions) {
+    for (const symbol of listTransactionSymbols(transaction)) {
+      const reinvests = reinvestingSymbols.includes(symbol);
+      const event = buildTransactionEvent(transaction, symbol, getQuotes, reinvests);
+      positions.get(symbol)!.events.push(event);
+    }
+  }
+
+  for (const transaction of grandchild.transactions) {
+    if (transaction.date > today || transactions.includes(transaction)) continue;
+    if (transaction.kind === 'statement') {
       positions.get(transaction.symbol)!.unpricedCents += transaction.additionalPaidInCents;
     } else if (transaction.kind === 'fund_switch') {
       positions.get(transaction.targetSymbol)!.unpricedCents += transaction.amountCents;

@@ -2,15 +2,21 @@ import { roundUnits, type PositionEvent } from './ledger';
 import { findTransactionExecution, getUnitValueCents, type GetQuotes } from './quotes';
 import { getStatementScale } from './statement-units';
 import { isClosingTransaction, type Transaction } from '../portfolio/transaction';
-import { sortByDate } from '../util/dated-points';
-import type { IsoDate } from '../util/iso-date';
+import { compareDates, type IsoDate } from '../util/iso-date';
 
 export type EffectiveTransactions = {
-  /** In ascending order of date. */
+  /** In ascending order of date. Within a date, statements are last and the rest is in stored order. */
   transactions: Transaction[];
   /** By symbol, the latest date at which a transaction states the units. No earlier price matters. */
   settledUntil: Map<string, IsoDate>;
 };
+
+function compareTransactions(left: Transaction, right: Transaction): number {
+  return (
+    compareDates(left.date, right.date) ||
+    Number(left.kind === 'statement') - Number(right.kind === 'statement')
+  );
+}
 
 /** Leaves out the transactions that are in the future, or that need a price which is missing. */
 export function selectEffectiveTransactions(
@@ -33,7 +39,7 @@ export function selectEffectiveTransactions(
   }
 
   // The latest comes first, because it can make the prices of earlier ones unnecessary.
-  for (const transaction of sortByDate(allTransactions).reverse()) {
+  for (const transaction of [...allTransactions].sort(compareTransactions).reverse()) {
     const { kind, date, symbol } = transaction;
     if (date > today || !canTakeEffect(transaction)) continue;
     transactions.unshift(transaction);

@@ -1,0 +1,76 @@
+import {
+  buildFundSwitch,
+  buildOneOffPlan,
+  buildStatement,
+  buildWithdrawal,
+} from '../../support/builders';
+import { computeLedgerFigures } from '../../support/ledger-figures';
+
+const closes = { '2026-03-10': 25, '2026-05-15': 100, '2026-05-18': 100 };
+const securities = [{ closes }, { symbol: 'IQQH.DE', closes }, { symbol: 'EUNL.DE', closes }];
+
+it('orders a day as distribution, purchase, withdrawal, statement', () => {
+  const { positions } = computeLedgerFigures({
+    plans: [buildOneOffPlan({ startDate: '2026-05-15' })],
+    transactions: [buildStatement(), buildWithdrawal()],
+    securities: [{ closes, distributions: { '2026-05-15': 1 } }],
+  });
+
+  expect(positions[0].entries.map(({ kind }) => kind)).toEqual([
+    'distribution',
+    'purchase',
+    'withdrawal',
+    'statement',
+  ]);
+});
+
+it("includes that day's purchase in a switch", () => {
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan({ startDate: '2026-05-15' })],
+    transactions: [buildFundSwitch({ amountCents: 10_000 })],
+    securities,
+  });
+
+  expect(unitsBySymbol).toEqual({ 'IQQH.DE': 1 });
+});
+
+it.each([
+  ['on to a third security', 'EUNL.DE'],
+  ['back to the source', 'VWCE.DE'],
+])('follows a second switch of the same day %s', (_, targetSymbol) => {
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan()],
+    transactions: [
+      buildFundSwitch(),
+      buildFundSwitch({ id: 'second', symbol: 'IQQH.DE', targetSymbol }),
+    ],
+    securities,
+  });
+
+  expect(unitsBySymbol).toEqual({ [targetSymbol]: 4.25 });
+});
+
+it('orders transactions that execute at the same close by their own dates', () => {
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan(), buildOneOffPlan({ id: 'target', symbol: 'IQQH.DE' })],
+    transactions: [
+      buildFundSwitch({ date: '2026-05-18' }),
+      buildWithdrawal({ date: '2026-05-16', symbol: 'IQQH.DE', closesPosition: true }),
+    ],
+    securities,
+  });
+
+  expect(unitsBySymbol).toEqual({ 'IQQH.DE': 4.25 });
+});
+
+it("counts a withdrawal without a price that is stored after that day's statement", () => {
+  const { withdrawnCents } = computeLedgerFigures({
+    transactions: [
+      buildStatement({ date: '2026-01-15', close: 25 }),
+      buildWithdrawal({ date: '2026-01-15' }),
+    ],
+    securities,
+  });
+
+  expect(withdrawnCents).toBe(10_000);
+});
