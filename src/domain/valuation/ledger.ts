@@ -63,6 +63,17 @@ function removeUnits(balance: Balance, units: number): void {
   balance.units = remainingUnits;
 }
 
+/** Sells units first. The part of `amountCents` that they do not cover reduces `atCostCents`. */
+function withdrawAmount(balance: Balance, amountCents: number, execution: Execution | null): void {
+  let uncoveredCents = amountCents;
+  if (execution) {
+    const valueCents = Math.round(balance.units * execution.close * execution.fxRate * 100);
+    uncoveredCents = Math.max(amountCents - valueCents, 0);
+    removeUnits(balance, convertToUnits(amountCents, execution));
+  }
+  balance.atCostCents = Math.max(balance.atCostCents - uncoveredCents, 0);
+}
+
 /** A stated number of units supersedes everything that was estimated or unpriced before. */
 function setUnits(balance: Balance, units: number, reinvests: boolean): void {
   if (units > balance.units) addUnits(balance, units - balance.units, reinvests);
@@ -87,8 +98,7 @@ function applyEvent(balance: Balance, event: PositionEvent): number {
     case 'switch_out': {
       const { execution, amountCents, closesPosition } = event;
       if (closesPosition) setUnits(balance, 0, false);
-      else if (execution) removeUnits(balance, convertToUnits(amountCents, execution));
-      else balance.atCostCents = Math.max(balance.atCostCents - amountCents, 0);
+      else withdrawAmount(balance, amountCents, execution);
       return amountCents;
     }
     case 'statement':
