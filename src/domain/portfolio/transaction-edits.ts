@@ -1,7 +1,13 @@
 import type { Grandchild, Portfolio } from './portfolio';
 import type { Transaction } from './transaction';
-import { getTermsInMonth, type Plan, type PurchaseTerms, type RecurringPlan } from '../plan/plan';
-import { addChange } from '../plan/plan-edits';
+import {
+  getTermsInMonth,
+  listPlanSymbols,
+  type Plan,
+  type PurchaseTerms,
+  type RecurringPlan,
+} from '../plan/plan';
+import { addChange, removeChange } from '../plan/plan-edits';
 import { getFirstOpenMonth, hasEnded } from '../plan/schedule';
 import { upsertById } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
@@ -17,7 +23,32 @@ function updateGrandchild(
   return { ...portfolio, grandchildren };
 }
 
-/** `changedPlans` are stored in the same step. */
+function detachPlan(plan: Plan, transaction: Transaction): Plan {
+  if (plan.kind === 'oneoff' || !listPlanSymbols(plan).includes(transaction.symbol)) return plan;
+  if (transaction.kind === 'withdrawal')
+    return transaction.closesPosition && plan.endDate === transaction.date
+      ? { ...plan, endDate: null }
+      : plan;
+
+  const month = getFirstOpenMonth(plan, transaction.date);
+  const change = plan.changes.find(({ effectiveMonth }) => effectiveMonth === month);
+  if (transaction.kind === 'statement' || change?.symbol !== transaction.targetSymbol) return plan;
+  const { symbol, isin, effectiveMonth, ...otherTerms } = change;
+  const unmovedPlan = removeChange(plan, month);
+  return Object.keys(otherTerms).length > 0
+    ? addChange(unmovedPlan, { effectiveMonth, ...otherTerms })
+    : unmovedPlan;
+}
+
+/** Undoes the end or move of plans that was entered with the stored transaction `transactionId`. */
+export function detachPlans(grandchild: Grandchild, transactionId: string): Grandchild {
+  const stored = grandchild.transactions.find(({ id }) => id === transactionId);
+  return stored
+    ? { ...grandchild, plans: grandchild.plans.map((plan) => detachPlan(plan, stored)) }
+    : grandchild;
+}
+
+/** `changedPlans` end or move with `transaction`, in place of those that did with its stored version. */
 export function upsertTransaction(
   portfolio: Portfolio,
   grandchildId: string,
@@ -26,7 +57,7 @@ export function upsertTransaction(
 ): Portfolio {
   return updateGrandchild(portfolio, grandchildId, (grandchild) => ({
     ...grandchild,
-    plans: changedPlans.reduce<Plan[]>(upsertById, grandchild.plans),
+    plans: changedPlans.reduce<Plan[]>(upsertById, detachPlans(grandchild, transaction.id).plans),
     transactions: upsertById(grandchild.transactions, transaction),
   }));
 }
@@ -37,7 +68,7 @@ export function removeTransaction(
   transactionId: string,
 ): Portfolio {
   return updateGrandchild(portfolio, grandchildId, (grandchild) => ({
-    ...grandchild,
+    ...detachPlans(grandchild, transactionId),
     transactions: grandchild.transactions.filter(({ id }) => id !== transactionId),
   }));
 }

@@ -6,7 +6,7 @@ import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
 import { listTransactionSymbols } from '../portfolio/transaction';
-import type { IsoDate } from '../util/iso-date';
+import { getEarlierDate, type IsoDate } from '../util/iso-date';
 
 /** The order of events within one day. Those of equal rank keep the order of their transactions. */
 const EVENT_RANKS = {
@@ -113,7 +113,13 @@ export function listPositionEvents(
     for (const symbol of listTransactionSymbols(transaction)) {
       const reinvests = reinvestingSymbols.includes(symbol);
       const event = buildTransactionEvent(transaction, symbol, getQuotes, reinvests);
-      positions.get(symbol)!.events.push(event);
+      // A statement includes each earlier transaction, even one whose close comes after it.
+      const statement = transactions.find(
+        (other) =>
+          other.kind === 'statement' && other.symbol === symbol && other.date >= transaction.date,
+      );
+      const date = getEarlierDate(event.date, statement?.date ?? event.date);
+      positions.get(symbol)!.events.push({ ...event, date });
     }
   }
 

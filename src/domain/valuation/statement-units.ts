@@ -11,7 +11,7 @@ const ROUNDING_TOLERANCE = 1.0001;
 /** A statement stores the latest close that the device had, which can be this many closes old. */
 const MAX_STORED_CLOSE_LAG = 60;
 
-function multiplyRatiosAfter(date: IsoDate, splits: Split[]): number {
+export function multiplyRatiosAfter(date: IsoDate, splits: Split[]): number {
   return splits
     .filter((split) => split.date > date)
     .reduce((product, { ratio }) => product * ratio, 1);

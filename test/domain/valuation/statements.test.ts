@@ -1,4 +1,9 @@
-import { buildOneOffPlan, buildPlan, buildStatement } from '../../support/builders';
+import {
+  buildOneOffPlan,
+  buildPlan,
+  buildStatement,
+  buildWithdrawal,
+} from '../../support/builders';
 import { computeLedgerFigures } from '../../support/ledger-figures';
 
 const closes = { '2026-03-16': 50, '2026-04-15': 80, '2026-05-15': 100, '2026-06-09': 200 };
@@ -104,4 +109,16 @@ describe('an opening balance', () => {
       unpricedAmounts: [{ symbol: 'VWCE.DE', amountCents: 30_000 }],
     });
   });
+});
+
+it('includes a withdrawal of the same weekend, although that executes on Monday', () => {
+  const date = '2026-06-06';
+
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan()],
+    transactions: [buildWithdrawal({ date }), buildStatement({ date, units: 1.5 })],
+    securities,
+  });
+
+  expect(unitsBySymbol['VWCE.DE']).toBe(1.5);
 });

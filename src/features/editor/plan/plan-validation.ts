@@ -5,6 +5,7 @@ import {
   type RecurringTerms,
 } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
+import { isOpeningBalance } from '@/domain/portfolio/transaction';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
 import { getDayOfMonth, getRhythm, getStartDate, type PlanDraft } from './plan-draft';
@@ -38,6 +39,14 @@ function checkStartDate(
     if (message) return { message, remedy: 'opening_balance' };
   }
   if (!isNewDate) return undefined;
+
+  const openingBalance = grandchild.transactions
+    .filter(isOpeningBalance)
+    .find(({ symbol, date }) => symbol === security?.symbol && date >= startDate);
+  if (openingBalance && (!storedPlan || storedPlan.startDate > openingBalance.date))
+    return {
+      message: t('planError.start_in_opening_balance', { date: formatDate(openingBalance.date) }),
+    };
 
   const earliestDate = getEarliestStartDate(grandchild, context.today);
   if (startDate < earliestDate) {

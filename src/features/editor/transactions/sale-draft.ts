@@ -1,4 +1,6 @@
 import type { FundSwitch, Withdrawal } from '@/domain/portfolio/transaction';
+import { detachPlans } from '@/domain/portfolio/transaction-edits';
+import { hasSameContent } from '@/domain/util/content';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { computePositionBefore } from '@/domain/valuation/position-before';
 
@@ -28,19 +30,19 @@ export type SaleReading = {
 };
 
 export function createSaleDraft(
-  { context, stored }: TransactionProps<Withdrawal | FundSwitch>,
+  { context, grandchild, stored }: TransactionProps<Withdrawal | FundSwitch>,
   symbol: string,
   closesPosition: boolean,
 ): SaleDraft {
   return {
     symbol,
     // A stale security was usually merged or liquidated at its last close.
- date: stored?.date ?? context.marketData.priceHistories[symbol]?.staleSince ?? context.today,
+    date: stored?.date ?? context.marketData.priceHistories[symbol]?.staleSince ?? context.today,
     closesPosition,
     amountText: stored
       ? formatHundredthsInput(stored.amountCents, context.i18n.decimalSeparator)
       : null,
-    affectsPlans: !stored,
+    affectsPlans: !stored || !hasSameContent(detachPlans(grandchild, stored.id), grandchild),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Statement } from '@/domain/portfolio/transaction';
 import { findPointOnOrBefore } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { getUnitValueCents, selectQuotes } from '@/domain/valuation/quotes';
-import { getStatementScale } from '@/domain/valuation/statement-units';
+import { getStatementScale, multiplyRatiosAfter } from '@/domain/valuation/statement-units';
 
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkNotInFuture } from '../input/date-validation';
@@ -45,8 +45,7 @@ export function readStatementDraft(
   const { marketData, currency, today, i18n } = context;
   const { date } = draft;
   const history = marketData.priceHistories[symbol ?? ''];
-  const laterSplits = history?.splits.filter((split) => split.date > date) ?? [];
-  const announcedRatio = laterSplits.reduce((product, split) => product * split.ratio, 1);
+  const announcedRatio = multiplyRatiosAfter(date, history?.splits ?? []);
   const splitRatio = draft.splitRatio ?? announcedRatio;
   const point = history && findPointOnOrBefore(history.points, date);
 

@@ -84,7 +84,7 @@ describe('a statement', () => {
     await openPage();
     await fillStatement('0.42');
 
-    await press('The fund has been split since');
+    await press('Has the fund been split since?');
     await press('Use the statement');
 
     expect(screen.getByText('4.2000 units · €504.00')).toBeOnTheScreen();
@@ -267,4 +267,42 @@ it('allows a start at birth once the birth date is entered from the message', as
   await press('Save plan');
 
   expect(readStoredPlans(device)).toMatchObject([{ startDate: '2013-02-02' }]);
+});
+
+describe('a plan that ended with a withdrawal', () => {
+  const fields = {
+    plans: [buildPlan({ endDate: '2026-05-15' })],
+    transactions: [buildWithdrawal({ closesPosition: true })],
+  };
+
+  it('follows a corrected date', async () => {
+    const device = await openPage(fields);
+    await press('€100 taken out');
+    await pickDate('Date', '2026-04-15');
+
+    await press('Save the withdrawal');
+
+    expect(readStoredPlans(device)[0].endDate).toBe('2026-04-15');
+  });
+
+  it('goes on when the withdrawal is removed', async () => {
+    const device = await openPage(fields);
+    await press('€100 taken out');
+
+    await press('Remove this entry');
+    await press('Delete');
+
+    expect(readStoredPlans(device)[0].endDate).toBeNull();
+  });
+});
+
+it('refuses a new plan whose purchases an opening balance includes', async () => {
+  await openPage(
+    { transactions: [buildStatement({ additionalPaidInCents: 50_000 })] },
+    '/edit/family/plans/new?grandchildId=emma',
+  );
+
+  await pickDate('Start date', '2026-04-01');
+
+  expect(screen.getByText(/^The opening balance already includes/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Paragraph } from '@/components/ui/paragraph';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { FundSwitch } from '@/domain/portfolio/transaction';
-import { listRunningPlans, movePlan } from '@/domain/portfolio/transaction-edits';
+import { detachPlans, listRunningPlans, movePlan } from '@/domain/portfolio/transaction-edits';
 
 import { RunningPlansSwitch, SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
@@ -32,7 +32,7 @@ export function FundSwitchForm({
   const { symbol, date, target } = draft;
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
-  const plans = listRunningPlans(grandchild, symbol, date);
+  const plans = listRunningPlans(detachPlans(grandchild, id), symbol, date);
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   function checkTarget(): string | undefined {

@@ -10,6 +10,7 @@ import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Statement } from '@/domain/portfolio/transaction';
 import { matchUsualSplitRatio } from '@/domain/security/split-ratios';
 import { computePositionBefore, type PositionState } from '@/domain/valuation/position-before';
+import { isOutdated } from '@/domain/valuation/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { StatementFields } from './statement-fields';
@@ -108,8 +109,9 @@ export function StatementForm({
         draft={draft}
         reading={reading}
         suspectedRatio={
-          result &&
-          matchUsualSplitRatio(counted.units / result.statement.units, SPLIT_RATIO_TOLERANCE)
+          result && isOutdated(draft.date, context.today)
+            ? matchUsualSplitRatio(counted.units / result.statement.units, SPLIT_RATIO_TOLERANCE)
+            : undefined
         }
         onChange={updateDraft}
       />
@@ -119,7 +121,12 @@ export function StatementForm({
           {result && <CountRow label={t('statement.stated')} state={result} currency={currency} />}
         </GroupedList>
       )}
-      {result && <DifferenceNotice difference={difference} />}
+      {result &&
+        (counted.valueCents === undefined ? (
+          <Notice tone="warning" message={t('statement.incompleteCount')} />
+        ) : (
+          <DifferenceNotice difference={difference} />
+        ))}
     </TransactionForm>
   );
 }

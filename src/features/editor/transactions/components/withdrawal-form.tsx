@@ -4,7 +4,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Withdrawal } from '@/domain/portfolio/transaction';
-import { listRunningPlans } from '@/domain/portfolio/transaction-edits';
+import { detachPlans, listRunningPlans } from '@/domain/portfolio/transaction-edits';
 
 import { RunningPlansSwitch, SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
@@ -26,7 +26,7 @@ export function WithdrawalForm({
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
   const note = readNoteInput(draft.noteText, t);
-  const plans = closesPosition ? listRunningPlans(grandchild, symbol, date) : [];
+  const plans = closesPosition ? listRunningPlans(detachPlans(grandchild, id), symbol, date) : [];
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   return (
@@ -51,9 +51,7 @@ export function WithdrawalForm({
           { value: 'everything', label: t('withdrawal.everything') },
         ]}
         value={closesPosition ? 'everything' : 'part'}
-        onChange={(extent) =>
-          updateDraft({ closesPosition: extent === 'everything', amountText: null })
-        }
+        onChange={(extent) => updateDraft({ closesPosition: extent === 'everything' })}
       />
       <SaleAmountField {...fieldProps} label={t('withdrawal.amount')} />
       <TextField

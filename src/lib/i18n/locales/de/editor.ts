@@ -40,7 +40,7 @@ export const editorTexts: typeof englishTexts = {
     keepEditing: 'Weiter bearbeiten',
     born: 'Geboren am %{date}',
     birthDate: 'Geburtsdatum (optional)',
-    noBirthDate: 'Kein Geburtsdatum',
+    noBirthDate: 'Kein Geburts\u00ADdatum',
     removeBirthDate: 'Geburtsdatum entfernen',
     enterBirthDate: 'Geburtsdatum eintragen',
     futureDate: 'Wählen Sie heute oder einen früheren Tag.',
@@ -130,6 +130,8 @@ export const editorTexts: typeof englishTexts = {
       'In diesem Monat gibt es schon eine Änderung. Korrigieren Sie stattdessen diese Zeile.',
     nothing_changed: 'Es wurde noch nichts geändert.',
     birthday_missing: 'Wählen Sie das Datum oder tragen Sie das Geburtsdatum ein.',
+    start_in_opening_balance:
+      'Der Anfangsbestand enthält schon die Einzahlungen bis zum %{date}. Wählen Sie einen späteren Tag, damit nichts doppelt zählt.',
   },
   saveError: {
     portfolio_limit: 'Auf einem Gerät sind höchstens %{limit} Depots möglich.',

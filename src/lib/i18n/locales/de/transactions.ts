@@ -21,7 +21,7 @@ export const transactionTexts: typeof englishTexts = {
     removeTitle: 'Diesen Eintrag entfernen?',
     removeMessage: 'Die Zahlen werden dann ohne ihn berechnet.',
     removeSaleMessage:
-      'Die Zahlen werden dann ohne ihn berechnet. Ein Sparplan, der damit endete oder wechselte, bleibt so, bis Sie seinen Verlauf korrigieren.',
+      'Die Zahlen werden dann ohne ihn berechnet. Ein Sparplan, der damit endete oder wechselte, läuft wie zuvor weiter.',
     worth: 'Wert am %{date}: %{value}.',
     presetHint:
       'Lindling errechnet für diesen Tag %{value}. Nehmen Sie den Betrag der Bank, wenn Sie ihn haben.',
@@ -42,13 +42,15 @@ export const transactionTexts: typeof englishTexts = {
     countsOn: 'Ab diesem Tag rechnet Lindling mit dem Auszug weiter.',
     largeDifference:
       'Das ist ein großer Unterschied. Fehlt ein Sparplan, eine Entnahme oder ein Split? Oder wurden Komma und Punkt verwechselt?',
-    split: 'Der Fonds wurde seither gesplittet',
-    splitDetail: 'Aus jedem Anteil im Auszug sind heute %{ratio} geworden.',
+    split: 'Wurde der Fonds seither gesplittet?',
+    splitDetail: 'Aus jedem Anteil im Auszug wären heute %{ratio} geworden.',
     noPrices:
       'Die Kurse dieses Fonds sind noch nicht geladen. Versuchen Sie es erneut, wenn Sie online sind.',
     dateTaken: 'Für diesen Tag gibt es schon einen Auszug dieses Fonds.',
     save: 'Auszug übernehmen',
     saveAnyway: 'Trotzdem übernehmen',
+    incompleteCount:
+      'Für einige frühere Einzahlungen gibt es keinen Kurs, ihre Anteile fehlen daher bei Lindling. Mit dem Auszug zählen sie als eingezahlt. Wurde der Fonds verschmolzen, tragen Sie stattdessen einen Fondswechsel ein.',
   },
   unitsError: {
     missing: 'Bitte geben Sie die Zahl der Anteile ein.',
@@ -59,7 +61,7 @@ export const transactionTexts: typeof englishTexts = {
     too_large: 'Möglich sind höchstens %{limit} Anteile.',
   },
   openingBalance: {
-    title: 'Anfangsbestand',
+    title: 'Anfangs\u00ADbestand',
     message: 'Beginnen Sie mit einem Depotauszug, statt alles Frühere einzutragen.',
     paidIn: 'Bisher eingezahlt',
     recorded: 'Ohne die %{amount}, die die Sparpläne hier bis zu diesem Tag schon enthalten.',

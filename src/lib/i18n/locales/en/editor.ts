@@ -124,6 +124,8 @@ export const editorTexts = {
     month_taken: 'That month has a change already. Correct that line instead.',
     nothing_changed: 'Nothing has been changed yet.',
     birthday_missing: 'Choose the date, or enter the birth date.',
+    start_in_opening_balance:
+      'The opening balance already includes what was paid in until %{date}. Choose a later day, so that nothing counts twice.',
   },
   saveError: {
     portfolio_limit: 'A device can hold at most %{limit} portfolios.',

@@ -18,7 +18,7 @@ export const transactionTexts = {
     removeTitle: 'Remove this entry?',
     removeMessage: 'The figures are then worked out without it.',
     removeSaleMessage:
-      'The figures are then worked out without it. A plan that ended or moved with it stays that way until you correct its history.',
+      'The figures are then worked out without it. A plan that ended or moved with it goes on as before.',
     worth: 'Worth %{value} on %{date}.',
     presetHint: 'Lindling counts %{value} for that day. Use the bank’s amount if you have it.',
     farFromValue: 'This is more than 5% away from %{value}. Check the amount and the date.',
@@ -37,12 +37,14 @@ export const transactionTexts = {
     countsOn: 'From this date, Lindling counts on from the statement.',
     largeDifference:
       'That is a large difference. Is a plan, a withdrawal or a split missing? Or was a comma or point misread?',
-    split: 'The fund has been split since',
-    splitDetail: 'Each unit on the statement is %{ratio} today.',
+    split: 'Has the fund been split since?',
+    splitDetail: 'Each unit on the statement would be %{ratio} today.',
     noPrices: 'The prices of this fund have not loaded yet. Try again when you are online.',
     dateTaken: 'This fund already has a statement for that day.',
     save: 'Use the statement',
     saveAnyway: 'Use it anyway',
+    incompleteCount:
+      'Some payments before this date have no price, so Lindling’s count lacks their units. With the statement, they count as paid in. If the fund was merged, enter a change of fund instead.',
   },
   unitsError: {
     missing: 'Enter the number of units.',
