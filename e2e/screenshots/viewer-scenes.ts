@@ -5,9 +5,17 @@ import {
   buildPriceHistory,
 } from '../../test/support/builders';
 import { serializeRecord } from '../../test/support/stored-records';
-import { family, longNamesAndLargeAmounts, nanaRose, receivedFamily } from '../support/portfolios';
+import {
+  family,
+  longHistory,
+  longNamesAndLargeAmounts,
+  nanaRose,
+  receivedFamily,
+  twentyGrandchildren,
+} from '../support/portfolios';
 
 const received = { portfolios: [receivedFamily] };
+const withTransactions = { portfolios: [longHistory] };
 const extreme = { portfolios: [longNamesAndLargeAmounts] };
 const partlyPriced = {
   portfolios: [buildPortfolio({ plans: [buildPlan(), buildOneOffPlan({ symbol: 'UNKNOWN.DE' })] })],
@@ -87,6 +95,21 @@ export const viewerScenes = {
   'overview-old-prices-refused': openWithOldPrices('/', 'refusing'),
   'holdings-old-prices': openWithOldPrices('/portfolios/family/holdings', 'offline'),
   'portfolio-list-old-prices': openWithOldPrices('/', 'offline', [family, nanaRose]),
+  'overview-one-grandchild': (app) =>
+    app.open('/', {
+      portfolios: [{ ...receivedFamily, grandchildren: family.grandchildren.slice(0, 1) }],
+    }),
+  'overview-twenty-grandchildren': (app) => app.open('/', { portfolios: [twentyGrandchildren] }),
+  'overview-transactions': (app) => app.open('/', withTransactions),
+  'holdings-transactions': (app) => app.open('/portfolios/family/holdings', withTransactions),
+  'grandchild-withdrawal': (app) =>
+    app.open('/portfolios/family/grandchildren/emma', withTransactions),
+  'grandchild-paid-out': (app) =>
+    app.open('/portfolios/family/grandchildren/noah', withTransactions),
+  'grandchild-birthday': (app) =>
+    app.open('/portfolios/family/grandchildren/ben', { portfolios: [twentyGrandchildren] }),
+  'grandchild-no-birth-date': (app) =>
+    app.open('/portfolios/family/grandchildren/emma', { portfolios: [buildPortfolio()] }),
   demo: openDemo,
   'demo-grandchild': async (app) => {
     await openDemo(app);

@@ -130,3 +130,15 @@ export const longHistory = {
     { ...lina, plans: [{ ...lina.plans[0], symbol: 'LCUW.DE', startDate: '2024-06-01' }] },
   ],
 };
+
+export const twentyGrandchildren = {
+  ...receivedFamily,
+  grandchildren:
+    'Emma Noah Lina Oscar Mia Finn Ida Paul Lea Ben Nele Tom Ava Jan Zoe Max Pia Leo Ella Kai'
+      .split(' ')
+      .map((name, index) =>
+        buildGrandchild(name, [buildPlan({ id: name })], {
+          birthDate: `${2007 + index}-0${1 + (index % 9)}-09`,
+        }),
+      ),
+};

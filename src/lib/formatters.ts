@@ -49,7 +49,7 @@ function getSign(value: number): string {
   return value > 0 ? '+' : '−';
 }
 
-export function createFormatters(locale: string): Formatters {
+export function createFormatters(locale: string, dateLocale: string): Formatters {
   // Constructing an Intl formatter is slow on Hermes, so each set of options is built once.
   const buildNumberFormat = memoize(
     (json: string) => new Intl.NumberFormat(locale, JSON.parse(json)),
@@ -58,7 +58,7 @@ export function createFormatters(locale: string): Formatters {
     buildNumberFormat(JSON.stringify(options));
   const getDateFormat = memoize(
     (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(dateLocale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
 
   function formatNumber(
@@ -75,6 +75,14 @@ export function createFormatters(locale: string): Formatters {
 
   function formatPercent(ratio: number): string {
     return formatNumber(ratio, 1, { style: 'percent' });
+  }
+
+  /** A part never rounds to 0% or 100%. */
+  function formatRatio(ratio: number): string {
+    const isExtreme = ratio < 0.01 || (ratio > 0.99 && ratio < 1);
+    return isExtreme
+      ? formatPercent(Math.min(Math.max(ratio, 0.001), 0.999))
+      : formatNumber(ratio, 0, { style: 'percent' });
   }
 
   function formatCurrency(cents: number, currency: string, digitCount = 2): string {
@@ -99,7 +107,7 @@ export function createFormatters(locale: string): Formatters {
     formatSignedPercent: (ratio) => getSign(ratio) + formatPercent(Math.abs(ratio)),
     formatPercent,
     formatDecimal: (value) => getNumberFormat({ maximumFractionDigits: 4 }).format(value),
-    formatRatio: (ratio) => formatNumber(ratio, ratio < 0.01 ? 1 : 0, { style: 'percent' }),
+    formatRatio,
     formatUnits: (units) => formatNumber(units, 4),
     formatDate,
     formatBasisPoints: (basisPoints) =>

@@ -3,7 +3,7 @@ import type { Totals } from '@/domain/valuation/valuation';
 
 import type { Localization } from './i18n/localization';
 
-const ARROWS = { gain: '▲', loss: '▼', neutral: '▬' };
+export const GAIN_ARROWS = { gain: '▲', loss: '▼', neutral: '▬' };
 const NO_PERCENTAGE = '—';
 
 type GainText = {
@@ -21,7 +21,7 @@ export function describeGain(totals: Totals, currency: string, i18n: Localizatio
   const percentage = ratio === null ? NO_PERCENTAGE : i18n.formatSignedPercent(ratio);
   return {
     direction,
-    arrow: ARROWS[direction],
+    arrow: GAIN_ARROWS[direction],
     amount: i18n.formatSignedMoney(totals.gainCents, currency),
     percentage,
     sentence: i18n.t(`gainSentence.${direction}`, {

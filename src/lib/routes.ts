@@ -47,6 +47,13 @@ export function getGrandchildRoute(portfolioId: string, grandchildId: string): H
   };
 }
 
+export function getPrintRoute(portfolioId: string, grandchildId: string): Href {
+  return {
+    pathname: '/portfolios/[portfolioId]/grandchildren/[grandchildId]/print',
+    params: { portfolioId, grandchildId },
+  };
+}
+
 export function getPortfolioEditorRoute(portfolioId: string): Href {
   return { pathname: '/edit/[portfolioId]', params: { portfolioId } };
 }

@@ -12,6 +12,8 @@ type Navigator = {
   /** Clears the history. Only for screens of the root stack. */
   resetToStart: () => void;
   /** Clears the history. Only for screens of the root stack. */
+  resetToPortfolioList: () => void;
+  /** Like resetToPortfolioList, with that portfolio open above the list. */
   resetToPortfolio: (portfolioId: string) => void;
 };
 
@@ -22,6 +24,11 @@ export function useNavigator(): Navigator {
   // The first tap takes the focus from this screen, so the second one of a double tap is ignored.
   function runIfFocused(navigate: () => void): void {
     if (navigation.isFocused()) navigate();
+  }
+
+  function resetPortfolioStack(routesAboveList: { name: string; params: object }[]): void {
+    const state = { routes: [{ name: 'index' }, ...routesAboveList] };
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: 'portfolios', state }] }));
   }
 
   return {
@@ -40,11 +47,8 @@ export function useNavigator(): Navigator {
         CommonActions.reset({ ...state, index: 0, routes: [startRoute] }),
       );
     },
-    resetToPortfolio: (portfolioId) => {
-      const state = {
-        routes: [{ name: 'index' }, { name: '[portfolioId]/index', params: { portfolioId } }],
-      };
-      navigation.dispatch(CommonActions.reset({ routes: [{ name: 'portfolios', state }] }));
-    },
+    resetToPortfolioList: () => resetPortfolioStack([]),
+    resetToPortfolio: (portfolioId) =>
+      resetPortfolioStack([{ name: '[portfolioId]/index', params: { portfolioId } }]),
   };
 }

@@ -57,24 +57,35 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const avatarColors: Record<ColorScheme, { content: string; container: string }[]> = {
+/** `content` is for text on `container`, which is the tree's ground. */
+export type GrandchildColors = { tree: string; content: string; container: string };
+
+export const grandchildColors: Record<ColorScheme, GrandchildColors[]> = {
   light: [
-    { content: '#7C2D12', container: '#FFEDD5' },
-    { content: '#5B21B6', container: '#EDE9FE' },
-    { content: '#0C4A6E', container: '#E0F2FE' },
-    { content: '#831843', container: '#FCE7F3' },
-    { content: '#134E4A', container: '#CCFBF1' },
-    { content: '#713F12', container: '#FEF9C3' },
+    { tree: '#EA580C', content: '#7C2D12', container: '#FFEDD5' },
+    { tree: '#8B5CF6', content: '#5B21B6', container: '#EDE9FE' },
+    { tree: '#0284C7', content: '#0C4A6E', container: '#E0F2FE' },
+    { tree: '#DB2777', content: '#831843', container: '#FCE7F3' },
+    { tree: '#0D9488', content: '#134E4A', container: '#CCFBF1' },
+    { tree: '#B7790B', content: '#713F12', container: '#FEF9C3' },
   ],
   dark: [
-    { content: '#FDBA74', container: '#3A2416' },
-    { content: '#D8C7FF', container: '#2A1F4A' },
-    { content: '#7DD3FC', container: '#0F2A3D' },
-    { content: '#F9A8D4', container: '#3B1528' },
-    { content: '#5EEAD4', container: '#0F2F2C' },
-    { content: '#FDE047', container: '#332B0C' },
+    { tree: '#EA580C', content: '#FDBA74', container: '#3A2416' },
+    { tree: '#8B5CF6', content: '#D8C7FF', container: '#2A1F4A' },
+    { tree: '#0284C7', content: '#7DD3FC', container: '#0F2A3D' },
+    { tree: '#DB2777', content: '#F9A8D4', container: '#3B1528' },
+    { tree: '#0D9488', content: '#5EEAD4', container: '#0F2F2C' },
+    { tree: '#B7790B', content: '#FDE047', container: '#332B0C' },
   ],
 };
+
+export function getGrandchildColors(
+  colorScheme: ColorScheme,
+  grandchildIndex: number,
+): GrandchildColors {
+  const palette = grandchildColors[colorScheme];
+  return palette[grandchildIndex % palette.length]!;
+}
 
 export const illustrationColors = {
   light: {
@@ -99,6 +110,7 @@ export const fixedColors = {
   qrBackground: '#FFFFFF',
   viewfinderBackground: '#09090B',
   viewfinderFrame: '#FFFFFF',
+  leafHighlight: '#FFFFFF',
   logoBackground: '#1A44C2',
   logoLargeLeaf: '#FFFFFF',
   logoSmallLeaf: '#BFDBFE',

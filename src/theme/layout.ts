@@ -9,14 +9,23 @@ import { useTheme } from './theme-context';
 const MIN_ROW_WIDTH = 290;
 /** Below this content width, two header buttons fit side by side only with reduced padding. */
 const MIN_PADDED_WIDTH = 340;
+/** Up to this font scale, a tablet keeps two columns in portrait. iOS's nearest step is 1.35. */
+const MAX_PORTRAIT_TABLET_SCALE = 1.36;
 const MIN_PINNED_FOOTER_HEIGHT = 500;
 
-/** Set by the two-column layout. Null means that the screen has the whole window. */
+/** Set by the split view. Null means that the screen has the whole window. */
 export const PaneWidthContext = createContext<number | null>(null);
+
+/** Set for a page with two columns, and for each of them. Null means one centred column. */
+export const ContentWidthContext = createContext<number | null>(null);
 
 export type Layout = {
   paneWidth: number;
+  /** True when the window has room for two columns at the current font scale. */
+  isTablet: boolean;
   isInSplitView: boolean;
+  /** True when both columns belong to this screen. */
+  hasTwoColumns: boolean;
   /** The width of a screen's column, inside its margins. */
   contentWidth: number;
   /** The width inside a card's padding and border. */
@@ -33,10 +42,16 @@ export function useLayout(): Layout {
   const { fontScale } = useTheme();
   const splitPaneWidth = use(PaneWidthContext);
   const paneWidth = splitPaneWidth ?? window.width - insets.left - insets.right;
-  const contentWidth = Math.min(paneWidth - 2 * spacing.lg, sizes.maxColumnWidth);
+  const isTablet =
+    window.width / (fontScale <= MAX_PORTRAIT_TABLET_SCALE ? 1 : fontScale) >=
+    sizes.minTwoColumnWidth;
+  const contentWidth =
+    use(ContentWidthContext) ?? Math.min(paneWidth - 2 * spacing.lg, sizes.maxColumnWidth);
   return {
     paneWidth,
+    isTablet,
     isInSplitView: splitPaneWidth !== null,
+    hasTwoColumns: isTablet && splitPaneWidth === null,
     contentWidth,
     cardContentWidth: contentWidth - 2 * (spacing.xl + 1),
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,

@@ -10,4 +10,5 @@ export const sizes = {
   maxColumnWidth: 720,
   maxSheetWidth: 560,
   minTwoColumnWidth: 700,
+  maxTwoColumnWidth: 1240,
 } as const;

@@ -98,7 +98,7 @@ describe('the chart', () => {
     await press('1M');
 
     expect(screen.getByRole('img')).toHaveAccessibleName(
-      'In the last month, €100 was paid in. The savings gained €150.',
+      'In the last month, €100 was paid in. Apart from that, the value rose by €150.',
     );
   });
 
@@ -108,7 +108,7 @@ describe('the chart', () => {
     fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 160 } });
 
     expect(screen.getByText('15 April 2026')).toBeOnTheScreen();
-    expect(screen.getByText('Value: €260.00')).toBeOnTheScreen();
+    expect(screen.getByText('Value €260.00')).toBeOnTheScreen();
   });
 });
 

@@ -166,7 +166,7 @@ it('shows the value of the summary for the latest close in the chart', async () 
   fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 400 } });
 
   expect(screen.getByLabelText('Current value: €309.99')).toBeOnTheScreen();
-  expect(screen.getByText('Value: €309.99')).toBeOnTheScreen();
+  expect(screen.getByText('Value €309.99')).toBeOnTheScreen();
 });
 
 describe('a purchase inside a gap', () => {

@@ -1,4 +1,4 @@
-import { avatarColors, palettes, tones } from '@/theme/colors';
+import { grandchildColors, palettes, tones } from '@/theme/colors';
 
 /** WCAG 2 relative luminance of a #RRGGBB colour. */
 function computeLuminance(color) {
@@ -29,7 +29,7 @@ describe.each(['light', 'dark'])('the %s palette', (colorScheme) => {
     expect(computeContrast(palette[text], palette[container])).toBeGreaterThanOrEqual(7);
   });
 
-  it.each(avatarColors[colorScheme])(
+  it.each(grandchildColors[colorScheme])(
     'reaches 7:1 for the avatar $content on $container',
     ({ content, container }) => {
       expect(computeContrast(content, container)).toBeGreaterThanOrEqual(7);

@@ -6,8 +6,11 @@ import { useNavigator } from '@/lib/use-navigator';
 
 import { Button, type ButtonProps } from '../ui/button';
 
+/** With larger text, two buttons would take two pinned rows on a small phone. */
+const MAX_HEADER_SCALE = 1.25;
+
 export function HeaderButton(props: ButtonProps): ReactNode {
-  return <Button variant="quiet" isCompact {...props} />;
+  return <Button variant="quiet" isCompact maxScale={MAX_HEADER_SCALE} {...props} />;
 }
 
 export function BackButton(): ReactNode {

@@ -2,41 +2,44 @@ import type { ReactNode } from 'react';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { LEAF_PATH } from '@/lib/tree-geometry';
 import { fixedColors } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 
 import { Row } from './flex';
 import { ThemedText } from './themed-text';
 
-/** A linden leaf with its base at the origin. */
-export const LEAF_PATH =
-  'M0 -3C-7 4 -19 0 -19 -13C-19 -26 -6 -30 0 -42C6 -30 19 -26 19 -13C19 0 7 4 0 -3Z';
+export function Logo(): ReactNode {
+  const logoSize = useLayout().isNarrow ? 32 : 44;
+  return (
+    <Svg aria-hidden width={logoSize} height={logoSize} viewBox="0 0 100 100">
+      <Rect width={100} height={100} rx={24} fill={fixedColors.logoBackground} />
+      <Path
+        d="M47 83C47 66 49 57 59 44M47 73C45 66 41 61 34 55"
+        fill="none"
+        stroke={fixedColors.logoLargeLeaf}
+        strokeWidth={4.5}
+        strokeLinecap="round"
+      />
+      <Path
+        d={LEAF_PATH}
+        transform="translate(55 50) rotate(33) scale(0.95)"
+        fill={fixedColors.logoLargeLeaf}
+      />
+      <Path
+        d={LEAF_PATH}
+        transform="translate(39 60) rotate(-50) scale(0.66)"
+        fill={fixedColors.logoSmallLeaf}
+      />
+    </Svg>
+  );
+}
 
 export function Brand(): ReactNode {
   const { t } = useI18n();
-  const logoSize = useLayout().isNarrow ? 32 : 44;
   return (
     <Row gap="sm">
-      <Svg aria-hidden width={logoSize} height={logoSize} viewBox="0 0 100 100">
-        <Rect width={100} height={100} rx={24} fill={fixedColors.logoBackground} />
-        <Path
-          d="M47 83C47 66 49 57 59 44M47 73C45 66 41 61 34 55"
-          fill="none"
-          stroke={fixedColors.logoLargeLeaf}
-          strokeWidth={4.5}
-          strokeLinecap="round"
-        />
-        <Path
-          d={LEAF_PATH}
-          transform="translate(55 50) rotate(33) scale(0.95)"
-          fill={fixedColors.logoLargeLeaf}
-        />
-        <Path
-          d={LEAF_PATH}
-          transform="translate(39 60) rotate(-50) scale(0.66)"
-          fill={fixedColors.logoSmallLeaf}
-        />
-      </Svg>
+      <Logo />
       <ThemedText variant="heading" maxScale={1}>
         {t('common.appName')}
       </ThemedText>

@@ -6,9 +6,11 @@ import { useLayout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
+import { UnbrokenText } from './fitted-text';
 import { Icon, type IconName } from './icon';
-import { ThemedText } from './themed-text';
 import { Touchable, type PressHandler } from './touchable';
+
+const ICON_AND_PADDING_WIDTH = 44;
 
 const VARIANTS = {
   primary: { content: 'onAccent', fill: 'accent', border: 'accent' },
@@ -26,6 +28,8 @@ export type ButtonProps = {
   variant?: keyof typeof VARIANTS;
   /** For headers and rows: smaller text and padding. */
   isCompact?: boolean;
+  /** Limits the font scale of a button that stays in view. */
+  maxScale?: number;
   /** Replaces `label` for screen readers where several buttons share one label. */
   spokenLabel?: string;
 };
@@ -36,12 +40,13 @@ export function Button({
   icon,
   variant = 'outlined',
   isCompact,
+  maxScale,
   spokenLabel,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isStacked, cardContentWidth } = useLayout();
   const { content, fill, border } = VARIANTS[variant];
-  const isTight = isCompact && isNarrow;
+  const isTight = isCompact && (isNarrow || isStacked);
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -54,9 +59,15 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} color={content} size={isTight ? 20 : 24} />}
-      <ThemedText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={content} isCentered>
+      <UnbrokenText
+        maxScale={maxScale}
+        maxWidth={cardContentWidth - ICON_AND_PADDING_WIDTH}
+        variant={isCompact ? 'labelStrong' : 'bodyStrong'}
+        color={content}
+        isCentered
+      >
         {label}
-      </ThemedText>
+      </UnbrokenText>
     </Touchable>
   );
 }

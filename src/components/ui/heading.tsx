@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
+import { UnbrokenText } from './fitted-text';
 import { ThemedText } from './themed-text';
 
 /** Titles start large, so they grow less than body text, as the platforms' own titles do. */
@@ -13,7 +15,8 @@ type HeadingProps = { children: string; isCentered?: boolean };
 
 export function PageTitle(props: HeadingProps): ReactNode {
   return (
-    <ThemedText
+    <UnbrokenText
+      maxWidth={useLayout().cardContentWidth}
       role="heading"
       variant="title"
       maxScale={MAX_TITLE_SCALE}

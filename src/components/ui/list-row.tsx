@@ -17,6 +17,8 @@ export type ListRowProps = {
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
+  /** For a tall row, whose tile stays beside the title. */
+  isTopAligned?: boolean;
   onPress?: PressHandler;
   /** Shown between the title and the details. */
   children?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   details = [],
   leading,
   trailing,
+  isTopAligned,
   onPress,
   children,
 }: ListRowProps): ReactNode {
@@ -53,7 +56,8 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-right" color="onSurfaceVariant" />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return <View style={[styles.row, isTopAligned && styles.topAligned]}>{content}</View>;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
@@ -62,5 +66,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  topAligned: { alignItems: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
 });

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              columnCount !== undefined && { width: `${Math.floor(99 / columnCount)}%` },
+              columnCount !== undefined && { minWidth: `${Math.floor(99 / columnCount)}%` },
               isSelected && { backgroundColor: colors.accent },
             ]}
           >

@@ -11,20 +11,26 @@ import { ThemedText } from '@/components/ui/themed-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
+import { useTheme } from '@/theme/theme-context';
 
 import { WelcomeIllustration } from './components/welcome-illustration';
+
+/** Above this font scale, the buttons need the whole first screenful. */
+const MAX_ILLUSTRATED_SCALE = 1.3;
 
 export function WelcomeScreen({ onStartDemo }: { onStartDemo: () => void }): ReactNode {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
+  const hasLargeText = useTheme().fontScale > MAX_ILLUSTRATED_SCALE;
+  const subtitle = <Paragraph isCentered>{t('welcome.subtitle')}</Paragraph>;
   return (
     <Page header={<Brand />}>
       <StorageNotices />
-      <WelcomeIllustration />
+      {!hasLargeText && <WelcomeIllustration />}
       <ThemedText role="heading" variant="hero" maxScale={1.3} isCentered>
         {t('welcome.title')}
       </ThemedText>
-      <Paragraph isCentered>{t('welcome.subtitle')}</Paragraph>
+      {!hasLargeText && subtitle}
       <Spacer />
       <Column gap="md">
         <Button
@@ -45,6 +51,7 @@ export function WelcomeScreen({ onStartDemo }: { onStartDemo: () => void }): Rea
           onPress={onStartDemo}
         />
       </Column>
+      {hasLargeText && subtitle}
       <Row gap="xs" justify="center">
         <Icon name="shield-check-outline" color="onSurfaceVariant" size={20} />
         <ThemedText variant="caption" color="onSurfaceVariant" isCentered>

@@ -7,18 +7,40 @@ export type DeviceLocale = {
   currencyCode: string | null;
 };
 
-export type Localization = Formatters & { t: Translate; regionCurrency: string | null };
+export type Localization = Formatters & {
+  t: Translate;
+  regionCurrency: string | null;
+  /** "Emma, Noah and Lina" */
+  formatNames: (names: string[]) => string;
+};
 
-/** Text is German or English. Numbers and dates follow the device, whatever its language. */
+/** Intl rejects any other region, such as the EEA that a device can report. */
+const REGION_PATTERN = /^([A-Z]{2}|\d{3})$/i;
+const MAX_LISTED_NAME_COUNT = 5;
+
+/** Hermes has no Intl.ListFormat. */
+function joinNames(names: string[], t: Translate): string {
+  if (names.length > MAX_LISTED_NAME_COUNT)
+    return t('import.grandchildCount', { count: names.length });
+  if (names.length < 2) return names.join('');
+  return t('common.and', { first: names.slice(0, -1).join(', '), last: names.at(-1)! });
+}
+
+/** Text and month names are German or English. Numbers and the date order follow the device. */
 export function createLocalization({
   languageCode,
   regionCode,
   currencyCode,
 }: DeviceLocale): Localization {
-  const language = languageCode ?? 'en';
+  const language = languageCode === 'de' ? 'de' : 'en';
+  const regionSuffix = REGION_PATTERN.test(regionCode ?? '') ? `-${regionCode}` : '';
+  // Intl has no English for most regions, and would fall back to the American date order.
+  const dateLocale = languageCode === language ? language + regionSuffix : 'en-GB';
+  const t = createTranslator(language);
   return {
-    ...createFormatters(regionCode ? `${language}-${regionCode}` : language),
-    t: createTranslator(language === 'de' ? 'de' : 'en'),
+    ...createFormatters((languageCode ?? language) + regionSuffix, dateLocale),
+    t,
     regionCurrency: currencyCode,
+    formatNames: (names) => joinNames(names, t),
   };
 }

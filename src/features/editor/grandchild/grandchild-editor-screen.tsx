@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { GrandchildProps } from '@/components/navigation/grandchild-route';
 import { BackButton, HeaderButton } from '@/components/navigation/header-buttons';
-import { Avatar } from '@/components/portfolio/avatar';
+import { TreeTile } from '@/components/portfolio/grandchild-tree';
 import { Column, Row } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
@@ -36,11 +36,7 @@ export function GrandchildEditorScreen(props: GrandchildProps): ReactNode {
   return (
     <Page header={header}>
       <Row gap="sm">
-        <Avatar
-          name={name}
-          sortOrder={Math.max(props.portfolio.grandchildren.indexOf(props.grandchild), 0)}
-          size={64}
-        />
+        <TreeTile {...props} size={64} />
         <Column isFlexible>
           <PageTitle>{name}</PageTitle>
           <Paragraph variant="label">

@@ -9,12 +9,13 @@ import { isLocked } from '@/domain/lock/edit-access';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
-import { useLockState, useStores } from '@/store/hooks/store-hooks';
+import { useLockState, usePortfolios, useStores } from '@/store/hooks/store-hooks';
 
 export function FamilySection(): ReactNode {
   const { t } = useI18n();
-  const { openRoute } = useNavigator();
+  const { openRoute, resetToPortfolioList } = useNavigator();
   const { sessionStore } = useStores();
+  const hasPortfolios = usePortfolios().length > 0;
   const lockState = useLockState();
   const { isLockOn, isEditMode } = lockState;
   const editModeOffDetail = t(isLockOn ? 'settings.needsPin' : 'settings.editModeOffDetail');
@@ -55,6 +56,13 @@ export function FamilySection(): ReactNode {
           title={t('scan.title')}
           onPress={() => openRoute(routes.scan)}
         />
+        {hasPortfolios && (
+          <ListRow
+            leading={<IconTile icon="folder-multiple-outline" />}
+            title={t('settings.portfolios')}
+            onPress={resetToPortfolioList}
+          />
+        )}
       </GroupedList>
     </>
   );

@@ -9,12 +9,15 @@ import { computeValueAxis, type ValueAxis } from './value-axis';
 export const MAX_AXIS_FONT_SCALE = 1.3;
 export const MARKER_RADIUS = 8;
 
+/** A range leaves out the paid-in line if the axis would have to grow by more than this factor. */
+const MAX_AXIS_STRETCH = 2;
 const MIN_PLOT_HEIGHT = 160;
 const MAX_PLOT_HEIGHT = 200;
 
 /** Coordinates are in points, from the top left corner of the chart. */
 export type ChartGeometry = {
   drawnPoints: HistoryPoint[];
+  showsPaidIn: boolean;
   axis: ValueAxis;
   firstDate: IsoDate;
   dayCount: number;
@@ -23,15 +26,36 @@ export type ChartGeometry = {
   getY: (cents: number) => number;
 };
 
-type GeometryOptions = { width: number; fontScale: number; formatTick: (cents: number) => string };
+type GeometryOptions = {
+  isSinceStart: boolean;
+  width: number;
+  fontScale: number;
+  formatTick: (cents: number) => string;
+};
+
+export function getNetPaidInCents({ paidInCents, withdrawnCents }: HistoryPoint): number {
+  return paidInCents - withdrawnCents;
+}
+
+/** More can be withdrawn than was paid in, but the axis ends at zero. */
+export function getDrawnPaidInCents(point: HistoryPoint): number {
+  return Math.max(getNetPaidInCents(point), 0);
+}
+
+function getSpan(amounts: number[]): number {
+  return Math.max(...amounts) - Math.min(...amounts);
+}
 
 /** `points` must not be empty. */
 export function computeChartGeometry(
   points: HistoryPoint[],
-  { width, fontScale, formatTick }: GeometryOptions,
+  { isSinceStart, width, fontScale, formatTick }: GeometryOptions,
 ): ChartGeometry {
   const drawnPoints = downsampleHistory(points);
-  const amounts = drawnPoints.flatMap((point) => [point.valueCents, point.paidInCents]);
+  const values = drawnPoints.map((point) => point.valueCents);
+  const allAmounts = [...values, ...drawnPoints.map(getDrawnPaidInCents)];
+  const showsPaidIn = isSinceStart || getSpan(allAmounts) <= getSpan(values) * MAX_AXIS_STRETCH;
+  const amounts = showsPaidIn ? allAmounts : values;
   const axis = computeValueAxis(Math.min(...amounts), Math.max(...amounts));
   const firstDate = points[0]!.date;
   const dayCount = countDaysBetween(firstDate, points.at(-1)!.date);
@@ -59,6 +83,7 @@ export function computeChartGeometry(
   };
   return {
     drawnPoints,
+    showsPaidIn,
     axis,
     firstDate,
     dayCount,

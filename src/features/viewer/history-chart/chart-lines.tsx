@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 
+import type { HistoryPoint } from '@/domain/valuation/value-history';
 import { useTheme } from '@/theme/theme-context';
 
-import { MARKER_RADIUS, type ChartGeometry } from './chart-geometry';
+import { getDrawnPaidInCents, MARKER_RADIUS, type ChartGeometry } from './chart-geometry';
 
 export const PAID_IN_DASH_PATTERN = [6, 5];
 
@@ -18,11 +19,11 @@ function ChartLinesView({ geometry }: { geometry: ChartGeometry }): ReactNode {
   const { drawnPoints, axis, plot, getX } = geometry;
 
   // The points are unevenly spaced in time, so each carries the distance to its successor.
-  function buildLineData(amountKey: 'valueCents' | 'paidInCents'): lineDataItem[] {
+  function buildLineData(getCents: (point: HistoryPoint) => number): lineDataItem[] {
     return drawnPoints.map((point, index) => ({
       // Without this the library mounts an empty Text for every point.
       labelComponent: () => null,
-      value: point[amountKey] - axis.minCents,
+      value: getCents(point) - axis.minCents,
       spacing: getX((drawnPoints[index + 1] ?? point).date) - getX(point.date),
     }));
   }
@@ -30,8 +31,10 @@ function ChartLinesView({ geometry }: { geometry: ChartGeometry }): ReactNode {
   return (
     <View style={[styles.lines, { left: plot.left, top: plot.top - LIBRARY_TOP_PADDING }]}>
       <LineChart
-        data={buildLineData('valueCents')}
-        data2={buildLineData('paidInCents')}
+        // The library keeps the path of a line whose data is removed.
+        key={String(geometry.showsPaidIn)}
+        data={buildLineData((point) => point.valueCents)}
+        data2={geometry.showsPaidIn ? buildLineData(getDrawnPaidInCents) : undefined}
         width={plot.width}
         height={plot.height}
         maxValue={axis.maxCents - axis.minCents}

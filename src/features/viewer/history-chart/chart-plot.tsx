@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { addCalendarDays, type IsoDate } from '@/domain/util/iso-date';
 import type { HistoryPoint } from '@/domain/valuation/value-history';
@@ -10,10 +10,13 @@ import { useTheme } from '@/theme/theme-context';
 import { DateAxis, GridLines } from './chart-axes';
 import { computeChartGeometry, MARKER_RADIUS } from './chart-geometry';
 import { ChartLines } from './chart-lines';
+import { ChartReadout } from './chart-readout';
+import { ChartTouchArea } from './chart-touch-area';
 
 type ChartPlotProps = {
   /** At least one. */
   points: HistoryPoint[];
+  isSinceStart: boolean;
   currency: string;
   spokenLabel: string;
   selectedPoint: HistoryPoint | undefined;
@@ -22,6 +25,7 @@ type ChartPlotProps = {
 
 export function ChartPlot({
   points,
+  isSinceStart,
   currency,
   spokenLabel,
   selectedPoint,
@@ -33,33 +37,32 @@ export function ChartPlot({
   const geometry = useMemo(
     () =>
       computeChartGeometry(points, {
+        isSinceStart,
         width,
         fontScale,
         formatTick: (cents) => formatShortMoney(cents, currency),
       }),
-    [points, width, fontScale, formatShortMoney, currency],
+    [points, isSinceStart, width, fontScale, formatShortMoney, currency],
   );
   const { plot, getX, getY } = geometry;
   const markedPoint = selectedPoint ?? points.at(-1)!;
   const markerPosition = { left: getX(markedPoint.date), top: getY(markedPoint.valueCents) };
 
-  function selectTouchedDate({ nativeEvent }: GestureResponderEvent): void {
-    const fraction = Math.max(0, (nativeEvent.locationX - plot.left) / plot.width);
+  function selectDateAt(x: number | null): void {
+    if (x === null) return onSelectDate(null);
+    const fraction = Math.max(0, (x - plot.left) / plot.width);
     onSelectDate(addCalendarDays(geometry.firstDate, Math.round(fraction * geometry.dayCount)));
   }
 
   return (
-    // The page's scroll view takes over a vertical drag, which terminates this responder.
-    <View
-      accessible
-      role="img"
-      aria-label={spokenLabel}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={selectTouchedDate}
-      onResponderMove={selectTouchedDate}
-      onResponderTerminate={() => onSelectDate(null)}
-    >
-      <View style={styles.drawing}>
+    <>
+      <ChartReadout
+        point={markedPoint}
+        lastPoint={points.at(-1)!}
+        currency={currency}
+        hasPaidInLine={geometry.showsPaidIn}
+      />
+      <ChartTouchArea spokenLabel={spokenLabel} onTouch={selectDateAt}>
         <View style={{ height: plot.top + plot.height + MARKER_RADIUS }}>
           <GridLines geometry={geometry} currency={currency} />
           {points.length > 1 && <ChartLines geometry={geometry} />}
@@ -80,14 +83,12 @@ export function ChartPlot({
           />
         </View>
         <DateAxis geometry={geometry} />
-      </View>
-    </View>
+      </ChartTouchArea>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Keeps locationX relative to the chart instead of the touched child.
-  drawing: { pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: MARKER_RADIUS, width: 2, marginLeft: -1 },
   marker: {
     position: 'absolute',

@@ -1,9 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ThemedText } from '@/components/ui/themed-text';
+import type { Grandchild, Portfolio } from '@/domain/portfolio/portfolio';
+import { sumBy } from '@/domain/util/collections';
 import { findPointOnOrBefore } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { getGainDirection } from '@/domain/valuation/gain';
@@ -11,76 +15,63 @@ import {
   HISTORY_RANGES,
   summarizeRange,
   type HistoryRange,
-  type RangeSummary,
 } from '@/domain/valuation/history-range';
-import { isOutdated } from '@/domain/valuation/price-freshness';
-import type { HistoryPoint } from '@/domain/valuation/value-history';
+import { hasFigures } from '@/domain/valuation/valuation';
+import { GAIN_ARROWS } from '@/lib/gain-text';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import type { Localization } from '@/lib/i18n/localization';
-import { useToday } from '@/store/hooks/store-hooks';
+import { useValuation, useValueHistory } from '@/store/hooks/valuation-hooks';
+import { tones } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
+import { estimateTextWidth } from '@/theme/typography';
 
-import { ChartLegend } from './chart-legend';
 import { ChartPlot } from './chart-plot';
-import { ChartTooltip } from './chart-tooltip';
+import { describeRange } from './range-text';
 
-const MIN_RANGE_ROW_WIDTH = 210;
+type HistoryChartProps = { portfolio: Portfolio; grandchild?: Grandchild };
 
-function describePeriod(
-  { points, isSinceStart }: RangeSummary,
-  range: HistoryRange,
-  today: IsoDate,
-  { t, formatDate }: Localization,
-): string {
-  const firstDate = points[0]!.date;
-  const lastDate = points.at(-1)!.date;
-  if (isOutdated(lastDate, today))
-    return t('chart.between', { from: formatDate(firstDate), to: formatDate(lastDate) });
-  return range === 'All' || isSinceStart
-    ? t('chart.since', { month: formatDate(firstDate, 'monthYear') })
-    : t(`rangePeriod.${range}`);
-}
-
-function describeRange(
-  summary: RangeSummary,
-  period: string,
-  currency: string,
-  { t, formatShortMoney }: Localization,
-): string {
-  const paidInSentence = t(summary.paidInCents > 0 ? 'chart.paidIn' : 'chart.nothingPaidIn', {
-    period,
-    amount: formatShortMoney(summary.paidInCents, currency),
-  });
-  const gainSentence = t(`rangeGain.${getGainDirection(summary.gainCents)}`, {
-    amount: formatShortMoney(Math.abs(summary.gainCents), currency),
-  });
-  return `${paidInSentence} ${gainSentence}`;
-}
-
-/** `history` must not be empty. */
-export function HistoryChart({
-  history,
-  currency,
+function RangeControl({
+  value,
+  onChange,
 }: {
-  history: HistoryPoint[];
-  currency: string;
+  value: HistoryRange;
+  onChange: (range: HistoryRange) => void;
 }): ReactNode {
-  const i18n = useI18n();
-  const today = useToday();
-  const fitsInOneRow = useLayout().cardContentWidth / useTheme().fontScale >= MIN_RANGE_ROW_WIDTH;
+  const { t } = useI18n();
+  const { fontScale } = useTheme();
+  const options = HISTORY_RANGES.map((range) => ({
+    value: range,
+    label: t(`rangeLabel.${range}`),
+    spokenLabel: t(`rangeName.${range}`),
+  }));
+  const rowWidth = sumBy(
+    options,
+    ({ label }) => estimateTextWidth(label, 'labelStrong') * fontScale + spacing.xl,
+  );
+  const columnCount = rowWidth <= useLayout().cardContentWidth ? undefined : 2;
+  return (
+    <SegmentedControl
+      label={t('chart.range')}
+      options={options}
+      columnCount={columnCount}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+function ChartCard({ portfolio, grandchild }: HistoryChartProps): ReactNode {
+  const { currency } = portfolio;
+  const history = useValueHistory(portfolio, grandchild);
   const [range, setRange] = useState<HistoryRange>('All');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const summary = useMemo(() => summarizeRange(history, range), [history, range]);
   const selectedPoint =
     selectedDate === null ? undefined : findPointOnOrBefore(summary.points, selectedDate);
-  const sentence = describeRange(
-    summary,
-    describePeriod(summary, range, today, i18n),
-    currency,
-    i18n,
-  );
+  const { cashFlow, result } = describeRange(summary, range, usePlanTextContext(currency));
+  const sentence = `${cashFlow} ${result}`;
+  const direction = getGainDirection(summary.gainCents);
 
   function selectRange(newRange: HistoryRange): void {
     setRange(newRange);
@@ -89,39 +80,33 @@ export function HistoryChart({
 
   return (
     <Card style={styles.card}>
-      <ChartLegend />
-      <View>
-        <ChartPlot
-          points={summary.points}
-          currency={currency}
-          spokenLabel={sentence}
-          selectedPoint={selectedPoint}
-          onSelectDate={setSelectedDate}
-        />
-        {selectedPoint && (
-          <ChartTooltip
-            point={selectedPoint}
-            currency={currency}
-            onClose={() => setSelectedDate(null)}
-          />
-        )}
-      </View>
-      <SegmentedControl
-        label={i18n.t('chart.range')}
-        options={HISTORY_RANGES.map((value) => ({
-          value,
-          label: i18n.t(`rangeLabel.${value}`),
-          spokenLabel: i18n.t(`rangeName.${value}`),
-        }))}
-        columnCount={fitsInOneRow ? undefined : 2}
-        value={range}
-        onChange={selectRange}
+      <ChartPlot
+        points={summary.points}
+        isSinceStart={summary.isSinceStart}
+        currency={currency}
+        spokenLabel={sentence}
+        selectedPoint={selectedPoint}
+        onSelectDate={setSelectedDate}
       />
-      <ThemedText variant="label" color="onSurfaceVariant">
-        {sentence}
-      </ThemedText>
+      <RangeControl value={range} onChange={selectRange} />
+      {range !== 'All' && (
+        <Column accessible role="group" aria-label={sentence} gap="xs">
+          <ThemedText variant="label" color="onSurfaceVariant">
+            {cashFlow}
+          </ThemedText>
+          <ThemedText
+            variant="labelStrong"
+            color={tones[direction].content}
+          >{`${GAIN_ARROWS[direction]} ${result}`}</ThemedText>
+        </Column>
+      )}
     </Card>
   );
+}
+
+/** Renders nothing while there are no figures. */
+export function HistoryChart(props: HistoryChartProps): ReactNode {
+  return hasFigures(useValuation(props.portfolio, props.grandchild)) && <ChartCard {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { sumBy } from '@/domain/util/collections';
+import { groupItems, sumBy } from '@/domain/util/collections';
+import { getMonth, type IsoMonth } from '@/domain/util/iso-month';
 import { listRecentPurchases, type Purchase } from '@/domain/valuation/recent-purchases';
 import type { Holding, SecurityAmount, Valuation } from '@/domain/valuation/valuation';
 
@@ -12,7 +13,10 @@ type RowContent =
 
 export type GroupPosition = { isFirst: boolean; isLast: boolean };
 
-export type HoldingsItem = (RowContent & GroupPosition) | { type: 'purchasesHeading' };
+export type HoldingsItem =
+  | (RowContent & GroupPosition)
+  | { type: 'purchasesHeading' }
+  | { type: 'monthHeading'; month: IsoMonth };
 
 function buildGroup(rows: RowContent[]): HoldingsItem[] {
   return rows.map((row, index) => ({
@@ -39,6 +43,11 @@ export function listHoldingsItems(valuation: Valuation): HoldingsItem[] {
   return [
     ...securityItems,
     { type: 'purchasesHeading' },
-    ...buildGroup(recentPurchases.map((purchase) => ({ type: 'purchase', purchase }))),
+    ...[...groupItems(recentPurchases, ({ date }) => getMonth(date))].flatMap(
+      ([month, purchases]): HoldingsItem[] => [
+        { type: 'monthHeading', month },
+        ...buildGroup(purchases.map((purchase) => ({ type: 'purchase', purchase }))),
+      ],
+    ),
   ];
 }

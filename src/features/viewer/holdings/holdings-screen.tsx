@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '@/components/navigation/header-buttons';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
 import { PageFrame, useColumnPadding } from '@/components/ui/page';
+import { ThemedText } from '@/components/ui/themed-text';
 import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { usePriceStatus } from '@/store/hooks/use-price-status';
@@ -19,7 +20,7 @@ import { ClosedRow, HoldingRow, UnpricedRow } from './components/security-rows';
 import { listHoldingsItems, type HoldingsItem } from './holdings-items';
 
 export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
-  const { t } = useI18n();
+  const { t, formatMonth } = useI18n();
   const valuation = useValuation(portfolio);
   const priceStatus = usePriceStatus([portfolio]);
   const items = useMemo(() => listHoldingsItems(valuation), [valuation]);
@@ -31,6 +32,19 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
         <View style={styles.heading}>
           <SectionHeading>{t('holdings.recentPurchases')}</SectionHeading>
         </View>
+      );
+    }
+    if (item.type === 'monthHeading') {
+      return (
+        <ThemedText
+          role="heading"
+          aria-level={3}
+          variant="labelStrong"
+          color="onSurfaceVariant"
+          style={styles.month}
+        >
+          {formatMonth(item.month)}
+        </ThemedText>
       );
     }
     return (
@@ -90,6 +104,7 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
 
 const styles = StyleSheet.create({
   title: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  heading: { paddingVertical: spacing.lg },
+  heading: { paddingTop: spacing.lg },
+  month: { paddingHorizontal: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.xxl },
 });

@@ -11,14 +11,14 @@ import { useTheme } from '@/theme/theme-context';
 
 const WORD_SPACING = 5;
 
-export type GainLabelProps = {
+type GainLabelProps = {
   totals: Totals;
   currency: string;
-  figure: 'amount' | 'percentage' | 'both';
+  showsPercentage?: boolean;
 };
 
 /** Arrow, sign, word and colour: each alone tells a gain from a loss. */
-export function GainLabel({ totals, currency, figure }: GainLabelProps): ReactNode {
+export function GainLabel({ totals, currency, showsPercentage }: GainLabelProps): ReactNode {
   const i18n = useI18n();
   const { fontScale } = useTheme();
   const gain = describeGain(totals, currency, i18n);
@@ -31,14 +31,11 @@ export function GainLabel({ totals, currency, figure }: GainLabelProps): ReactNo
       align="baseline"
       style={{ columnGap: WORD_SPACING * fontScale, rowGap: 0 }}
     >
-      <FittedText
-        variant="labelStrong"
-        color={color}
-      >{`${gain.arrow} ${figure === 'percentage' ? gain.percentage : gain.amount}`}</FittedText>
-      <ThemedText variant="label" color={color}>
+      <FittedText variant="labelStrong" color={color}>{`${gain.arrow} ${gain.amount}`}</FittedText>
+      <ThemedText variant="labelStrong" color={color}>
         {i18n.t(`gainWord.${gain.direction}`)}
       </ThemedText>
-      {figure === 'both' && (
+      {showsPercentage && (
         <ThemedText variant="label" color={color}>{`(${gain.percentage})`}</ThemedText>
       )}
     </WrappingRow>

@@ -9,16 +9,20 @@ import { PageTitle } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
+import { TwoColumns, WideLayout } from '@/components/ui/two-columns';
 import { getEditAccess } from '@/domain/lock/edit-access';
-import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getHoldingsRoute, getPortfolioEditorRoute } from '@/lib/routes';
+import { useHasPainted } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useLockState } from '@/store/hooks/store-hooks';
 import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 
+import { HistoryChart } from '../history-chart/history-chart';
+import { UpcomingList } from './components/upcoming-list';
 import { PriceFooter } from '../labels/price-footer';
 import { SavingsFigures } from '../savings-figures/savings-figures';
 import { GrandchildList } from './components/grandchild-list';
@@ -27,7 +31,7 @@ import { OverviewHeader } from './components/overview-header';
 export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatDate } = useI18n();
   const { openRoute } = useNavigator();
-  const { isInSplitView } = useLayout();
+  const { isTablet, hasTwoColumns } = useLayout();
   const priceStatus = usePriceStatus([portfolio]);
   const valuation = useValuation(portfolio);
   const { id, origin, lastShare } = portfolio;
@@ -38,43 +42,83 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
       ? t('overview.sentOn', { date: formatDate(lastShare.date) })
       : undefined;
 
-  return (
-    <Page
-      header={
-        <OverviewHeader portfolio={portfolio} canEdit={access === 'granted'} onEdit={openEditor} />
-      }
-    >
-      {!isInSplitView && <PageTitle>{portfolio.name}</PageTitle>}
-      <StorageNotices />
+  const summary = (
+    <>
       <SavingsFigures portfolio={portfolio} priceStatus={priceStatus} />
       {access === 'granted' && <UnsharedChangesNotice portfolio={portfolio} />}
+    </>
+  );
+  const family = (
+    <>
       <GrandchildList portfolio={portfolio} />
-      {listPlans(portfolio.grandchildren).length > 0 && (
-        <GroupedList>
-          <ListRow
-            leading={<IconTile icon="chart-donut" />}
-            title={t('holdings.title')}
-            details={[t('overview.holdingsDetail')]}
-            onPress={() => openRoute(getHoldingsRoute(id))}
-          />
-        </GroupedList>
-      )}
-      <Spacer />
-      <PriceFooter
-        grandchildren={portfolio.grandchildren}
-        valuation={valuation}
-        priceStatus={priceStatus}
-        note={sentNote}
+      <UpcomingList portfolio={portfolio} />
+    </>
+  );
+  const chart = useHasPainted() && <HistoryChart portfolio={portfolio} />;
+  const holdingsLink = valuation.positions.length > 0 && (
+    <GroupedList>
+      <ListRow
+        leading={<IconTile icon="chart-donut" />}
+        title={t('holdings.title')}
+        details={[t('overview.holdingsDetail')]}
+        onPress={() => openRoute(getHoldingsRoute(id))}
       />
-      {access === 'needs_pin' && (
-        <Button
-          label={t('common.edit')}
-          icon="lock-outline"
-          variant="plain"
-          isCompact
-          onPress={openEditor}
+    </GroupedList>
+  );
+
+  return (
+    <WideLayout>
+      <Page
+        header={
+          <OverviewHeader
+            portfolio={portfolio}
+            canEdit={access === 'granted'}
+            onEdit={openEditor}
+          />
+        }
+      >
+        {!isTablet && <PageTitle>{portfolio.name}</PageTitle>}
+        <StorageNotices />
+        {hasTwoColumns ? (
+          <TwoColumns
+            left={
+              <>
+                {summary}
+                {chart}
+              </>
+            }
+            right={
+              <>
+                {family}
+                {holdingsLink}
+              </>
+            }
+          />
+        ) : (
+          <>
+            {summary}
+            {family}
+            {chart}
+            {holdingsLink}
+          </>
+        )}
+        <Spacer />
+        <PriceFooter
+          grandchildren={portfolio.grandchildren}
+          valuation={valuation}
+          priceStatus={priceStatus}
+          note={sentNote}
         />
-      )}
-    </Page>
+        {access === 'needs_pin' && (
+          <Button
+            label={t('common.edit')}
+            icon="lock-outline"
+            variant="plain"
+            isCompact
+            onPress={openEditor}
+          />
+        )}
+      </Page>
+    </WideLayout>
   );
 }

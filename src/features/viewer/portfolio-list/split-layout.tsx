@@ -1,12 +1,11 @@
 import { useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/ui/flex';
-import { useIsDemo } from '@/store/hooks/store-hooks';
+import { useIsDemo, usePortfolios } from '@/store/hooks/store-hooks';
 import { PaneWidthContext, useLayout } from '@/theme/layout';
-import { sizes } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
 import { PortfolioList } from './components/portfolio-list';
@@ -22,12 +21,16 @@ function SelectedPortfolioList(): ReactNode {
 /** `children` keep their position in the tree in both layouts, so a rotation keeps their state. */
 export function SplitLayout({ children }: { children: ReactNode }): ReactNode {
   const { colors, fontScale } = useTheme();
-  const { paneWidth } = useLayout();
+  const { paneWidth, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isDemo = useIsDemo();
-  const isSplit = useWindowDimensions().width / fontScale >= sizes.minTwoColumnWidth && !isDemo;
+  const isSplit = usePortfolios().length > 1 && isTablet && !isDemo;
   const listWidth = Math.round(
-    Math.min(Math.max(paneWidth / 3, MIN_LIST_WIDTH * fontScale), MAX_LIST_WIDTH * fontScale),
+    Math.min(
+      Math.max(paneWidth / 3, MIN_LIST_WIDTH * fontScale),
+      MAX_LIST_WIDTH * fontScale,
+      paneWidth / 2,
+    ),
   );
 
   return (

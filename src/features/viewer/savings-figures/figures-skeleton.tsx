@@ -33,20 +33,12 @@ export function FiguresSkeleton(): ReactNode {
             {t('prices.loading')}
           </ThemedText>
           <Placeholder width="75%" height={48} />
-          <Placeholder width="85%" height={36} />
+
           <Divider />
           <Row justify="space-between">
             <Placeholder width="45%" height={52} />
             <Placeholder width="45%" height={52} />
           </Row>
-        </Column>
-      </Card>
-      <Card>
-        <Column gap="md">
-          <Placeholder width="60%" height={24} />
-          <Placeholder height={212} />
-          <Placeholder height={64} />
-          <Placeholder height={72} />
         </Column>
       </Card>
     </Column>

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { listPlans, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
 import { hasFigures, hasUncountedAmounts } from '@/domain/valuation/valuation';
 import type { PriceStatus } from '@/store/hooks/use-price-status';
-import { useValuation, useValueHistory } from '@/store/hooks/valuation-hooks';
+import { useValuation } from '@/store/hooks/valuation-hooks';
 
 import { FiguresSkeleton } from './figures-skeleton';
 import { NoPurchasesCard } from './no-purchases-card';
 import { PriceNotes } from './price-notes';
 import { SummaryCard } from './summary-card';
 import { WaitingForPricesCard } from './waiting-for-prices-card';
-import { HistoryChart } from '../history-chart/history-chart';
 
 type SavingsFiguresProps = {
   portfolio: Portfolio;
@@ -19,14 +18,13 @@ type SavingsFiguresProps = {
   priceStatus: PriceStatus;
 };
 
-/** The summary and the chart, or the state that explains why there are none yet. */
+/** The summary with its notes, or the state that explains why there is none yet. */
 export function SavingsFigures({
   portfolio,
   grandchild,
   priceStatus,
 }: SavingsFiguresProps): ReactNode {
   const valuation = useValuation(portfolio, grandchild);
-  const history = useValueHistory(portfolio, grandchild);
   const notes = (
     <PriceNotes portfolio={portfolio} valuation={valuation} priceStatus={priceStatus} />
   );
@@ -40,7 +38,6 @@ export function SavingsFigures({
           isRefreshing={priceStatus.isRefreshing}
         />
         {notes}
-        <HistoryChart history={history} currency={portfolio.currency} />
       </>
     );
   }

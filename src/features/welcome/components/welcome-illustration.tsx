@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
-import { LEAF_PATH } from '@/components/ui/brand';
+import { LEAF_PATH } from '@/lib/tree-geometry';
 import { fixedColors, illustrationColors } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { radii } from '@/theme/metrics';
@@ -30,7 +30,7 @@ function Sapling({ x, top, leafCount, color }: SaplingProps): ReactNode {
           <Path d={LEAF_PATH} transform="translate(0 -12)" fill={color} />
           <Path
             d="M0 -16V-40"
-            stroke={fixedColors.logoLargeLeaf}
+            stroke={fixedColors.leafHighlight}
             strokeOpacity={0.45}
             strokeWidth={2.5}
             strokeLinecap="round"

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Avatar } from '@/components/portfolio/avatar';
+import { TreeTile } from '@/components/portfolio/grandchild-tree';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -36,13 +36,13 @@ export function CopyPlanButton({ portfolio, planId, ownerId }: CopyPlanButtonPro
           <Paragraph>{t('planEditor.copyMessage')}</Paragraph>
           <GroupedList>
             {portfolio.grandchildren.map(
-              ({ id, name }, index) =>
-                id !== ownerId && (
+              (grandchild) =>
+                grandchild.id !== ownerId && (
                   <ListRow
-                    key={id}
-                    leading={<Avatar name={name} sortOrder={index} />}
-                    title={name}
-                    onPress={() => openCopy(id)}
+                    key={grandchild.id}
+                    leading={<TreeTile portfolio={portfolio} grandchild={grandchild} />}
+                    title={grandchild.name}
+                    onPress={() => openCopy(grandchild.id)}
                   />
                 ),
             )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { GrandchildProps } from '@/components/navigation/grandchild-route';
-import { Avatar } from '@/components/portfolio/avatar';
+import { TreeTile } from '@/components/portfolio/grandchild-tree';
 import { ListRow } from '@/components/ui/list-row';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getGrandchildEditorRoute } from '@/lib/routes';
@@ -14,9 +14,7 @@ export function GrandchildCard({ portfolio, grandchild }: GrandchildProps): Reac
   const { openRoute } = useNavigator();
   const firstRow = (
     <ListRow
-      leading={
-        <Avatar name={grandchild.name} sortOrder={portfolio.grandchildren.indexOf(grandchild)} />
-      }
+      leading={<TreeTile portfolio={portfolio} grandchild={grandchild} />}
       title={grandchild.name}
       details={[t('grandchildEditor.summary')]}
       onPress={() => openRoute(getGrandchildEditorRoute(portfolio.id, grandchild.id))}

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AvatarRow } from '@/components/portfolio/avatar';
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
-import { Card, GroupedList } from '@/components/ui/card';
-import { Column } from '@/components/ui/flex';
-import { PageTitle, SectionHeading } from '@/components/ui/heading';
+import { GroupedList } from '@/components/ui/card';
+import { SectionHeading } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -14,6 +12,7 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { toIsoDate } from '@/domain/util/iso-date';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
+import { FamilyCard } from './family-card';
 import { describeDifference } from '../difference-text';
 
 function ActionNotice({
@@ -50,28 +49,20 @@ function ActionNotice({
 }
 
 export function PortfolioPreview({ preview }: { preview: ImportPreview }): ReactNode {
-  const { t, formatDate } = useI18n();
+  const { t, formatNames } = useI18n();
   const { action, incoming, stored, differences } = preview;
   const context = usePlanTextContext(incoming.currency);
   const securityNames = { ...stored?.securityNames, ...incoming.securityNames };
   return (
     <>
-      <Card>
-        <Column gap="md">
-          <AvatarRow grandchildren={incoming.grandchildren} size={64} isCentered />
-          <PageTitle isCentered>{incoming.name}</PageTitle>
-          <Column>
-            <Paragraph isCentered>
-              {t('import.grandchildCount', { count: incoming.grandchildren.length })}
-            </Paragraph>
-            {incoming.lastShare && (
-              <Paragraph isCentered>
-                {t('import.sharedOn', { date: formatDate(incoming.lastShare.date) })}
-              </Paragraph>
-            )}
-          </Column>
-        </Column>
-      </Card>
+      <FamilyCard portfolio={incoming} showsTrees={action === 'import' || action === 'update'} />
+      {action === 'import' && incoming.grandchildren.length > 0 && (
+        <Paragraph isCentered>
+          {t('import.greeting', {
+            names: formatNames(incoming.grandchildren.map(({ name }) => name)),
+          })}
+        </Paragraph>
+      )}
       <ActionNotice preview={preview} />
       {differences.length > 0 && (
         <>

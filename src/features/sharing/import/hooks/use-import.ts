@@ -40,7 +40,8 @@ export function useImport(incomingPortfolios: Portfolio[]): PendingImport {
       }
       savedIds.push(result.value.id);
     }
-    if (savedIds.length === 1) resetToPortfolio(savedIds[0]!);
+    if (savedIds.length === 1 && portfolioStore.getState().portfolios.length > 1)
+      resetToPortfolio(savedIds[0]!);
     else resetToStart();
   }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Avatar } from '@/components/portfolio/avatar';
+import { TreeTile } from '@/components/portfolio/grandchild-tree';
 import { FittedText } from '@/components/ui/fitted-text';
 import { WrappingRow } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
@@ -19,10 +19,10 @@ export function PurchaseRow({
   const { t, formatDate, formatMoney, formatUnits } = useI18n();
   const location = findPlan(portfolio, purchase.sourceId);
   if (!location) return null;
-  const { plan, grandchild, grandchildIndex } = location;
+  const { plan, grandchild } = location;
   return (
     <ListRow
-      leading={<Avatar name={grandchild.name} sortOrder={grandchildIndex} size={44} />}
+      leading={<TreeTile portfolio={portfolio} grandchild={grandchild} />}
       details={[
         plan.note,
         getShortSecurityName(portfolio, purchase.symbol),
@@ -30,7 +30,7 @@ export function PurchaseRow({
       ]}
     >
       <WrappingRow gap="sm" justify="space-between">
-        <ThemedText variant="bodyStrong">{formatDate(purchase.date, 'medium')}</ThemedText>
+        <ThemedText variant="bodyStrong">{formatDate(purchase.date, 'dayMonth')}</ThemedText>
         <FittedText>{formatMoney(purchase.amountCents, portfolio.currency)}</FittedText>
       </WrappingRow>
     </ListRow>

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SecurityTile } from '@/components/portfolio/security-tile';
 import { Badge } from '@/components/ui/badge';
 import { FittedText } from '@/components/ui/fitted-text';
-import { Column, WrappingRow } from '@/components/ui/flex';
+import { Column } from '@/components/ui/flex';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { ThemedText } from '@/components/ui/themed-text';
-import { getSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
+import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { isOutdated } from '@/domain/valuation/price-freshness';
 import type { Holding, SecurityAmount } from '@/domain/valuation/valuation';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -35,23 +37,24 @@ export function HoldingRow({ portfolio, holding, totalValueCents }: HoldingRowPr
   const { colors } = useTheme();
   const today = useToday();
   const { currency } = portfolio;
-  const share = totalValueCents === 0 ? 0 : holding.valueCents / totalValueCents;
+  const name = getShortSecurityName(portfolio, holding.symbol);
+  const ratio = totalValueCents === 0 ? 0 : holding.valueCents / totalValueCents;
   return (
-    <ListRow title={getSecurityName(portfolio, holding.symbol)}>
+    <ListRow title={name} leading={<SecurityTile name={name} />} isTopAligned>
       <Column gap="sm" style={styles.body}>
-        <WrappingRow gap="sm" justify="space-between">
+        <Column>
           <FittedText variant="heading">{formatMoney(holding.valueCents, currency)}</FittedText>
-          <GainLabel totals={holding} currency={currency} figure="amount" />
-        </WrappingRow>
+          <GainLabel totals={holding} currency={currency} />
+        </Column>
         <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
           <View
-            style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors.accent }]}
+            style={[styles.bar, { width: `${ratio * 100}%`, backgroundColor: colors.accent }]}
           />
         </View>
-        <WrappingRow gap="sm" justify="space-between">
+        <Column>
           <Detail>{t('holdings.units', { units: formatUnits(holding.units) })}</Detail>
-          <Detail>{t('holdings.share', { share: formatRatio(share) })}</Detail>
-        </WrappingRow>
+          <Detail>{t('holdings.share', { share: formatRatio(ratio) })}</Detail>
+        </Column>
         {holding.reinvestedUnits > 0 && (
           <Detail>
             {t('holdings.reinvested', { units: formatUnits(holding.reinvestedUnits) })}
@@ -94,11 +97,10 @@ export function ClosedRow({
 }): ReactNode {
   const { t } = useI18n();
   return (
-    <ListRow title={t('holdings.closed')}>
+    <ListRow title={t('holdings.closed')} leading={<IconTile icon="history" tone="neutral" />}>
       <GainLabel
         totals={{ gainCents, paidInCents: 0, valueCents: 0, withdrawnCents: 0 }}
         currency={currency}
-        figure="amount"
       />
     </ListRow>
   );
@@ -112,8 +114,9 @@ type UnpricedRowProps = {
 
 export function UnpricedRow({ portfolio, unpricedAmount, isLoading }: UnpricedRowProps): ReactNode {
   const { t, formatShortMoney } = useI18n();
+  const name = getShortSecurityName(portfolio, unpricedAmount.symbol);
   return (
-    <ListRow title={getSecurityName(portfolio, unpricedAmount.symbol)}>
+    <ListRow title={name} leading={<SecurityTile name={name} />} isTopAligned>
       <Column gap="sm" style={styles.body}>
         <Badge
           tone="warning"

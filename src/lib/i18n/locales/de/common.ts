@@ -12,18 +12,19 @@ export const commonTexts: typeof englishTexts = {
     save: 'Speichern',
     tryAgain: 'Erneut versuchen',
     year: 'Jahr',
+    and: '%{first} und %{last}',
   },
   welcome: {
     title: 'Sehen, wie das Ersparte wächst',
     subtitle: 'Alles, was Sie für Ihre Enkel zurücklegen, auf einen Blick.',
-    setUp: 'Für meine Eltern einrichten',
-    tryDemo: 'Demo ausprobieren',
-    promise: 'Ohne Konto, Werbung und Tracking.',
+    setUp: 'Für die Großeltern einrichten',
+    tryDemo: 'Beispiel ansehen',
+    promise: 'Ohne Anmeldung, Werbung und Tracking.',
   },
   demo: {
-    banner: 'Demo',
-    bannerDetail: 'Beispielzahlen',
-    exit: 'Demo beenden',
+    banner: 'Beispiel',
+    bannerDetail: 'Erfundene Zahlen',
+    exit: 'Beenden',
     exitShort: 'Ende',
     worldFund: 'Welt-Aktien-ETF (Beispiel)',
     foreignFund: 'Top-500-ETF (Beispiel)',
@@ -35,7 +36,7 @@ export const commonTexts: typeof englishTexts = {
   },
   storageFault: {
     portfolio_unreadable:
-      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder laden Sie eine Sicherung.',
+      'Ein gespeichertes Depot ließ sich nicht öffnen. Es wurde nicht gelöscht. Scannen Sie den Code Ihrer Familie erneut oder öffnen Sie eine Sicherungs\u00ADkopie.',
     portfolio_newer_version:
       'Ein Depot wurde mit einer neueren Version von Lindling gespeichert. Es bleibt erhalten. Aktualisieren Sie die App, um es zu öffnen.',
     series_unreadable:
@@ -54,7 +55,8 @@ export const commonTexts: typeof englishTexts = {
     notFoundMessage: 'Vielleicht wurde sie entfernt. Alles andere ist noch da.',
     goToStart: 'Zum Anfang',
     renderTitle: 'Etwas ist schiefgegangen',
-    renderMessage: 'Diese Ansicht ließ sich nicht anzeigen. Ihre Sparpläne sind gespeichert.',
+    renderMessage:
+      'Diese Ansicht ließ sich nicht anzeigen. Ihre Einträge sind weiterhin gespeichert.',
     loadTitle: 'Ihre Daten ließen sich nicht öffnen',
     loadMessage:
       'Es wurde nichts gelöscht. Versuchen Sie es erneut oder starten Sie das Gerät neu.',

@@ -31,7 +31,7 @@ export const editorTexts: typeof englishTexts = {
       other:
         'Damit werden auch %{count} Sparpläne gelöscht. Das lässt sich nicht rückgängig machen.',
     },
-    deletePortfolio: 'Depot löschen',
+    deletePortfolio: 'Aus Lindling entfernen',
     deletePortfolioMessage:
       'Alle Sparpläne darin werden von diesem Gerät gelöscht. Das lässt sich nicht rückgängig machen. Kopien auf anderen Geräten bleiben erhalten.',
     discardTitle: 'Änderungen verwerfen?',
@@ -77,8 +77,8 @@ export const editorTexts: typeof englishTexts = {
     note: 'Anlass (optional)',
     notePlaceholder: 'z. B. Zur Einschulung',
     previewCount: {
-      one: 'Bisher 1 Kauf.',
-      other: 'Bisher %{count} Käufe.',
+      one: 'Bisher 1 Einzahlung.',
+      other: 'Bisher %{count} Einzahlungen.',
     },
     previewResult: '%{paidIn} eingezahlt, %{value} wert.',
     previewUnpriced: 'Der Wert folgt, sobald die Kurse da sind.',
@@ -87,7 +87,7 @@ export const editorTexts: typeof englishTexts = {
     save: 'Sparplan speichern',
     delete: 'Sparplan löschen',
     deleteTitle: 'Diesen Sparplan löschen?',
-    deleteMessage: 'Seine Käufe zählen dann nicht mehr mit.',
+    deleteMessage: 'Seine Einzahlungen zählen dann nicht mehr mit.',
     deleteRecurringMessage:
       'Seine bisherigen Einzahlungen zählen dann nicht mehr mit. Wenn sie bleiben sollen, wählen Sie stattdessen „Beenden“.',
     editSubtitle: 'Das gilt ab der ersten Einzahlung. Spätere Änderungen bleiben.',

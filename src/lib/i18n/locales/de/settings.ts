@@ -21,9 +21,10 @@ export const settingsTexts: typeof englishTexts = {
     lockOff: 'Änderungen mit einer PIN schützen',
     changePin: 'PIN ändern',
     about: 'Über die App',
+    portfolios: 'Alle Depots',
   },
   theme: {
-    system: 'System',
+    system: 'Automatisch',
     light: 'Hell',
     dark: 'Dunkel',
   },
@@ -48,13 +49,13 @@ export const settingsTexts: typeof englishTexts = {
   forgotPin: {
     intro:
       'Niemand kann die PIN nachschlagen. Eine Neuinstallation entfernt sie, zusammen mit den Depots.',
-    step1: 'Zuerst eine Sicherung speichern',
+    step1: 'Zuerst eine Sicherungs\u00ADkopie speichern',
     step1Detail:
       'Senden Sie sich die Datei oder legen Sie sie in Ihren Dateien ab. Sie enthält keine PIN.',
     step2: 'Lindling neu installieren',
     step2Detail: 'Löschen Sie die App und laden Sie sie neu aus Ihrem App-Store.',
-    step3: 'Sicherung laden',
-    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherung laden“.',
+    step3: 'Sicherungs\u00ADkopie öffnen',
+    step3Detail: 'Tippen Sie auf „Code scannen“ und dann auf „Sicherungs\u00ADkopie öffnen“.',
   },
   lock: {
     readOnlyTitle: 'Nur zum Ansehen',
@@ -68,7 +69,7 @@ export const settingsTexts: typeof englishTexts = {
     disclaimerDetail:
       'Lindling ist mit keiner Bank und keinem Broker verbunden. Die Zahlen können von echten Auszügen abweichen. Kurse sind ohne Gewähr, und nichts hier ist eine Anlageberatung.',
     calculation: 'So entstehen die Zahlen',
-    purchases: 'Käufe',
+    purchases: 'Einzahlungen',
     purchasesDetail:
       'Mit jeder Einzahlung werden nach Abzug der Gebühr Fondsanteile zum Schlusskurs des Tages gekauft. An Wochenenden und Feiertagen zählt der nächste Börsentag. Nach einem Abgleich zählen die Anteile aus dem Depotauszug.',
     value: 'Aktueller Wert',
@@ -88,9 +89,9 @@ export const settingsTexts: typeof englishTexts = {
       'Yahoo Finance erhält die gesuchte ISIN oder das Kürzel, die Kürzel Ihrer Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge Ihrer Familie erhält es nie.',
     sharing: 'Was Sie selbst senden',
     sharingDetail:
-      'Code, Link und Sicherung enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
+      'Code, Link und Sicherungs\u00ADkopie enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
     nothingElse: 'Sonst nichts',
     nothingElseDetail:
-      'Lindling hat kein Konto, keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',
+      'Lindling braucht keine Anmeldung und hat keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',
   },
 };

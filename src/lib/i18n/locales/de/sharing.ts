@@ -67,6 +67,8 @@ export const sharingTexts: typeof englishTexts = {
     newerTitle: 'Bitte Lindling aktualisieren',
     newerMessage:
       'Dieser Code stammt aus einer neueren Version. Aktualisieren Sie die App in Ihrem App-Store und öffnen Sie den Code dann noch einmal.',
+    greeting:
+      'Ihre Familie hat Ihnen das Ersparte für %{names} geschickt. Sie können es hier jederzeit ansehen. Geld lässt sich damit nicht bewegen.',
   },
   importAction: {
     import: 'Übernehmen',
@@ -113,24 +115,25 @@ export const sharingTexts: typeof englishTexts = {
     oneoff: 'Geschenk für %{name} entfernt',
   },
   backup: {
-    title: 'Sicherung',
-    save: 'Sicherung speichern',
+    title: 'Sicherungs\u00ADkopie',
+    save: 'Sicherungs\u00ADkopie speichern',
     saveDetail: 'Eine Datei mit allen Depots',
-    restore: 'Sicherung laden',
+    restore: 'Sicherungs\u00ADkopie öffnen',
     restoreDetail: 'Kann Depots auf diesem Gerät ersetzen',
     chooseMessage: 'Sie sehen, was in der Datei steht, bevor sich etwas ändert.',
     choose: 'Datei auswählen',
-    createdOn: 'Sicherung vom %{date}',
+    createdOn: 'Sicherungs\u00ADkopie vom %{date}',
     confirm: 'Übernehmen',
   },
   backupError: {
-    backup_too_large: 'Eine Sicherung darf höchstens 5 MB groß sein. Diese Datei ist größer.',
+    backup_too_large:
+      'Eine Sicherungs\u00ADkopie darf höchstens 5 MB groß sein. Diese Datei ist größer.',
     not_a_backup:
-      'Diese Datei ist keine vollständige Lindling-Sicherung. Wählen Sie die Originaldatei mit dem Namen „lindling-backup“.',
+      'Diese Datei ist keine vollständige Lindling-Sicherungs\u00ADkopie. Wählen Sie die Originaldatei mit dem Namen „lindling-backup“.',
     newer_backup:
-      'Diese Sicherung stammt aus einer neueren Version. Bitte aktualisieren Sie Lindling.',
+      'Diese Sicherungs\u00ADkopie stammt aus einer neueren Version. Bitte aktualisieren Sie Lindling.',
     damaged_backup:
-      'Diese Sicherung ist beschädigt. Es wurde nichts verändert. Versuchen Sie eine andere.',
+      'Diese Sicherungs\u00ADkopie ist beschädigt. Es wurde nichts verändert. Versuchen Sie eine andere.',
     read_failed: 'Die Datei ließ sich nicht öffnen. Bitte versuchen Sie es erneut.',
   },
 };

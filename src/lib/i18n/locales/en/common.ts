@@ -10,6 +10,7 @@ export const commonTexts = {
     save: 'Save',
     tryAgain: 'Try again',
     year: 'Year',
+    and: '%{first} and %{last}',
   },
   welcome: {
     title: 'Watch their savings\u00A0grow',
@@ -52,7 +53,7 @@ export const commonTexts = {
     notFoundMessage: 'It may have been removed. Everything else is still there.',
     goToStart: 'Go to the start',
     renderTitle: 'Something went wrong',
-    renderMessage: 'This screen could not be shown. Your savings plans are safe.',
+    renderMessage: 'This screen could not be shown. Your entries are still saved.',
     loadTitle: 'Your data could not be opened',
     loadMessage: 'Nothing has been deleted. Try again, or restart this device.',
   },

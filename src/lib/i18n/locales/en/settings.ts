@@ -19,9 +19,10 @@ export const settingsTexts = {
     lockOff: 'Protect changes with a PIN',
     changePin: 'Change PIN',
     about: 'About',
+    portfolios: 'All portfolios',
   },
   theme: {
-    system: 'System',
+    system: 'Automatic',
     light: 'Light',
     dark: 'Dark',
   },

@@ -63,6 +63,8 @@ export const sharingTexts = {
     newerTitle: 'Please update Lindling',
     newerMessage:
       'This code comes from a newer version. Update the app in your app store, then open the code again.',
+    greeting:
+      'Your family sent you the savings for %{names}. You can look at them here at any time. No money can be moved.',
   },
   importAction: {
     import: 'Import',

@@ -7,6 +7,13 @@ export const viewerTexts = {
     grandchildren: 'Grandchildren',
     holdingsDetail: 'What the money is invested in',
     sentOn: 'Sent by your family on %{date}',
+    latestPayment: '%{amount} paid in on %{date}',
+    latestPaymentDetail: 'For %{names}, according to the plans',
+    nextPayment: 'Next: %{amount} on %{date}',
+    monthlyTotal: '%{amount} a month in all',
+    birthdaySoon: '%{name} will soon be %{age}',
+    birthdayToday: '%{name} is %{age} today',
+    birthdayDetail: 'Print a page for %{date}',
   },
   summary: {
     currentValue: 'Current value',
@@ -38,6 +45,8 @@ export const viewerTexts = {
     paidIn: '%{period}, %{amount} was paid in.',
     nothingPaidIn: '%{period}, nothing was paid in.',
     between: 'From %{from} to %{to}',
+    netPaidIn: 'Paid in, less taken out',
+    withdrawn: '%{amount} was taken out.',
   },
   rangeLabel: {
     '1M': '1M',
@@ -55,11 +64,6 @@ export const viewerTexts = {
     '1M': 'In the last month',
     '6M': 'In the last 6 months',
     '1Y': 'In the last 12 months',
-  },
-  rangeGain: {
-    gain: 'The savings gained %{amount}.',
-    loss: 'The savings lost %{amount}.',
-    neutral: 'There was no gain or loss.',
   },
   empty: {
     noPlansTitle: 'No savings plans yet',
@@ -99,8 +103,11 @@ export const viewerTexts = {
     refresh_failed: 'The latest prices could not be loaded.',
   },
   grandchild: {
-    savingSince: 'Saving since %{month}',
+    savingSince: 'Saving since %{year}',
     plans: 'Savings plans',
+    age: { zero: 'Not yet 1 year old', one: '1 year old', other: '%{count} years old' },
+    birthday: 'Turns %{count} today!',
+    print: 'Print a page for %{name}',
   },
   plan: {
     once: '%{amount} once',
@@ -140,5 +147,23 @@ export const viewerTexts = {
     target: 'To %{name}',
     statement: 'Statement',
     openingBalance: '%{amount} paid in earlier',
+  },
+  adulthood: {
+    upcoming: '18 in %{month}',
+    today: '18 today',
+    since: '18 since %{month}',
+    planned: 'By then another %{amount} will be paid in, if the plans stay as they are.',
+    nothingPlanned: 'No more payments are planned until then.',
+    reached: 'The tree for %{name} has all its leaves, one for each year.',
+  },
+  rangeResult: {
+    gain: 'The value rose by %{amount}.',
+    loss: 'The value fell by %{amount}.',
+    neutral: 'The value stayed the same.',
+  },
+  rangeRemainder: {
+    gain: 'Apart from that, the value rose by %{amount}.',
+    loss: 'Apart from that, the value fell by %{amount}.',
+    neutral: 'Apart from that, the value stayed the same.',
   },
 };

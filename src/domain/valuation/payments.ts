@@ -1,0 +1,65 @@
+import type { MarketData } from './market-data';
+import { listRecentPurchases } from './recent-purchases';
+import type { Valuation } from './valuation';
+import type { Plan } from '../plan/plan';
+import { findNextPurchase, listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
+import { listUnique, sumBy } from '../util/collections';
+import { countPointsBefore } from '../util/dated-points';
+import { addCalendarMonths, type IsoDate } from '../util/iso-date';
+
+/** The purchases of one day, added up. */
+type Payment = { date: IsoDate; amountCents: number };
+
+export function findLatestPayment(
+  valuation: Valuation,
+): (Payment & { grandchildIds: string[] }) | undefined {
+  const date = listRecentPurchases(valuation, 1)[0]?.date;
+  if (!date) return undefined;
+  const purchases = valuation.positions.flatMap(({ entries, grandchildId }) =>
+    entries
+      .slice(countPointsBefore(entries, date))
+      .flatMap(({ kind, amountCents }) =>
+        kind === 'purchase' ? { grandchildId, amountCents } : [],
+      ),
+  );
+  return {
+    date,
+    amountCents: sumBy(purchases, (purchase) => purchase.amountCents),
+    grandchildIds: listUnique(purchases.map((purchase) => purchase.grandchildId)),
+  };
+}
+
+function sumAmounts(purchases: ScheduledPurchase[]): number {
+  return sumBy(purchases, ({ terms }) => terms.amountCents);
+}
+
+/** `monthlyCents` is what the running plans with an interval of one month pay in together. */
+export function findNextPayment(
+  plans: Plan[],
+  { priceHistories }: MarketData,
+  today: IsoDate,
+): (Payment & { monthlyCents: number }) | undefined {
+  const purchases = plans
+    .flatMap((plan) => findNextPurchase(plan, today) ?? [])
+    .filter(({ terms }) => !priceHistories[terms.symbol]?.staleSince);
+  const date = purchases.map((purchase) => purchase.date).sort()[0];
+  if (!date) return undefined;
+  const monthEnd = addCalendarMonths(date, 1);
+  return {
+    date,
+    amountCents: sumAmounts(purchases.filter((purchase) => purchase.date === date)),
+    monthlyCents: sumAmounts(
+      purchases.filter(
+        (purchase) =>
+          purchase.date < monthEnd &&
+          'intervalMonths' in purchase.terms &&
+          purchase.terms.intervalMonths === 1,
+      ),
+    ),
+  };
+}
+
+/** Returns what `plans` will pay in after `today`, up to and including `untilDate`. */
+export function sumPlannedPayments(plans: Plan[], today: IsoDate, untilDate: IsoDate): number {
+  return sumBy(plans, (plan) => sumAmounts(listScheduledPurchases(plan, untilDate, today)));
+}

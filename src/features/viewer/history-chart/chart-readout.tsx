@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Line, Svg, type LineProps } from 'react-native-svg';
+
+import { Column, Row } from '@/components/ui/flex';
+import { ThemedText } from '@/components/ui/themed-text';
+import type { HistoryPoint } from '@/domain/valuation/value-history';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useLayout } from '@/theme/layout';
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+import { estimateTextWidth } from '@/theme/typography';
+
+import { getNetPaidInCents, MAX_AXIS_FONT_SCALE } from './chart-geometry';
+import { PAID_IN_DASH_PATTERN } from './chart-lines';
+
+const SAMPLE_WIDTH = 18;
+
+function ReadoutLine({ text, ...lineProps }: LineProps & { text: string }): ReactNode {
+  return (
+    <Row gap="sm">
+      <Svg aria-hidden width={SAMPLE_WIDTH} height={4}>
+        <Line x2={SAMPLE_WIDTH} y1={2} y2={2} {...lineProps} />
+      </Svg>
+      <ThemedText variant="label" color="onSurfaceVariant" maxScale={MAX_AXIS_FONT_SCALE}>
+        {text}
+      </ThemedText>
+    </Row>
+  );
+}
+
+type ChartReadoutProps = {
+  point: HistoryPoint;
+  lastPoint: HistoryPoint;
+  currency: string;
+  hasPaidInLine: boolean;
+};
+
+/** The legend, with the figures of `point`. `lastPoint` sets the layout, so that a drag moves nothing. */
+export function ChartReadout({
+  point,
+  lastPoint,
+  currency,
+  hasPaidInLine,
+}: ChartReadoutProps): ReactNode {
+  const { t, formatDate, formatMoney } = useI18n();
+  const { colors, fontScale } = useTheme();
+  const paidInLabel = t(lastPoint.withdrawnCents > 0 ? 'chart.netPaidIn' : 'summary.paidIn');
+  const longestLine = `${paidInLabel} ${formatMoney(lastPoint.paidInCents, currency)}`;
+  const lineWidth =
+    estimateTextWidth(longestLine, 'label') * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
+  const separator =
+    lineWidth + SAMPLE_WIDTH + spacing.sm <= useLayout().cardContentWidth ? ' ' : '\n';
+  return (
+    <Column>
+      <ThemedText variant="bodyStrong" maxScale={MAX_AXIS_FONT_SCALE}>
+        {formatDate(point.date)}
+      </ThemedText>
+      <ReadoutLine
+        text={t('chart.value') + separator + formatMoney(point.valueCents, currency)}
+        stroke={colors.accent}
+        strokeWidth={4}
+      />
+      <ReadoutLine
+        text={paidInLabel + separator + formatMoney(getNetPaidInCents(point), currency)}
+        stroke={hasPaidInLine ? colors.onSurfaceVariant : colors.transparent}
+        strokeWidth={2}
+        strokeDasharray={PAID_IN_DASH_PATTERN}
+      />
+    </Column>
+  );
+}
