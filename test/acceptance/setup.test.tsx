@@ -12,7 +12,7 @@ async function setUpMonthlyPlan() {
   await press('Add a plan or gift for Emma');
   await searchFund('VWCE.DE');
   await typeText('Amount', '100');
-  await press('Day of month: 1');
+  await press(/^Day of month/);
   await press('15');
   await pickDate('Start date', '2026-03-10');
   await press('Save plan');

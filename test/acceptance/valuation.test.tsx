@@ -17,6 +17,7 @@ const usdGift = buildOneOffPlan({ symbol: 'SPY', startDate: '2026-03-16' });
 it('values a USD security in EUR, with units from the rate of the purchase date', async () => {
   await launchApp(createDeviceWith(), { url: '/edit/family/plans/new?grandchildId=emma' });
   await searchFund('SPY');
+ await press('They go to an account');
   await press('One-off');
   await typeText('Amount', '100');
   await pickDate('Date', '2026-03-16');
@@ -31,7 +32,7 @@ it('values a USD security in EUR, with units from the rate of the purchase date'
 it('uses the Monday close when the execution date is a Saturday', async () => {
   await openHoldings(createDeviceWith(buildOneOffPlan({ startDate: '2026-03-14' })));
 
-  expect(screen.getByText('16 Mar 2026')).toBeOnTheScreen();
+  expect(screen.getByText('16 March')).toBeOnTheScreen();
   expect(screen.getByText('2.0000 units for Emma')).toBeOnTheScreen();
 });
 

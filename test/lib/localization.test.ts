@@ -20,7 +20,7 @@ it.each([
   ['de-CH', 'CHF', "Eingezahlt: CHF 1'234.50, 8. Januar 2027"],
   ['en-GB', 'GBP', 'Paid in: £1,234.50, 8 January 2027'],
   ['en-US', 'USD', 'Paid in: $1,234.50, January 8, 2027'],
-  ['fr-FR', 'EUR', 'Paid in: 1 234,50 €, 8 janvier 2027'],
+  ['fr-FR', 'EUR', 'Paid in: 1 234,50 €, 8 January 2027'],
 ])('follows a device set to %s', (locale, currency, expectedText) => {
   const { t, formatMoney, formatDate } = createLocalizationFor(locale);
 
@@ -50,4 +50,16 @@ it('shows a dash as the percentage when nothing was paid in', () => {
   const totals = { valueCents: 0, paidInCents: 0, gainCents: 0 };
 
   expect(describeGain(totals, 'EUR', createLocalizationFor('en-GB')).percentage).toBe('—');
+});
+
+it.each([
+  [0.9996, '99.9%'],
+  [0.0004, '0.1%'],
+  [1, '100%'],
+])('formats the part %d of a total as %s', (ratio, expectedText) => {
+  expect(createLocalizationFor('en-IE').formatRatio(ratio)).toBe(expectedText);
+});
+
+it('ignores a region code that Intl rejects', () => {
+  expect(createLocalizationFor('de-EEA').formatCount(1000)).toBe('1.000');
 });

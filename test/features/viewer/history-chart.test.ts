@@ -1,4 +1,5 @@
 import { computeChartGeometry } from '@/features/viewer/history-chart/chart-geometry';
+import { computeChartGeometry } from '@/features/viewer/history-chart/chart-geometry';
 import { downsampleHistory } from '@/features/viewer/history-chart/downsample';
 import { computeValueAxis } from '@/features/viewer/history-chart/value-axis';
 
@@ -41,4 +42,16 @@ it('draws a single point at the right edge, halfway up', () => {
   });
 
   expect([getX(point.date), getY(point.valueCents)]).toEqual([292, 102]);
+});
+
+it.each([
+  ['leaves a distant paid-in line out of a range', false, false],
+  ['keeps the paid-in line since the start', true, true],
+])('%s', (_name, isSinceStart, showsPaidIn) => {
+  const points = [
+    { date: '2026-05-10', valueCents: 1_200_000, paidInCents: 600_000, withdrawnCents: 0 },
+    { date: '2026-06-10', valueCents: 1_230_000, paidInCents: 605_000, withdrawnCents: 0 },
+  ];
+
+  expect(computeChartGeometry(points, { isSinceStart, width: 300, fontScale: 1, formatTick: String })).toMatchObject({ showsPaidIn });
 });

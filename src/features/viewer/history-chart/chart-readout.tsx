@@ -45,23 +45,27 @@ export function ChartReadout({
   const { t, formatDate, formatMoney } = useI18n();
   const { colors, fontScale } = useTheme();
   const paidInLabel = t(lastPoint.withdrawnCents > 0 ? 'chart.netPaidIn' : 'summary.paidIn');
-  const longestLine = `${paidInLabel} ${formatMoney(lastPoint.paidInCents, currency)}`;
-  const lineWidth =
-    estimateTextWidth(longestLine, 'label') * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
-  const separator =
-    lineWidth + SAMPLE_WIDTH + spacing.sm <= useLayout().cardContentWidth ? ' ' : '\n';
+  const maxLineWidth = useLayout().cardContentWidth - SAMPLE_WIDTH - spacing.sm;
+  const netPaidInCents = getNetPaidInCents(point);
+
+  function formatLine(label: string, cents: number): string {
+    const longestAmount = formatMoney(Math.max(lastPoint.paidInCents, lastPoint.valueCents), currency);
+    const width = estimateTextWidth(`${label} ${longestAmount}`, 'label') * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
+    return label + (width <= maxLineWidth ? ' ' : '\n') + formatMoney(cents, currency);
+  }
+
   return (
     <Column>
       <ThemedText variant="bodyStrong" maxScale={MAX_AXIS_FONT_SCALE}>
         {formatDate(point.date)}
       </ThemedText>
       <ReadoutLine
-        text={t('chart.value') + separator + formatMoney(point.valueCents, currency)}
+        text={formatLine(t('chart.value'), point.valueCents)}
         stroke={colors.accent}
         strokeWidth={4}
       />
       <ReadoutLine
-        text={paidInLabel + separator + formatMoney(getNetPaidInCents(point), currency)}
+        text={formatLine(netPaidInCents < 0 ? t('chart.netWithdrawn') : paidInLabel, Math.abs(netPaidInCents))}
         stroke={hasPaidInLine ? colors.onSurfaceVariant : colors.transparent}
         strokeWidth={2}
         strokeDasharray={PAID_IN_DASH_PATTERN}

@@ -1,3 +1,4 @@
+import { OverviewLayout } from './components/overview-layout';
 import type { ReactNode } from 'react';
 
 import { StorageNotices } from '@/components/portfolio/storage-notices';
@@ -9,7 +10,7 @@ import { PageTitle } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
-import { TwoColumns, WideLayout } from '@/components/ui/two-columns';
+import { WideLayout } from '@/components/ui/two-columns';
 import { getEditAccess } from '@/domain/lock/edit-access';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -31,7 +32,7 @@ import { OverviewHeader } from './components/overview-header';
 export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatDate } = useI18n();
   const { openRoute } = useNavigator();
-  const { isTablet, hasTwoColumns } = useLayout();
+  const { isTablet } = useLayout();
   const priceStatus = usePriceStatus([portfolio]);
   const valuation = useValuation(portfolio);
   const { id, origin, lastShare } = portfolio;
@@ -46,12 +47,6 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
     <>
       <SavingsFigures portfolio={portfolio} priceStatus={priceStatus} />
       {access === 'granted' && <UnsharedChangesNotice portfolio={portfolio} />}
-    </>
-  );
-  const family = (
-    <>
-      <GrandchildList portfolio={portfolio} />
-      <UpcomingList portfolio={portfolio} />
     </>
   );
   const chart = useHasPainted() && <HistoryChart portfolio={portfolio} />;
@@ -79,30 +74,8 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
       >
         {!isTablet && <PageTitle>{portfolio.name}</PageTitle>}
         <StorageNotices />
-        {hasTwoColumns ? (
-          <TwoColumns
-            left={
-              <>
-                {summary}
-                {chart}
-              </>
-            }
-            right={
-              <>
-                {family}
-                {holdingsLink}
-              </>
-            }
-          />
-        ) : (
-          <>
-            {summary}
-            {family}
-            {chart}
-            {holdingsLink}
-          </>
-        )}
-        <Spacer />
+  <OverviewLayout grandchildCount={portfolio.grandchildren.length} summary={summary} grandchildren={<GrandchildList portfolio={portfolio} />} upcoming={<UpcomingList portfolio={portfolio} />} chart={chart} holdingsLink={holdingsLink} />
+      <Spacer />
         <PriceFooter
           grandchildren={portfolio.grandchildren}
           valuation={valuation}

@@ -127,7 +127,7 @@ describe('validation', () => {
 it('previews the result before saving', async () => {
   await fillValidPlan();
 
-  await press('Day of month: 1');
+  await press(/^Day of month/);
   await press('15');
   await pickDate('Start date', '2026-03-10');
 

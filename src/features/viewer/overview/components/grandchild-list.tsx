@@ -27,7 +27,7 @@ import { estimateTextWidth } from '@/theme/typography';
 
 import { ValueWithGain } from '../../labels/value-with-gain';
 
-const MIN_CARD_WIDTH = 160;
+export const MIN_CARD_WIDTH = 160;
 const CARD_PADDING = 2 * (spacing.md + 1);
 /** Padding, tree and chevron. */
 const ROW_FIXED_WIDTH = 148;
@@ -94,7 +94,7 @@ function useCardWidth(portfolio: Portfolio): number | undefined {
   if (!isTablet && !isStacked && figureWidth + spacing.xxl <= contentWidth - ROW_FIXED_WIDTH)
     return undefined;
 
-  const minWidth = Math.max(MIN_CARD_WIDTH * fontScale, figureWidth + CARD_PADDING);
+  const minWidth = Math.max(MIN_CARD_WIDTH * fontScale, figureWidth + spacing.sm + CARD_PADDING);
   const columnCount = Math.max(
     Math.floor((contentWidth + spacing.md) / (minWidth + spacing.md)),
     1,

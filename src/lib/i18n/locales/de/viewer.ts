@@ -49,6 +49,7 @@ export const viewerTexts: typeof englishTexts = {
     between: 'Vom %{from} bis zum %{to}',
     netPaidIn: 'Eingezahlt minus Entnahmen',
     withdrawn: '%{amount} wurden entnommen.',
+    netWithdrawn: 'Mehr entnommen als eingezahlt',
   },
   rangeLabel: {
     '1M': 'Monat',

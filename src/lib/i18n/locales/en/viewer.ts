@@ -47,6 +47,7 @@ export const viewerTexts = {
     between: 'From %{from} to %{to}',
     netPaidIn: 'Paid in, less taken out',
     withdrawn: '%{amount} was taken out.',
+    netWithdrawn: 'More taken out than paid in',
   },
   rangeLabel: {
     '1M': '1M',
