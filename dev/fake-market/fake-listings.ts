@@ -1,3 +1,4 @@
+import { CATALOG } from '@/domain/security/catalog';
 import type { Security } from '@/domain/valuation/market-data';
 
 import type { FakeSymbol } from './fake-series';
@@ -12,8 +13,7 @@ export type FakeListing = Omit<Security, 'instrument'> & {
   annualYield: number;
 };
 
-/** The identifiers and names are real; every figure is made up. */
-export const FAKE_LISTINGS: FakeListing[] = [
+const EXPLICIT_LISTINGS: FakeListing[] = [
   {
     symbol: 'VWCE.DE',
     isin: 'IE00BK5BQT80',
@@ -105,4 +105,34 @@ export const FAKE_LISTINGS: FakeListing[] = [
     exchange: 'XETRA',
     annualYield: 0,
   },
+];
+
+/** Rising series that begin in 2008 or 2009. */
+const SHARED_SERIES_SYMBOLS: FakeSymbol[] = ['EUNL.DE', 'VTI', 'CSSMI.SW', 'ISF.L', 'SPY'];
+
+/** Listings of one ISIN share a series, so that they begin on the same date. */
+function getSeriesSymbol(isin: string, catalogIndex: number): FakeSymbol {
+  const explicitListing = EXPLICIT_LISTINGS.find((listing) => listing.isin === isin);
+  if (explicitListing) return explicitListing.symbol as FakeSymbol;
+  return SHARED_SERIES_SYMBOLS[catalogIndex % SHARED_SERIES_SYMBOLS.length]!;
+}
+
+const CATALOG_LISTINGS: FakeListing[] = CATALOG.flatMap(({ isin, name, policy, listings }, index) =>
+  listings.map(({ symbol, currency }) => ({
+    symbol,
+    seriesSymbol: getSeriesSymbol(isin, index),
+    isin,
+    name,
+    currency,
+    exchange: currency === 'EUR' ? 'XETRA' : 'LSE',
+    annualYield: policy === 'distributing' ? 0.018 : 0,
+  })),
+);
+
+/** The identifiers and names are real; every figure is made up. */
+export const FAKE_LISTINGS: FakeListing[] = [
+  ...EXPLICIT_LISTINGS,
+  ...CATALOG_LISTINGS.filter(
+    ({ symbol }) => !EXPLICIT_LISTINGS.some((listing) => listing.symbol === symbol),
+  ),
 ];

@@ -1,4 +1,5 @@
-import { normalizeSecurityQuery } from '@/domain/security/identifiers';
+import { getTicker } from '@/domain/security/identifiers';
+import { parseSecurityQuery, type SecurityQuery } from '@/domain/security/security-query';
 import { getEarlierDate, toIsoDate, type IsoDate } from '@/domain/util/iso-date';
 import {
   getHistoryStartDate,
@@ -19,17 +20,18 @@ export const FAKE_PROVIDER_MODES = ['normal', 'slow', 'offline', 'refusing'] as 
 export type FakeProviderMode = (typeof FAKE_PROVIDER_MODES)[number];
 
 const SLOW_RESPONSE_DELAY_MS = 4000;
+const MAX_RESULT_COUNT = 5;
 
 /** Serves made-up prices. `getMode` is called for each request, so the mode can change at run time. */
 export function createFakePriceSource(getMode: () => FakeProviderMode): PriceSource {
   return {
-    async lookupSecurities(isinOrTicker): Promise<PriceHistory[]> {
+    async lookupSecurities(queryText): Promise<PriceHistory[]> {
       await simulateRequest(getMode());
-      const query = normalizeSecurityQuery(isinOrTicker);
+      const query = parseSecurityQuery(queryText);
       const today = toIsoDate(new Date());
-      return FAKE_LISTINGS.filter((listing) => matchesQuery(listing, query)).map((listing) =>
-        buildPriceHistory(listing, getHistoryStartDate(today), today),
-      );
+      return FAKE_LISTINGS.filter((listing) => matchesQuery(listing, query))
+        .slice(0, MAX_RESULT_COUNT)
+        .map((listing) => buildPriceHistory(listing, getHistoryStartDate(today), today));
     },
 
     async fetchPriceHistory(symbol, from, to): Promise<PriceHistory> {
@@ -61,8 +63,14 @@ async function simulateRequest(mode: FakeProviderMode): Promise<void> {
   }
 }
 
-function matchesQuery({ symbol, isin }: FakeListing, query: string): boolean {
-  return isin === query || symbol === query || symbol.startsWith(`${query}.`);
+/** Like the real provider, the fake finds no WKN. */
+function matchesQuery({ symbol, isin, name }: FakeListing, { text }: SecurityQuery): boolean {
+  if ([isin, symbol, getTicker(symbol)].includes(text)) return true;
+  const nameWords = name.toUpperCase().split(/[ -]/);
+  return text
+    .toUpperCase()
+    .split(/[ -]/)
+    .every((word) => nameWords.includes(word));
 }
 
 function buildPriceHistory(listing: FakeListing, from: IsoDate, to: IsoDate): PriceHistory {

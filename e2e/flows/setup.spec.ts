@@ -13,7 +13,7 @@ test('sets up a savings plan whose figures survive a restart', async ({ app }) =
 
   await app.press('editor.addPlan');
   await app.searchFund('vwce');
-  await expect(app.getText('VWCE.DE · XETRA · EUR')).toBeVisible();
+  await expect(app.getText('Reinvests · VWCE.DE · EUR')).toBeVisible();
   await app.fill('planEditor.amount', '25,50');
   await app.pickDate('planEditor.startDate', '2026-04-01');
   await expect(app.getText('10 purchases so far.')).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { editorScenes } from './editor-scenes';
+import { fundSearchScenes } from './fund-search-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
 import { transactionScenes } from './transaction-scenes';
@@ -29,6 +30,7 @@ async function growViewportToContent(page) {
 for (const [name, showScene] of Object.entries({
   ...viewerScenes,
   ...editorScenes,
+  ...fundSearchScenes,
   ...transactionScenes,
   ...sharingScenes,
   ...settingsScenes,

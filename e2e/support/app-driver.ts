@@ -1,5 +1,6 @@
 import { createTranslator } from '@/lib/i18n/translator';
 
+import { isCatalogQuery } from '../../test/support/fund-queries';
 import { buildStorageEntries } from '../../test/support/stored-records';
 
 /** Operates the browser preview by translation keys, so that one script serves both languages. */
@@ -36,9 +37,17 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
       await app.pressText(t('common.ok'));
     },
 
+    openFundSearch: () => page.getByTestId('fund-field').filter({ visible: true }).click(),
+
+    /** Chooses the first match: a bundled one, or else one of the provider's. */
     async searchFund(query) {
+      await app.openFundSearch();
       await app.fill('lookup.label', query);
-      await app.press('lookup.search');
+      const isBundled = isCatalogQuery(query);
+      if (!isBundled) await app.press('lookup.searchAll');
+      const list = page.getByTestId(isBundled ? 'catalog-matches' : 'search-results');
+      await list.getByRole('button').first().click();
+      await list.waitFor({ state: 'detached' });
     },
 
     async enterPin(digits) {

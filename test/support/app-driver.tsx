@@ -6,6 +6,7 @@ import { AppState, Dimensions, Modal } from 'react-native';
 
 import { AppProviders } from '@/bootstrap/app-providers';
 
+import { isCatalogQuery } from './fund-queries';
 import { createDevice, setToday, TODAY } from './test-device';
 
 const TWO_FRAMES_MS = 32;
@@ -124,9 +125,18 @@ export async function enterPin(digits) {
   for (const digit of digits) await press(digit);
 }
 
+export async function typeFundQuery(query) {
+  await press(/^(Fund|New fund): /);
+  await typeText('Name, ISIN, WKN or ticker', query);
+}
+
+/** Chooses the first match: a bundled one, or else one of the provider's. Without any, the search stays open. */
 export async function searchFund(query) {
-  await typeText(/^(ISIN or ticker|New fund)$/, query);
-  await press('Search');
+  await typeFundQuery(query);
+  const isBundled = isCatalogQuery(query);
+  if (!isBundled) await press('Search all funds');
+  const list = screen.queryByTestId(isBundled ? 'catalog-matches' : 'search-results');
+  if (list) await runAndSettle(() => fireEvent.press(within(list).getAllByRole('button')[0]));
 }
 
 /** `monthText` is as the field shows it, such as "March 2027". */

@@ -27,9 +27,7 @@ function buildTestMarket() {
   );
 }
 
-const SYMBOLS_BY_ISIN = { IE00BK5BQT80: ['SPY', 'VWCE.DE'] };
-
-/** Tests may change `market`, and set `beforeResponse` to delay or reject every request. */
+/** Tests may change `market` and `symbolsByQuery`, and set `beforeResponse` to delay or reject every request. */
 export function createTestPriceSource() {
   async function handleRequest(request, getResponse) {
     priceSource.requests.push(request);
@@ -41,11 +39,14 @@ export function createTestPriceSource() {
 
   const priceSource = {
     market: buildTestMarket(),
+    symbolsByQuery: {},
     requests: [],
     beforeResponse: async () => {},
     lookupSecurities: (query) =>
       handleRequest(`lookup ${query}`, ({ priceHistories }) =>
-        (SYMBOLS_BY_ISIN[query] ?? [query]).flatMap((symbol) => priceHistories[symbol] ?? []),
+        (priceSource.symbolsByQuery[query] ?? [query]).flatMap(
+          (symbol) => priceHistories[symbol] ?? [],
+        ),
       ),
     fetchPriceHistory: jest.fn((symbol) =>
       handleRequest(symbol, ({ priceHistories }) => priceHistories[symbol]),
@@ -59,6 +60,10 @@ export async function resolveRequest() {}
 
 export async function rejectWithRateLimit() {
   throw new PriceSourceError('http_error', 'status=429', 429);
+}
+
+export async function rejectAsOffline() {
+  throw new PriceSourceError('offline', 'Network request failed');
 }
 
 export function stallRequest() {

@@ -3,7 +3,9 @@ import * as z from 'zod';
 import { PORTFOLIO_CURRENCIES } from './currency';
 import { listTransactionSymbols, transactionSchema } from './transaction';
 import { listPlanSymbols, planSchema, type Plan } from '../plan/plan';
+import { getDistributionPolicy } from '../security/distribution-policy';
 import { symbolSchema } from '../security/identifiers';
+import { shortenSecurityName } from '../security/security-name';
 import { listUnique, sumBy } from '../util/collections';
 import { hasSameContent } from '../util/content';
 import { isoDateSchema } from '../util/iso-date';
@@ -121,9 +123,22 @@ export function getSecurityName({ securityNames }: SecurityNames, symbol: string
   return securityNames[symbol] ?? symbol;
 }
 
-/** Drops the legal form and the share class: "… UCITS ETF USD (Acc)" becomes "… ETF". */
+const POLICY_SUFFIXES = { accumulating: 'Acc', distributing: 'Dist' };
+
+/** Securities in `names` that share a short name get a suffix: their policy if it differs, else their symbol. */
 export function getShortSecurityName(names: SecurityNames, symbol: string): string {
-  return getSecurityName(names, symbol).replace(/ UCITS ETF\b.*/, ' ETF');
+  const name = getSecurityName(names, symbol);
+  const shortName = shortenSecurityName(name);
+  const conflictingSecurities = Object.entries(names.securityNames)
+    .map(([otherSymbol, otherName]) => ({ symbol: otherSymbol, name: otherName }))
+    .filter((other) => other.symbol !== symbol && shortenSecurityName(other.name) === shortName);
+  if (conflictingSecurities.length === 0) return shortName;
+
+  const policy = getDistributionPolicy({ symbol, name });
+  const isPolicyUnique = conflictingSecurities.every(
+    (other) => getDistributionPolicy(other) !== policy,
+  );
+  return `${shortName} (${policy && isPolicyUnique ? POLICY_SUFFIXES[policy] : symbol})`;
 }
 
 export type PlanLocation = { plan: Plan; grandchild: Grandchild; grandchildIndex: number };

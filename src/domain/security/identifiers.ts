@@ -7,20 +7,17 @@ export const symbolSchema = z.string().regex(SYMBOL_PATTERN);
 
 export const ISIN_PATTERN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 
-/** The German securities number: six characters without I and O. A digit tells it from a ticker. */
-const WKN_PATTERN = /^(?=.*\d)[A-HJ-NP-Z0-9]{6}$/;
-
-export type IdentifierKind = 'isin' | 'wkn' | 'ticker';
-
-/** Upper-cases `query` and removes whitespace, invisible characters and a copied label ("ISIN: "). */
-export function normalizeSecurityQuery(query: string): string {
-  return query
-    .toUpperCase()
-    .replace(/^\s*(ISIN|WKN|TICKER|SYMBOL)[\s:]+/, '')
-    .replace(/[\s\u00AD\u200B-\u200F\u2060]/g, '');
+/** Returns `symbol` without its exchange suffix: VWCE for VWCE.DE. */
+export function getTicker(symbol: string): string {
+  return symbol.split('.')[0]!;
 }
 
-export function getIdentifierKind(normalizedQuery: string): IdentifierKind {
-  if (ISIN_PATTERN.test(normalizedQuery)) return 'isin';
-  return WKN_PATTERN.test(normalizedQuery) ? 'wkn' : 'ticker';
+/** ISO 6166: the Luhn checksum, after replacing the letters A to Z by 10 to 35. */
+export function hasValidCheckDigit(isin: string): boolean {
+  const digits = [...isin].map((character) => parseInt(character, 36)).join('');
+  const checksum = [...digits].reverse().reduce((sum, digit, index) => {
+    const product = Number(digit) * (index % 2 === 0 ? 1 : 2);
+    return sum + (product > 9 ? product - 9 : product);
+  }, 0);
+  return checksum % 10 === 0;
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-import { getIdentifierKind, SYMBOL_PATTERN } from '@/domain/security/identifiers';
+import { SYMBOL_PATTERN } from '@/domain/security/identifiers';
+import type { SecurityQuery } from '@/domain/security/security-query';
+import { MAX_SECURITY_NAME_LENGTH } from '@/domain/util/limits';
 
 import type { YahooRequest } from './request';
 
@@ -16,20 +18,27 @@ const searchResponseSchema = z
 
 type SearchQuote = z.infer<typeof quoteSchema>;
 
-export function buildSearchRequest(query: string): YahooRequest<SearchQuote[]> {
+/** Text that is longer than any name, such as an accidental paste, stays on the device. */
+export function canSendQuery({ kind, text }: SecurityQuery): boolean {
+  return kind !== 'empty' && text.length <= MAX_SECURITY_NAME_LENGTH;
+}
+
+export function buildSearchRequest({ text }: SecurityQuery): YahooRequest<SearchQuote[]> {
   return {
-    path: `/v1/finance/search?q=${encodeURIComponent(query)}&quotesCount=10&newsCount=0`,
+    path: `/v1/finance/search?q=${encodeURIComponent(text)}&quotesCount=10&newsCount=0`,
     bodySchema: searchResponseSchema,
   };
 }
 
-/** Returns the symbols to request: `query` first if it can be a symbol, then in Yahoo's order. */
-export function selectCandidateSymbols(query: string, quotes: SearchQuote[]): string[] {
+/** Returns the symbols to request: `text` first if it can be a symbol, then in Yahoo's order. */
+export function selectCandidateSymbols(
+  { kind, text }: SecurityQuery,
+  quotes: SearchQuote[],
+): string[] {
   const symbols = quotes
     .filter(({ quoteType }) => SUPPORTED_QUOTE_TYPES.includes(quoteType))
     .map(({ symbol }) => symbol);
-  const isUnlistedTicker =
-    getIdentifierKind(query) === 'ticker' && !quotes.some(({ symbol }) => symbol === query);
-  if (symbols.includes(query) || isUnlistedTicker) symbols.unshift(query);
+  const isUnlistedTicker = kind === 'ticker' && !quotes.some(({ symbol }) => symbol === text);
+  if (symbols.includes(text) || isUnlistedTicker) symbols.unshift(text);
   return [...new Set(symbols)].slice(0, MAX_CANDIDATE_COUNT);
 }

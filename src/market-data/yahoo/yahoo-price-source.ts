@@ -1,4 +1,5 @@
-import { normalizeSecurityQuery, SYMBOL_PATTERN } from '@/domain/security/identifiers';
+import { SYMBOL_PATTERN } from '@/domain/security/identifiers';
+import { parseSecurityQuery } from '@/domain/security/security-query';
 import { toIsoDate, type IsoDate } from '@/domain/util/iso-date';
 import {
   getHistoryStartDate,
@@ -6,12 +7,12 @@ import {
   type PriceHistory,
 } from '@/domain/valuation/market-data';
 
-import { isMissingSeriesCode, PriceSourceError, type PriceSource } from '../price-source';
+import { isMissingSeriesError, PriceSourceError, type PriceSource } from '../price-source';
 import { buildChartRequest, type YahooChartMeta } from './chart-request';
 import { buildSecurity } from './chart-security';
 import { readSeries, type DateRange, type QuotedSeries } from './chart-series';
 import { sendRequest } from './request';
-import { buildSearchRequest, selectCandidateSymbols } from './search-request';
+import { buildSearchRequest, canSendQuery, selectCandidateSymbols } from './search-request';
 import { toFxPoints } from '../repair/merge-history';
 import { findLastRepairDate, repairSeries } from '../repair/repair-series';
 
@@ -50,10 +51,9 @@ export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
     return toFxPoints(repairSeries(series, { instrument: 'currency' }).points);
   }
 
-  async function lookupSecurities(isinOrTicker: string): Promise<PriceHistory[]> {
-    const query = normalizeSecurityQuery(isinOrTicker);
-    // An ISIN matches too. Other text, such as an accidental paste, stays on the device.
-    if (!SYMBOL_PATTERN.test(query)) return [];
+  async function lookupSecurities(queryText: string): Promise<PriceHistory[]> {
+    const query = parseSecurityQuery(queryText);
+    if (!canSendQuery(query)) return [];
 
     const quotes = await sendRequest(fetchUrl, buildSearchRequest(query));
     const symbols = selectCandidateSymbols(query, quotes);
@@ -66,16 +66,12 @@ export function createYahooPriceSource(fetchUrl: typeof fetch): PriceSource {
       result.status === 'fulfilled' ? [result.value] : [],
     );
     for (const [index, result] of results.entries()) {
-      if (result.status === 'fulfilled' || isMissingListingError(result.reason)) continue;
+      if (result.status === 'fulfilled' || isMissingSeriesError(result.reason)) continue;
       // A failure must neither read as "no match" nor leave only other funds than the typed one.
-      if (matches.length === 0 || symbols[index] === query) throw result.reason;
+      if (matches.length === 0 || symbols[index] === query.text) throw result.reason;
     }
     return matches;
   }
 
   return { lookupSecurities, fetchPriceHistory, fetchFxHistory };
-}
-
-function isMissingListingError(error: unknown): boolean {
-  return error instanceof PriceSourceError && isMissingSeriesCode(error.code);
 }

@@ -8,7 +8,7 @@ import {
   type MarketData,
   type PriceHistory,
 } from '@/domain/valuation/market-data';
-import { isConnectionError } from '@/market-data/price-source';
+import { isConnectionError, isMissingSeriesError } from '@/market-data/price-source';
 import type { AppServices } from '@/services/app-services';
 
 import type { PortfolioStore } from '../portfolio-store';
@@ -33,6 +33,8 @@ import type { SessionStore } from '../session-store';
 
 export type LookupError = 'unreachable' | 'busy';
 
+export type LookupResult = Result<PriceHistory[], LookupError>;
+
 type MarketState = {
   cache: SeriesCache;
   /** The data of `cache` as of the last publishMarketData. */
@@ -46,7 +48,9 @@ type MarketState = {
   /** Replaces marketData if any prices changed. Every valuation is then computed again. */
   publishMarketData: () => void;
   /** Asks the provider for the listings that match `query`. Caches nothing. */
-  lookupSecurities: (query: string) => Promise<Result<PriceHistory[], LookupError>>;
+  lookupSecurities: (query: string) => Promise<LookupResult>;
+  /** Requests the one listing `symbol`; the result is empty if it has no history. Caches nothing. */
+  lookupSymbol: (symbol: string) => Promise<LookupResult>;
   /** Caches the result of a lookup as today's fetch of its symbol. */
   cacheLookupResult: (history: PriceHistory) => Promise<void>;
 };
@@ -60,6 +64,10 @@ function indexSeries(seriesList: Series[]): SeriesCache {
 /** A row that could not be loaded may hold the only copy of a dropped security's history. */
 function canReplaceRow(loadError: RecordError | undefined, { data }: Series): boolean {
   return loadError === undefined || (loadError === 'unreadable' && data !== null);
+}
+
+function toLookupFailure(error: unknown): LookupResult {
+  return { ok: false, error: isConnectionError(error) ? 'unreachable' : 'busy' };
 }
 
 export function createMarketStore(
@@ -130,7 +138,17 @@ export function createMarketStore(
         try {
           return { ok: true, value: await priceSource.lookupSecurities(query) };
         } catch (error) {
-          return { ok: false, error: isConnectionError(error) ? 'unreachable' : 'busy' };
+          return toLookupFailure(error);
+        }
+      },
+
+      lookupSymbol: async (symbol) => {
+        const { today } = session.getState();
+        const from = getHistoryStartDate(today);
+        try {
+          return { ok: true, value: [await priceSource.fetchPriceHistory(symbol, from, today)] };
+        } catch (error) {
+          return isMissingSeriesError(error) ? { ok: true, value: [] } : toLookupFailure(error);
         }
       },
 

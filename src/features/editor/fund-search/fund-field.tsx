@@ -1,69 +1,89 @@
-import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { use, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { TextField } from '@/components/ui/text-field';
-import { listPlanSecurities } from '@/domain/plan/plan';
-import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
+import { Field, useInputBoxStyle } from '@/components/ui/field';
+import { Column } from '@/components/ui/flex';
+import { FormContext } from '@/components/ui/form-context';
+import { Icon } from '@/components/ui/icon';
+import { ThemedText } from '@/components/ui/themed-text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { shortenSecurityName } from '@/domain/security/security-name';
+import type { IsoDate } from '@/domain/util/iso-date';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { usePortfolios, useStores } from '@/store/hooks/store-hooks';
+import { useMarketData, useStores } from '@/store/hooks/store-hooks';
+import { spacing } from '@/theme/metrics';
 
-import { getChosenSecurity, type ChosenSecurity } from './chosen-security';
-import { LookupResult } from './lookup-result';
-import { useFundLookup } from './use-fund-lookup';
-
-const MAX_KNOWN_SECURITY_COUNT = 6;
-
-function listKnownSecurities(portfolios: Portfolio[]): ChosenSecurity[] {
-  const securities = portfolios.flatMap((portfolio) =>
-    listPlans(portfolio.grandchildren)
-      .flatMap(listPlanSecurities)
-      .map((id) => getChosenSecurity(portfolio, id)),
-  );
-  return [...new Map(securities.map((security) => [security.symbol, security])).values()].slice(
-    0,
-    MAX_KNOWN_SECURITY_COUNT,
-  );
-}
+import type { ChosenSecurity } from './chosen-security';
+import { DetailLines } from './components/detail-lines';
+import { FundSearchModal } from './fund-search-modal';
+import { describeListing } from './security-text';
 
 type FundFieldProps = {
   label?: string;
   portfolio: Portfolio;
+  /** A listing whose history covers this date is preferred. Defaults to today. */
+  startDate?: IsoDate;
   value: ChosenSecurity | null;
   error: string | undefined;
-  onChange: (security: ChosenSecurity | null) => void;
+  onChange: (security: ChosenSecurity) => void;
 };
 
-export function FundField({ label, portfolio, value, error, onChange }: FundFieldProps): ReactNode {
-  const { t } = useI18n();
+export function FundField(props: FundFieldProps): ReactNode {
+  const i18n = useI18n();
+  const { label = i18n.t('lookup.fund'), portfolio, startDate, value, error, onChange } = props;
   const { refreshStore } = useStores();
-  const knownSecurities = listKnownSecurities([portfolio, ...usePortfolios()]);
-  const lookup = useFundLookup(value, portfolio.currency, (security) => {
-    onChange(security);
-    if (security)
-      void refreshStore.getState().loadDraftSecurity(security.symbol, portfolio.currency);
-  });
+  const { priceHistories } = useMarketData();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const form = use(FormContext);
+  const shownError = form && !form.hasFailedSubmission && !value ? undefined : error;
+  const boxStyle = useInputBoxStyle(shownError);
+  const title = value ? shortenSecurityName(value.name) : i18n.t('lookup.chooseFund');
+  const details = value ? describeListing(value, priceHistories[value.symbol], i18n) : [];
 
-  function searchFund(): void {
+  function openSearch(): void {
     Keyboard.dismiss();
-    lookup.searchFund();
+    setIsSearchOpen(true);
+  }
+
+  function chooseSecurity(security: ChosenSecurity): void {
+    setIsSearchOpen(false);
+    if (security.symbol !== value?.symbol) onChange(security);
+    void refreshStore.getState().loadDraftSecurity(security.symbol, portfolio.currency);
   }
 
   return (
-    <>
-      <TextField
-        label={label ?? t('lookup.label')}
-        placeholder={t('lookup.placeholder')}
-        value={lookup.text}
-        error={error}
-        onChangeText={lookup.changeText}
-        onSubmitEditing={lookup.searchFund}
-        onBlur={lookup.searchFund}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="search"
-        action={{ label: t('lookup.search'), icon: 'magnify', onPress: searchFund }}
-      />
-      <LookupResult lookup={lookup} selectedFund={value} knownFunds={knownSecurities} />
-    </>
+    <Field label={label} error={shownError}>
+      <Touchable
+        aria-label={`${label}: ${[title, ...details].join(', ')}`}
+        testID="fund-field"
+        onPress={openSearch}
+        style={boxStyle}
+      >
+        <Column isFlexible style={styles.value}>
+          <ThemedText
+            variant={value ? 'bodyStrong' : 'body'}
+            color={value ? 'onSurface' : 'onSurfaceVariant'}
+          >
+            {title}
+          </ThemedText>
+          <DetailLines lines={details} />
+        </Column>
+        <Icon name="magnify" />
+      </Touchable>
+      {isSearchOpen && (
+        <FundSearchModal
+          portfolio={portfolio}
+          startDate={startDate}
+          chosenSecurity={value}
+          onChoose={chooseSecurity}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      )}
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { paddingVertical: spacing.md },
+});

@@ -1,83 +1,122 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { getIdentifierKind, normalizeSecurityQuery } from '@/domain/security/identifiers';
-import type { PriceHistory } from '@/domain/valuation/market-data';
+import { findCatalogEntry, type CatalogEntry } from '@/domain/security/catalog';
+import { findEntryByIdentifier } from '@/domain/security/catalog-search';
+import { getTicker } from '@/domain/security/identifiers';
+import { parseSecurityQuery, type SecurityQuery } from '@/domain/security/security-query';
 import { useStores } from '@/store/hooks/store-hooks';
+import type { LookupError, LookupResult } from '@/store/market/market-store';
 
 import type { ChosenSecurity } from './chosen-security';
-import { preselectListing } from './listing-choice';
+import { findIsin, isSameSecurity } from './known-securities';
+import { groupListings, type Listing, type ListingPreferences } from './listing-choice';
+import { loadAllListings, loadPreferredListings } from './listing-requests';
 
-type LookupState =
-  | { status: 'idle' }
-  | { status: 'searching' | 'not_found' | 'unreachable' | 'busy'; query: string }
-  | { status: 'found'; query: string; listings: PriceHistory[] };
+export type LookupState =
+  | { status: 'idle' | 'searching' | 'not_found' }
+  | { status: 'loading_entry'; entry: CatalogEntry }
+  | { status: 'failed'; error: LookupError | 'noPrices'; retryLookup: () => Promise<void> }
+  | { status: 'found'; groups: Listing[][]; isExpanded: boolean };
 
 export type FundLookup = {
-  text: string;
   state: LookupState;
-  changeText: (text: string) => void;
-  /** Does nothing when the text has been looked up already, unless that lookup failed. */
-  searchFund: () => void;
-  selectListing: (listing: PriceHistory, query: string) => void;
-  selectKnownFund: (fund: ChosenSecurity) => void;
+  /** Returns to 'idle' and ignores the response to any pending request. */
+  resetLookup: () => void;
+  searchProvider: (query: SecurityQuery) => Promise<void>;
+  searchOtherListings: (security: ChosenSecurity) => Promise<void>;
+  chooseEntry: (entry: CatalogEntry) => Promise<void>;
+  /** Chooses the portfolio's listing of the same ISIN if there is one, else `listing`. */
+  chooseSecurity: (listing: Listing) => void;
+  chooseListing: (listing: Listing) => void;
 };
 
-/** A lookup costs up to six requests, so it waits for the user or for a complete ISIN. */
+/** Sends requests only when one of its functions is called, never while the user types. */
 export function useFundLookup(
-  initialFund: ChosenSecurity | null,
-  currency: string,
-  onFundChange: (fund: ChosenSecurity | null) => void,
+  preferences: ListingPreferences,
+  onChoose: (security: ChosenSecurity) => void,
 ): FundLookup {
-  const { marketStore } = useStores();
-  const [text, setText] = useState(initialFund?.symbol ?? '');
+  const { portfolioSecurities } = preferences;
+  const market = useStores().marketStore.getState();
   const [state, setState] = useState<LookupState>({ status: 'idle' });
-  const activeQuery = useRef(text);
+  const activeRequest = useRef<Promise<LookupResult>>(null);
 
-  function selectListing(listing: PriceHistory, query: string): void {
-    const { symbol, name } = listing.security;
-    void marketStore.getState().cacheLookupResult(listing);
-    if (symbol === initialFund?.symbol) onFundChange(initialFund);
-    else onFundChange({ symbol, isin: getIdentifierKind(query) === 'isin' ? query : null, name });
+  useEffect(
+    () => () => {
+      activeRequest.current = null;
+    },
+    [],
+  );
+
+  /** Resolves to undefined if `request` was superseded or the search was closed meanwhile. */
+  async function awaitRequest(request: Promise<LookupResult>): Promise<LookupResult | undefined> {
+    activeRequest.current = request;
+    const result = await request;
+    return activeRequest.current === request ? result : undefined;
   }
 
-  async function runLookup(query: string): Promise<void> {
-    if (query === '' || query === activeQuery.current) return;
-    activeQuery.current = query;
-    setState({ status: 'searching', query });
-
-    const result = await marketStore.getState().lookupSecurities(query);
-    if (activeQuery.current !== query) return;
-    if (!result.ok) {
-      activeQuery.current = '';
-      return setState({ status: result.error, query });
-    }
-    const listings = result.value;
-    const listing = preselectListing(listings, query, currency);
-    setState(listing ? { status: 'found', query, listings } : { status: 'not_found', query });
-    if (listing) selectListing(listing, query);
-  }
-
-  function resetLookup(fund: ChosenSecurity | null): void {
-    activeQuery.current = fund?.symbol ?? '';
+  function resetLookup(): void {
+    activeRequest.current = null;
     setState({ status: 'idle' });
-    onFundChange(fund);
+  }
+
+  function chooseListing({ security, history }: Listing): void {
+    void market.cacheLookupResult(history);
+    onChoose(portfolioSecurities.find(({ symbol }) => symbol === security.symbol) ?? security);
+  }
+
+  function chooseSecurity(listing: Listing): void {
+    const stored = portfolioSecurities.filter((other) => isSameSecurity(listing.security, other));
+    const isListingStored = stored.some(({ symbol }) => symbol === listing.security.symbol);
+    if (stored[0] && !isListingStored) onChoose(stored[0]);
+    else chooseListing(listing);
+  }
+
+  async function chooseEntry(entry: CatalogEntry): Promise<void> {
+    const stored = portfolioSecurities.find((security) => findCatalogEntry(security) === entry);
+    if (stored) return onChoose(stored);
+
+    setState({ status: 'loading_entry', entry });
+    const result = await awaitRequest(loadPreferredListings(entry, preferences, market));
+    if (!result) return;
+    const [listings] = result.ok ? groupListings(result.value, entry.isin, preferences) : [];
+    if (listings) return chooseSecurity(listings[0]!);
+    const error = result.ok ? 'noPrices' : result.error;
+    setState({ status: 'failed', error, retryLookup: () => chooseEntry(entry) });
+  }
+
+  async function searchProvider(query: SecurityQuery, isExpanded = false): Promise<void> {
+    const { kind, text } = query;
+    // The provider finds no WKN, and often only one listing of an ISIN.
+    const entry = kind === 'isin' || kind === 'wkn' ? findEntryByIdentifier(query) : undefined;
+    const isin = entry?.isin ?? (kind === 'isin' ? text : null);
+
+    setState({ status: 'searching' });
+    const result = await awaitRequest(
+      entry ? loadAllListings(entry, market) : market.lookupSecurities(text),
+    );
+    if (!result) return;
+    if (!result.ok) {
+      const retryLookup = (): Promise<void> => searchProvider(query, isExpanded);
+      return setState({ status: 'failed', error: result.error, retryLookup });
+    }
+    const groups = groupListings(result.value, isin, preferences);
+    setState(groups.length > 0 ? { status: 'found', groups, isExpanded } : { status: 'not_found' });
+  }
+
+  function searchOtherListings(security: ChosenSecurity): Promise<void> {
+    return searchProvider(
+      parseSecurityQuery(findIsin(security) ?? getTicker(security.symbol)),
+      true,
+    );
   }
 
   return {
-    text,
     state,
-    changeText: (newText) => {
-      setText(newText);
-      const query = normalizeSecurityQuery(newText);
-      if (query === normalizeSecurityQuery(text)) return;
-      resetLookup(null);
-      if (getIdentifierKind(query) === 'isin') void runLookup(query);
-    },
-    searchFund: () => void runLookup(normalizeSecurityQuery(text)),
-    selectListing,
-    selectKnownFund: (fund) => {
-      setText(fund.symbol);
-      resetLookup(fund);
-    },
+    resetLookup,
+    searchProvider,
+    searchOtherListings,
+    chooseEntry,
+    chooseSecurity,
+    chooseListing,
   };
 }

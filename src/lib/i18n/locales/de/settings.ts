@@ -85,7 +85,7 @@ export const settingsTexts: typeof englishTexts = {
     privacy: 'Was dieses Gerät verlässt',
     priceRequests: 'Kursabfragen',
     priceRequestsDetail:
-      'Yahoo Finance erhält die gesuchte ISIN oder das Kürzel, die Kürzel Ihrer Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge Ihrer Familie erhält es nie.',
+      'Yahoo Finance erhält den Text der Fondssuche, sobald Sie auf „Suchen“ tippen, die Kürzel oder ISINs der gewählten Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge aus Ihren Sparplänen erhält es nie.',
     sharing: 'Was Sie selbst senden',
     sharingDetail:
       'Code, Link und Sicherung enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',

@@ -80,7 +80,7 @@ export const settingsTexts = {
     privacy: 'What leaves this device',
     priceRequests: 'Price requests',
     priceRequestsDetail:
-      'Yahoo Finance receives the ISIN or ticker that you search for, the tickers of your funds, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives your family’s names or amounts.',
+      'Yahoo Finance receives the text in the fund search when you press Search, the tickers or ISINs of the funds that you choose, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives the names or amounts in your plans.',
     sharing: 'What you send yourself',
     sharingDetail:
       'A code, a link or a backup holds names, birth dates, funds, amounts and dates, and is not encrypted. It goes only where you send it.',
