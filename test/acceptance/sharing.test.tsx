@@ -63,6 +63,7 @@ describe('two devices', () => {
     await scanFromDevice(parent, grandparent);
     await press('Import');
     await launchApp(parent, { url: '/edit/family/plans/new?grandchildId=emma' });
+    await press(/^Fund: /);
     await press('World ETF');
     await press('One-off');
     await typeText('Amount', '50');

@@ -12,7 +12,7 @@ import { findIsin, isSameSecurity } from './known-securities';
 import { groupListings, type Listing, type ListingPreferences } from './listing-choice';
 import { loadAllListings, loadPreferredListings } from './listing-requests';
 
-export type LookupState =
+type LookupState =
   | { status: 'idle' | 'searching' | 'not_found' }
   | { status: 'loading_entry'; entry: CatalogEntry }
   | { status: 'failed'; error: LookupError | 'noPrices'; retryLookup: () => Promise<void> }

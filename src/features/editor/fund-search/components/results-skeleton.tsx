@@ -6,14 +6,14 @@ import { Column } from '@/components/ui/flex';
 import { SectionHeading } from '@/components/ui/heading';
 import { ListRow } from '@/components/ui/list-row';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { radii, sizes } from '@/theme/metrics';
+import { radii } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
 function SkeletonRow(): ReactNode {
   const { colors } = useTheme();
   const fill = { borderRadius: radii.input, backgroundColor: colors.surfaceVariant };
   return (
-    <ListRow leading={<View style={[fill, { width: sizes.tile, height: sizes.tile }]} />}>
+    <ListRow>
       <Column gap="sm">
         <View style={[fill, { width: '85%', height: 24 }]} />
         <View style={[fill, { width: '65%', height: 18 }]} />
