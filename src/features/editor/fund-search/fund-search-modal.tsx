@@ -104,7 +104,7 @@ export function FundSearchModal(props: FundSearchModalProps): ReactNode {
           />
           <LookupStatus lookup={lookup} query={query} hasCatalogMatches={matches.length > 0} />
           <CatalogMatches
-            key={query.text}
+            queryText={query.text}
             matches={matches}
             lookup={lookup}
             hasHeading={hasStatus}

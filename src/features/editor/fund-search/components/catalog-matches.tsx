@@ -20,13 +20,24 @@ import type { FundLookup } from '../use-fund-lookup';
 const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 20;
 
-type CatalogMatchesProps = { matches: CatalogEntry[]; lookup: FundLookup; hasHeading: boolean };
+type CatalogMatchesProps = {
+  queryText: string;
+  matches: CatalogEntry[];
+  lookup: FundLookup;
+  hasHeading: boolean;
+};
 
-export function CatalogMatches({ matches, lookup, hasHeading }: CatalogMatchesProps): ReactNode {
+export function CatalogMatches({
+  queryText,
+  matches,
+  lookup,
+  hasHeading,
+}: CatalogMatchesProps): ReactNode {
   const i18n = useI18n();
   const { t } = i18n;
   const { colors } = useTheme();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [pagination, setPagination] = useState({ queryText, rowCount: INITIAL_ROW_COUNT });
+  const rowCount = pagination.queryText === queryText ? pagination.rowCount : INITIAL_ROW_COUNT;
   const { state } = lookup;
   const loadingEntry = state.status === 'loading_entry' ? state.entry : undefined;
   const foundListings = state.status === 'found' ? state.groups.flat() : [];
@@ -60,7 +71,7 @@ export function CatalogMatches({ matches, lookup, hasHeading }: CatalogMatchesPr
               label={t('lookup.showMore')}
               icon="chevron-down"
               variant="tonal"
-              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+              onPress={() => setPagination({ queryText, rowCount: rowCount + PAGE_SIZE })}
             />
           </ListActions>
         )}
