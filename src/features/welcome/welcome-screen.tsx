@@ -27,7 +27,7 @@ export function WelcomeScreen({ onStartDemo }: { onStartDemo: () => void }): Rea
     <Page header={<Brand />}>
       <StorageNotices />
       {!hasLargeText && <WelcomeIllustration />}
-      <ThemedText role="heading" variant="hero" maxScale={1.3} isCentered>
+      <ThemedText role="heading" variant="hero" maxScale={1} isCentered>
         {t('welcome.title')}
       </ThemedText>
       {!hasLargeText && subtitle}

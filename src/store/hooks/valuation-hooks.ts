@@ -45,7 +45,7 @@ function getFigures(input: ValuationInput): Figures {
   return figures;
 }
 
-export function useValuationInput({ grandchildren, currency }: Portfolio): ValuationInput {
+function useValuationInput({ grandchildren, currency }: Portfolio): ValuationInput {
   return { grandchildren, currency, marketData: useMarketData(), today: useToday() };
 }
 

@@ -1,5 +1,4 @@
 import { computeChartGeometry } from '@/features/viewer/history-chart/chart-geometry';
-import { computeChartGeometry } from '@/features/viewer/history-chart/chart-geometry';
 import { downsampleHistory } from '@/features/viewer/history-chart/downsample';
 import { computeValueAxis } from '@/features/viewer/history-chart/value-axis';
 
@@ -53,5 +52,7 @@ it.each([
     { date: '2026-06-10', valueCents: 1_230_000, paidInCents: 605_000, withdrawnCents: 0 },
   ];
 
-  expect(computeChartGeometry(points, { isSinceStart, width: 300, fontScale: 1, formatTick: String })).toMatchObject({ showsPaidIn });
+  expect(
+    computeChartGeometry(points, { isSinceStart, width: 300, fontScale: 1, formatTick: String }),
+  ).toMatchObject({ showsPaidIn });
 });

@@ -1,16 +1,17 @@
 import {
   hasExcessiveFee,
-  listPlanSymbols,
+  listPlanSecurities,
   type Plan,
   type RecurringTerms,
 } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { isOpeningBalance } from '@/domain/portfolio/transaction';
+import { isDistributing } from '@/domain/security/distribution-policy';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
 import { getDayOfMonth, getRhythm, getStartDate, type PlanDraft } from './plan-draft';
 import { readTermsDraft, type TermsErrors } from './terms-draft';
-import type { ChosenSecurity } from '../fund-search/chosen-security';
+import { getChosenSecurity, type ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkFirstClose, getEarliestStartDate } from '../input/date-validation';
 import { readNoteInput } from '../input/name-validation';
@@ -66,8 +67,17 @@ function checkStartDate(
   return undefined;
 }
 
-function hasDistributions(symbols: string[], { marketData }: EditorContext): boolean {
-  return symbols.some((symbol) => marketData.priceHistories[symbol]?.distributions.length);
+function hasDistributions(
+  securities: (ChosenSecurity | null)[],
+  { marketData }: EditorContext,
+): boolean {
+  return securities.some(
+    (security) => security && isDistributing(security, marketData.priceHistories[security.symbol]),
+  );
+}
+
+function listChosenSecurities(plan: Plan, { portfolio }: EditorContext): ChosenSecurity[] {
+  return listPlanSecurities(plan).map((id) => getChosenSecurity(portfolio, id));
 }
 
 /** True when the first security or a later one of `storedPlan` distributes. */
@@ -76,8 +86,8 @@ export function needsReinvestmentChoice(
   storedPlan: Plan | undefined,
   context: EditorContext,
 ): boolean {
-  const laterSymbols = storedPlan ? listPlanSymbols(storedPlan).slice(1) : [];
-  return hasDistributions([security?.symbol ?? '', ...laterSymbols], context);
+  const laterSecurities = storedPlan ? listChosenSecurities(storedPlan, context).slice(1) : [];
+  return hasDistributions([security, ...laterSecurities], context);
 }
 
 /** True when `security` distributes and no security of `plan` has done so. */
@@ -87,8 +97,8 @@ export function addsDistributions(
   context: EditorContext,
 ): boolean {
   return (
-    hasDistributions([security?.symbol ?? ''], context) &&
-    !hasDistributions(listPlanSymbols(plan), context)
+    hasDistributions([security], context) &&
+    !hasDistributions(listChosenSecurities(plan, context), context)
   );
 }
 

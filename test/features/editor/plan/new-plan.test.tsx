@@ -36,7 +36,7 @@ describe('validation', () => {
 
     await press('Save plan');
 
-    expect(screen.getByText('Enter the ISIN or ticker of the fund.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a fund.')).toBeOnTheScreen();
     expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
     expect(readStoredPlans(device)).toEqual([]);
   });
@@ -61,13 +61,13 @@ it('previews the result before saving', async () => {
   expect(screen.getByText('€300.00 paid in, worth €510.00.')).toBeOnTheScreen();
 });
 
-it('stores interval, occasion and reinvestment from "More options"', async () => {
+it('stores interval, occasion and reinvestment', async () => {
   const device = await fillValidPlan('SPY');
   await press('More options');
   await press('How often: Monthly');
   await press('Yearly');
   await typeText('Occasion (optional)', 'Birthday ');
-  await press('Reinvest payouts');
+  await press('They buy more units');
 
   await press('Save plan');
 
@@ -76,12 +76,12 @@ it('stores interval, occasion and reinvestment from "More options"', async () =>
   ]);
 });
 
-it('has no payout switch for an accumulating fund', async () => {
-  await fillValidPlan();
+it('needs no choice on reinvestment for an accumulating security', async () => {
+  const device = await fillValidPlan();
 
-  await press('More options');
+  await press('Save plan');
 
-  expect(screen.queryByText('Reinvest payouts')).toBeNull();
+  expect(readStoredPlans(device)).toHaveLength(1);
 });
 
 it('stores one plan after a double tap', async () => {

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import type { PlanChange } from '@/domain/plan/plan';
 import { removeChange } from '@/domain/plan/plan-edits';
 import { getLaterDate } from '@/domain/util/iso-date';
-import { addMonths, getMonth } from '@/domain/util/iso-month';
+import { addMonths, getDateInMonth, getMonth } from '@/domain/util/iso-month';
 import { describePlanChange } from '@/lib/plan-history-text';
 
 import { addsDistributions } from '../plan-validation';
@@ -68,6 +68,7 @@ export function ChangeForm({
       />
       <AmountAndDayFields {...termsProps} hasDay />
       <FundField
+        startDate={getDateInMonth(month, draft.dayOfMonth)}
         portfolio={portfolio}
         value={draft.security}
         error={errors.security}

@@ -85,6 +85,7 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
       {!storedPlan && <OccasionField {...scheduleProps} />}
       <AmountAndDayFields {...termsProps} hasDay={isMonthly} />
       <FundField
+        startDate={draft.startDate}
         portfolio={portfolio}
         value={draft.security}
         error={errors.security}

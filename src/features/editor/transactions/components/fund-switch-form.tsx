@@ -67,6 +67,7 @@ export function FundSwitchForm({
       <Paragraph variant="label">{t('fundSwitch.message')}</Paragraph>
       <SourceFields {...fieldProps} label={t('fundSwitch.source')} />
       <FundField
+        startDate={draft.date}
         label={t('fundSwitch.target')}
         portfolio={portfolio}
         value={target}

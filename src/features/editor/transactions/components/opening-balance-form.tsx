@@ -49,6 +49,7 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
     >
       <Paragraph variant="label">{t('openingBalance.message')}</Paragraph>
       <FundField
+        startDate={draft.date}
         portfolio={portfolio}
         value={draft.security}
         error={symbol ? undefined : t('planError.fund_missing')}
