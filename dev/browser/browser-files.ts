@@ -9,7 +9,7 @@ export function chooseFile(accept: string): Promise<File | null> {
   });
 }
 
-function downloadBlob(blob: Blob, fileName: string): Promise<void> {
+export function downloadBlob(blob: Blob, fileName: string): Promise<void> {
   Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(blob),
     download: fileName,

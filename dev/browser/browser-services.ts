@@ -3,11 +3,13 @@ import type { AppServices } from '@/services/app-services';
 import { readFontScale } from '../dev-options';
 import { BrowserDatePicker } from './browser-date-picker';
 import { chooseFile, downloadFile, downloadText } from './browser-files';
+import { browserPrinter } from './browser-printer';
 import { createBrowserScanner } from './browser-scanner';
 
 /** Stand-ins for what only a phone has. */
 export function createBrowserServices(): Partial<AppServices> {
   return {
+    printer: browserPrinter,
     scanner: createBrowserScanner(),
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
     shareSheet: { shareText: downloadText, shareFile: downloadFile },

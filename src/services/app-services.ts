@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IsoDate } from '@/domain/util/iso-date';
+import type { PaperSize } from '@/lib/i18n/localization';
 import type { PriceSource } from '@/market-data/price-source';
 
 export type KeyValueStorage = {
@@ -23,13 +24,22 @@ type NetworkService = {
 
 export type SharedFile = {
   fileName: string;
-  mimeType: 'image/png' | 'application/json';
+  mimeType: 'image/png' | 'application/json' | 'application/pdf';
   bytes: Uint8Array<ArrayBuffer>;
 };
 
 export type ShareSheetService = {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+};
+
+export type PrintDocument = { html: string; paperSize: PaperSize };
+
+/** Both functions resolve on cancel: Android does not distinguish it from success. */
+export type PrinterService = {
+  printDocument(document: PrintDocument): Promise<void>;
+  /** `baseName` is the file name without its extension. */
+  sharePdf(document: PrintDocument, baseName: string): Promise<void>;
 };
 
 export type CameraPermission = 'undetermined' | 'granted' | 'denied';
@@ -71,6 +81,7 @@ export type AppServices = {
   crypto: CryptoService;
   network: NetworkService;
   shareSheet: ShareSheetService;
+  printer: PrinterService;
   scanner: ScannerService;
   datePicker: DatePickerService;
   /** Resolves to null on cancel. */

@@ -49,6 +49,7 @@ export function createDevice({
     crypto: { createUuid: () => randomUUID(), hashSha256: async (text) => hashSha256(text) },
     network: createTestNetwork(isOnline),
     shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     scanner: {
       getPermission: jest.fn(async () => cameraPermission),
       requestPermission: jest.fn(async () => 'granted'),

@@ -7,9 +7,13 @@ export type DeviceLocale = {
   currencyCode: string | null;
 };
 
+/** In points, at 72 per inch. */
+export type PaperSize = { width: number; height: number };
+
 export type Localization = Formatters & {
   t: Translate;
   regionCurrency: string | null;
+  paperSize: PaperSize;
   /** "Emma, Noah and Lina" */
   formatNames: (names: string[]) => string;
 };
@@ -17,6 +21,10 @@ export type Localization = Formatters & {
 /** Intl rejects any other region, such as the EEA that a device can report. */
 const REGION_PATTERN = /^([A-Z]{2}|\d{3})$/i;
 const MAX_LISTED_NAME_COUNT = 5;
+
+const A4_SIZE = { width: 595, height: 842 };
+const LETTER_SIZE = { width: 612, height: 792 };
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** Hermes has no Intl.ListFormat. */
 function joinNames(names: string[], t: Translate): string {
@@ -41,6 +49,7 @@ export function createLocalization({
     ...createFormatters((languageCode ?? language) + regionSuffix, dateLocale),
     t,
     regionCurrency: currencyCode,
+    paperSize: LETTER_REGIONS.includes(regionCode ?? '') ? LETTER_SIZE : A4_SIZE,
     formatNames: (names) => joinNames(names, t),
   };
 }

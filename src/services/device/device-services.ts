@@ -9,6 +9,7 @@ import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 import type { AppServices } from '../app-services';
 import { deviceDatePicker } from './date-picker';
 import { deviceShareSheet, pickDeviceFile } from './files';
+import { devicePrinter } from './printer';
 import { deviceScanner } from './scanner';
 
 /** An unknown state counts as online: the request then reports its own failure. */
@@ -32,6 +33,7 @@ export function createDeviceServices(): AppServices {
       },
     },
     shareSheet: deviceShareSheet,
+    printer: devicePrinter,
     scanner: deviceScanner,
     datePicker: deviceDatePicker,
     pickFile: pickDeviceFile,

@@ -5,7 +5,11 @@ import { Share } from 'react-native';
 
 import type { PickedFile, ShareSheetService } from '../app-services';
 
-const IOS_TYPE_IDENTIFIERS = { 'image/png': 'public.png', 'application/json': 'public.json' };
+const IOS_TYPE_IDENTIFIERS = {
+  'image/png': 'public.png',
+  'application/json': 'public.json',
+  'application/pdf': 'com.adobe.pdf',
+};
 
 export const deviceShareSheet: ShareSheetService = {
   // expo-sharing accepts only file URLs, so text goes through React Native's Share.
