@@ -67,7 +67,8 @@ export const viewerScenes = {
     await app.page.locator('[role=img]').click();
   },
   'overview-locked': (app) => app.open('/', { portfolios: [family], isLockOn: true }),
-  'overview-unshared-changes': (app) => app.open('/', { portfolios: [{ ...family, revision: 8 }] }),
+  'overview-unshared-changes': (app) =>
+    app.open('/', { portfolios: [{ ...family, versionVector: { v1: 8 } }] }),
   'overview-no-plans': openWithPlans([]),
   'overview-future-plans': openWithPlans([buildPlan({ startDate: '2027-03-01' })]),
   'overview-zero-gain': openWithPlans([buildOneOffPlan({ startDate: '2027-01-08' })]),

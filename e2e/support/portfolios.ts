@@ -49,7 +49,7 @@ export const receivedFamily = { ...family, origin: 'imported' };
 
 export const updatedFamily = {
   ...family,
-  revision: 9,
+  versionVector: { v1: 9 },
   grandchildren: [
     { ...emma, plans: [emma.plans[0]] },
     {

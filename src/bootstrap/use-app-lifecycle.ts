@@ -11,7 +11,7 @@ const DATE_CHECK_INTERVAL_MS = 60_000;
 /** Keeps the session current, and refreshes in the foreground, on reconnect and after midnight. */
 function useDeviceEvents(): void {
   const { network } = useServices();
-  const { sessionStore, refreshStore } = useStores();
+  const { sessionStore, portfolioStore, refreshStore } = useStores();
 
   useEffect(() => {
     const { enterBackground, enterForeground, setIsOnline, updateToday } = sessionStore.getState();
@@ -27,6 +27,7 @@ function useDeviceEvents(): void {
       if (appState === 'background') enterBackground();
       if (appState !== 'active') return;
       enterForeground();
+      void portfolioStore.getState().retryFailedReads();
       void network.checkIsOnline().then(refreshSession);
     });
     const dateCheck = setInterval(() => {
@@ -39,7 +40,7 @@ function useDeviceEvents(): void {
       appStateSubscription.remove();
       clearInterval(dateCheck);
     };
-  }, [network, sessionStore, refreshStore]);
+  }, [network, sessionStore, portfolioStore, refreshStore]);
 }
 
 function useLockoutCountdown(): void {

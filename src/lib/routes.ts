@@ -94,3 +94,7 @@ export function getShareRoute(portfolioId: string): Href {
 export function getImportRoute(encodedPayload: string): Href {
   return { pathname: '/import/[encodedPayload]', params: { encodedPayload } };
 }
+
+export function getPreviousVersionRoute(portfolioId: string): Href {
+  return { pathname: '/previous/[portfolioId]', params: { portfolioId } };
+}

@@ -40,10 +40,8 @@ export async function loadAppStores(services: StoreServices): Promise<AppStores>
     marketStore.getState().loadSeries(),
   ]);
   sessionStore.getState().setIsOnline(isOnline);
-  const { acknowledgedKeys } = settingsStore.getState().settings;
-  for (const { key, error } of portfolioStore.getState().unreadableRecords) {
-    if (!acknowledgedKeys.includes(key)) sessionStore.getState().reportFault(`portfolio_${error}`);
-  }
+  const { unreadableRecords } = portfolioStore.getState();
+  settingsStore.getState().pruneAcknowledgedKeys(unreadableRecords.map(({ key }) => key));
   lockStore.getState().restoreLockout();
   await marketStore.getState().removeUnusedSeries();
 

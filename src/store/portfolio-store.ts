@@ -1,43 +1,57 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { migratePortfolio, PORTFOLIO_VERSION } from '@/domain/formats/migrations';
-import { buildImportedPortfolio, previewImport } from '@/domain/portfolio/import-rules';
+import { buildImportedPortfolio, type ImportPreview } from '@/domain/portfolio/import-rules';
 import {
   findExceededLimit,
+  hasSameEntries,
   portfolioSchema,
   type Portfolio,
   type PortfolioLimit,
 } from '@/domain/portfolio/portfolio';
 import { createRevision } from '@/domain/portfolio/portfolio-edits';
-import { upsertById } from '@/domain/util/collections';
+import { isOnlyCopy } from '@/domain/portfolio/share-status';
+import { getRevision } from '@/domain/portfolio/version-vector';
+import { listUnique, upsertById } from '@/domain/util/collections';
 import { MAX_PORTFOLIO_COUNT } from '@/domain/util/limits';
 import type { Result } from '@/domain/util/result';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { AppServices } from '@/services/app-services';
 
-import { loadRecords, removeRecord, saveRecord, type RecordError } from './records';
+import {
+  loadPortfolioRows,
+  readPreviousVersion,
+  removePortfolioRows,
+  writePortfolio,
+  writePreviousVersion,
+  type PortfolioRows,
+} from './portfolio-rows';
+import type { RecordError } from './records';
 import type { SessionStore } from './session-store';
 
-const KEY_PREFIX = 'portfolio:';
-/** An older row is migrated in memory, and rewritten only by the next save. */
-const PORTFOLIO_FORMAT = { version: PORTFOLIO_VERSION, parseData: migratePortfolio };
-
-export type SaveError = PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'write_failed';
-type SaveResult = Result<Portfolio, SaveError>;
+export type SaveError =
+  PortfolioLimit | 'portfolio_limit' | 'invalid_portfolio' | 'outdated_preview' | 'write_failed';
+export type SaveResult = Result<Portfolio, SaveError>;
 /** Returns null when the edit no longer applies to `portfolio`. */
 export type PortfolioEdit = (portfolio: Portfolio) => Portfolio | null;
 
-/** Every action writes first and changes the state second, so the screens show only what is stored. */
-type PortfolioState = {
-  /** Sorted by name. */
-  portfolios: Portfolio[];
-  /** They stay in storage untouched. */
-  unreadableRecords: { key: string; error: RecordError }[];
+/**
+ * Every action writes first and changes the state second, so the screens show only what is stored.
+ * `portfolios` is sorted by name.
+ */
+type PortfolioState = PortfolioRows & {
   loadPortfolios: () => Promise<void>;
+  /** Loads the rows again if a read has failed. */
+  retryFailedReads: () => Promise<void>;
   /** Applies `edit` to the stored version of `portfolio`, or to `portfolio` if it is still unsaved. */
   editPortfolio: (portfolio: Portfolio, edit: PortfolioEdit) => Promise<SaveResult>;
-  importPortfolio: (incoming: Portfolio) => Promise<SaveResult>;
+  importPortfolio: (preview: ImportPreview) => Promise<SaveResult>;
+  saveCombination: (stored: Portfolio, combined: Portfolio) => Promise<SaveResult>;
+  loadPreviousVersion: (portfolioId: string) => Promise<Result<Portfolio, RecordError>>;
+  /** Exchanges `stored` and its previous version, so that the same action undoes it. */
+  restorePreviousVersion: (stored: Portfolio, previous: Portfolio) => Promise<SaveResult>;
+  setOrigin: (portfolio: Portfolio, origin: 'own' | 'imported') => Promise<SaveResult>;
   recordShare: (portfolio: Portfolio) => Promise<SaveResult>;
+  recordBackup: (portfolios: Portfolio[]) => Promise<unknown>;
   /** Resolves to false when the removal fails. */
   deletePortfolio: (portfolioId: string) => Promise<boolean>;
 };
@@ -56,74 +70,119 @@ export function createPortfolioStore(
 ): PortfolioStore {
   const enqueueWrite = createTaskQueue();
   const deletedIds = new Set<string>();
+  const createNextRevision = (portfolio: Portfolio): Portfolio =>
+    createRevision(portfolio, new Date().toISOString(), crypto.createUuid);
 
   return createStore<PortfolioState>((set, get) => {
     function getLatestVersion(portfolio: Portfolio): Portfolio {
       return get().portfolios.find(({ id }) => id === portfolio.id) ?? portfolio;
     }
 
-    async function savePortfolio(portfolio: Portfolio): Promise<SaveResult> {
-      const portfolios = upsertById(get().portfolios, portfolio);
-      if (portfolios.length > MAX_PORTFOLIO_COUNT) return { ok: false, error: 'portfolio_limit' };
-      const exceededLimit = findExceededLimit(portfolio.grandchildren);
-      if (exceededLimit) return { ok: false, error: exceededLimit };
-      if (!portfolioSchema.safeParse(portfolio).success)
-        return { ok: false, error: 'invalid_portfolio' };
-
-      const isSaved = await saveRecord(
-        storage,
-        KEY_PREFIX + portfolio.id,
-        PORTFOLIO_FORMAT,
-        portfolio,
+    function findSaveError(portfolio: Portfolio): SaveError | null {
+      // A screen that closes after the deletion must not store the portfolio again.
+      if (deletedIds.has(portfolio.id)) return 'invalid_portfolio';
+      if (upsertById(get().portfolios, portfolio).length > MAX_PORTFOLIO_COUNT)
+        return 'portfolio_limit';
+      return (
+        findExceededLimit(portfolio.grandchildren) ??
+        (portfolioSchema.safeParse(portfolio).success ? null : 'invalid_portfolio')
       );
-      if (!isSaved) return { ok: false, error: 'write_failed' };
-      set({ portfolios: sortByName(portfolios) });
+    }
+
+    async function savePortfolio(
+      portfolio: Portfolio,
+      previousVersion?: Portfolio,
+    ): Promise<SaveResult> {
+      const error = findSaveError(portfolio);
+      if (error) return { ok: false, error };
+      if (previousVersion) {
+        if (!(await writePreviousVersion(storage, previousVersion)))
+          return { ok: false, error: 'write_failed' };
+        set({
+          idsWithPreviousVersion: listUnique([...get().idsWithPreviousVersion, portfolio.id]),
+        });
+      }
+      if (!(await writePortfolio(storage, portfolio))) return { ok: false, error: 'write_failed' };
+      set({ portfolios: sortByName(upsertById(get().portfolios, portfolio)) });
       return { ok: true, value: portfolio };
+    }
+
+    /** `stored` is the version that the user has compared `replacement` with. */
+    function replacePortfolio(
+      stored: Portfolio | undefined,
+      replacement: Portfolio,
+    ): Promise<SaveResult> {
+      return enqueueWrite(async () => {
+        if (get().portfolios.find(({ shareId }) => shareId === replacement.shareId) !== stored)
+          return { ok: false, error: 'outdated_preview' };
+        session.getState().endDemo();
+        const changesEntries = stored && !hasSameEntries(stored, replacement);
+        return savePortfolio(replacement, changesEntries ? stored : undefined);
+      });
+    }
+
+    function updateBookkeeping(
+      portfolio: Portfolio,
+      fields: Partial<Portfolio>,
+    ): Promise<SaveResult> {
+      return enqueueWrite(() => savePortfolio({ ...getLatestVersion(portfolio), ...fields }));
     }
 
     return {
       portfolios: [],
       unreadableRecords: [],
+      idsWithPreviousVersion: [],
 
-      loadPortfolios: async () => {
-        const records = await loadRecords(storage, KEY_PREFIX, PORTFOLIO_FORMAT);
-        set({
-          portfolios: sortByName(records.flatMap((record) => (record.ok ? record.value : []))),
-          unreadableRecords: records.filter((record) => !record.ok),
-        });
+      loadPortfolios: () =>
+        enqueueWrite(async () => {
+          const rows = await loadPortfolioRows(storage, crypto.createUuid);
+          set({ ...rows, portfolios: sortByName(rows.portfolios) });
+        }),
+
+      retryFailedReads: async () => {
+        if (!get().unreadableRecords.some(({ error }) => error === 'read_failed')) return;
+        // After another failure the state still lists the rows as unreadable.
+        await get()
+          .loadPortfolios()
+          .catch(() => {});
       },
 
       editPortfolio: (portfolio, edit) =>
         enqueueWrite(async () => {
-          // An editor that closes after the deletion must not store the portfolio again.
-          if (deletedIds.has(portfolio.id)) return { ok: false, error: 'invalid_portfolio' };
           const previous = getLatestVersion(portfolio);
           const edited = edit(previous);
           if (!edited) return { ok: false, error: 'invalid_portfolio' };
-          const next = createRevision(previous, edited, new Date().toISOString());
-          return next === previous ? { ok: true, value: previous } : savePortfolio(next);
+          if (hasSameEntries(previous, edited)) return { ok: true, value: previous };
+          return savePortfolio(createNextRevision(edited));
         }),
 
-      importPortfolio: (incoming) =>
-        enqueueWrite(async () => {
-          session.getState().endDemo();
-          const preview = previewImport(incoming, get().portfolios);
-          const imported = buildImportedPortfolio(preview, crypto.createUuid);
-          return imported === preview.stored
-            ? { ok: true, value: imported }
-            : savePortfolio(imported);
-        }),
+      importPortfolio: (preview) =>
+        replacePortfolio(preview.stored, buildImportedPortfolio(preview, crypto.createUuid)),
+
+      saveCombination: (stored, combined) => replacePortfolio(stored, createNextRevision(combined)),
+
+      loadPreviousVersion: (portfolioId) => readPreviousVersion(storage, portfolioId),
+
+      restorePreviousVersion: (stored, previous) =>
+        replacePortfolio(stored, { ...previous, origin: stored.origin, editorId: null }),
+
+      setOrigin: (portfolio, origin) => updateBookkeeping(portfolio, { origin }),
 
       recordShare: (portfolio) =>
-        enqueueWrite(() => {
-          const lastShare = { date: session.getState().today, revision: portfolio.revision };
-          return savePortfolio({ ...getLatestVersion(portfolio), lastShare });
+        updateBookkeeping(portfolio, {
+          lastShare: { date: session.getState().today, revision: getRevision(portfolio) },
         }),
+
+      recordBackup: (portfolios) =>
+        Promise.all(
+          portfolios
+            .filter(isOnlyCopy)
+            .map((portfolio) => updateBookkeeping(portfolio, { isBackedUp: true })),
+        ),
 
       deletePortfolio: (portfolioId) =>
         enqueueWrite(async () => {
-          const isRemoved = await removeRecord(storage, KEY_PREFIX + portfolioId);
-          if (!isRemoved) return false;
+          if (!(await removePortfolioRows(storage, portfolioId))) return false;
           deletedIds.add(portfolioId);
           set({ portfolios: get().portfolios.filter(({ id }) => id !== portfolioId) });
           return true;

@@ -33,7 +33,7 @@ export function parseRecord<Data>(
   }
 }
 
-async function loadRecord<Data>(
+export async function loadRecord<Data>(
   storage: KeyValueStorage,
   key: string,
   format: RecordFormat<Data>,

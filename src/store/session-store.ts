@@ -10,13 +10,7 @@ const EDIT_MODE_TIMEOUT_MS = 5 * 60_000;
 type Demo = { portfolio: Portfolio; marketData: MarketData };
 
 export type StorageFault =
-  | 'portfolio_unreadable'
-  | 'portfolio_newer_version'
-  | 'portfolio_read_failed'
-  | 'series_unreadable'
-  | 'series_write_failed'
-  | 'settings_unreadable'
-  | 'settings_write_failed';
+  'series_unreadable' | 'series_write_failed' | 'settings_unreadable' | 'settings_write_failed';
 
 /** State that ends with the process. Nothing here is persisted. */
 export type SessionState = {

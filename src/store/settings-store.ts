@@ -18,7 +18,7 @@ const settingsSchema = z.object({
   pin: z.object({ hash: z.string().min(1), salt: z.string().min(1) }).nullable(),
   failedPinCount: z.int().min(0).lt(MAX_PIN_ATTEMPTS),
   lockedUntil: z.number().nullable(),
-  /** Unreadable portfolio records that the user has been told about. */
+  /** Corrupt portfolio records that the user has been told about. */
   acknowledgedKeys: z.array(z.string()),
 });
 
@@ -35,6 +35,8 @@ type SettingsState = {
   loadSettings: () => Promise<void>;
   /** Applies `changes` in memory at once. Resolves to false when the write fails. */
   updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
+  /** Forgets the acknowledgement of every record that is not among `unreadableKeys`. */
+  pruneAcknowledgedKeys: (unreadableKeys: string[]) => void;
   /** Rolls back after a failed write, so that the PIN in force is the same after a restart. */
   replacePin: (pin: Settings['pin']) => Promise<boolean>;
 };
@@ -65,6 +67,15 @@ export function createSettingsStore(
       );
       if (!isSaved) session.getState().reportFault('settings_write_failed');
       return isSaved;
+    },
+
+    pruneAcknowledgedKeys: (unreadableKeys) => {
+      const { settings, updateSettings } = get();
+      const acknowledgedKeys = settings.acknowledgedKeys.filter((key) =>
+        unreadableKeys.includes(key),
+      );
+      if (acknowledgedKeys.length < settings.acknowledgedKeys.length)
+        void updateSettings({ acknowledgedKeys });
     },
 
     replacePin: async (pin) => {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '@/domain/formats/backup';
 
-import { blurField, enterPin, launchApp, press, typeText } from '../support/app-driver';
-import { buildPortfolio } from '../support/builders';
+import { enterPin, launchApp, press } from '../support/app-driver';
+import { buildGrandchild, buildPortfolio } from '../support/builders';
 import { TEST_PIN } from '../support/stored-records';
 import { createDevice, readStoredPortfolios, TODAY } from '../support/test-device';
 
@@ -20,27 +20,109 @@ async function chooseFile(device, bytes) {
   await press('Choose the file');
 }
 
-it('restores on an empty device, which then updates the copy on a third device', async () => {
+const nana = buildPortfolio({
+  id: 'nana',
+  name: 'Nana Rose',
+  shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802',
+});
+
+async function openBackup(device, portfolios) {
+  await launchApp(device, { url: '/restore' });
+  await chooseFile(device, serializeBackup({ createdOn: TODAY, portfolios }).value);
+  return device;
+}
+
+function listStoredNames(device) {
+  return readStoredPortfolios(device).map(({ name }) => name);
+}
+
+it('restores an editable portfolio on an empty device', async () => {
   const bytes = await saveBackup(createDevice({ portfolios: [portfolio] }));
   const newPhone = await launchApp();
   await press('Scan a code');
   await press('Restore a backup');
   await chooseFile(newPhone, bytes);
+
   await press('Restore');
-  await press('Edit');
-  await typeText('Name', 'Oma & Opa');
-  await blurField('Name');
-  await press('Share');
-  await press('Share link');
 
-  const tablet = await launchApp(
-    createDevice({ portfolios: [{ ...portfolio, origin: 'imported' }] }),
-    { url: '/scan' },
-  );
-  await typeText('Paste link', newPhone.shareSheet.shareText.mock.lastCall[0]);
-  await press('Update');
+  expect(screen.getByText('Edit')).toBeOnTheScreen();
+});
 
-  expect(readStoredPortfolios(tablet)).toMatchObject([{ name: 'Oma & Opa', revision: 8 }]);
+describe('a backup with a deleted portfolio and an outdated one', () => {
+  const openOnDevice = () =>
+    openBackup(createDevice({ portfolios: [buildPortfolio({ name: 'Oma', revision: 8 })] }), [
+      portfolio,
+      nana,
+    ]);
+
+  it('leaves the newer portfolio alone by default', async () => {
+    const device = await openOnDevice();
+
+    await press('Restore');
+
+    expect(listStoredNames(device)).toEqual(['Oma', 'Nana Rose']);
+  });
+
+  it('follows the choice for each portfolio', async () => {
+    const device = await openOnDevice();
+    await press('Grandma & Grandpa');
+    await press('Nana Rose');
+
+    await press('Restore');
+
+    expect(listStoredNames(device)).toEqual(['Grandma & Grandpa']);
+  });
+});
+
+it('says that a received copy becomes editable', async () => {
+  await openBackup(createDevice({ portfolios: [{ ...portfolio, origin: 'imported' }] }), [
+    portfolio,
+  ]);
+
+  expect(screen.getByText('It becomes your own portfolio')).toBeOnTheScreen();
+});
+
+it('combines a backup that was changed elsewhere', async () => {
+  const stored = buildPortfolio({
+    versionVector: { aaaaaa: 1 },
+    grandchildren: [buildGrandchild('Noah')],
+  });
+  const device = await openBackup(createDevice({ portfolios: [stored] }), [portfolio]);
+  await press('Combine: Grandma & Grandpa');
+
+  await press('Combine');
+  await press('Done');
+
+  expect(readStoredPortfolios(device)[0].grandchildren).toMatchObject([
+    { name: 'Noah' },
+    { name: 'Emma' },
+  ]);
+});
+
+describe('a portfolio that was never sent or backed up', () => {
+  const launchWithOnlyCopy = () =>
+    launchApp(createDevice({ portfolios: [buildPortfolio({ isBackedUp: false })] }));
+
+  it('tells its owner', async () => {
+    await launchWithOnlyCopy();
+
+    expect(screen.getByText('Only on this device')).toBeOnTheScreen();
+  });
+
+  it('is recorded as backed up after the notice’s button', async () => {
+    const device = await launchWithOnlyCopy();
+
+    await press('Save a backup');
+
+    expect(readStoredPortfolios(device)).toMatchObject([{ isBackedUp: true }]);
+    expect(screen.queryByText('Only on this device')).toBeNull();
+  });
+});
+
+it('says when an unreadable portfolio is missing from the backup', async () => {
+  await saveBackup(createDevice({ portfolios: [portfolio], entries: { 'portfolio:other': '{' } }));
+
+  expect(screen.getByText(/missing from the backup/)).toBeOnTheScreen();
 });
 
 it('holds the portfolios and no PIN', async () => {
@@ -55,8 +137,7 @@ it('holds the portfolios and no PIN', async () => {
 });
 
 it('restores only after the PIN when the lock is on', async () => {
-  const device = await launchApp(createDevice({ isLockOn: true }), { url: '/restore' });
-  await chooseFile(device, serializeBackup({ createdOn: TODAY, portfolios: [portfolio] }).value);
+  const device = await openBackup(createDevice({ isLockOn: true }), [portfolio]);
   await press('Restore');
   expect(readStoredPortfolios(device)).toEqual([]);
 
@@ -73,34 +154,22 @@ it('explains a file that is no backup', async () => {
   expect(screen.getByText(/not a complete Lindling backup/)).toBeOnTheScreen();
 });
 
-it('refuses a file above 5 MB without reading it', async () => {
+it('refuses a file above 50 MB without reading it', async () => {
   const device = await launchApp(createDevice(), { url: '/restore' });
   const readBytes = jest.fn();
   device.pickFile.mockResolvedValue({ byteCount: 900_000_000, readBytes });
 
   await press('Choose the file');
 
-  expect(screen.getByText(/at most 5 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(/at most 50 MB/)).toBeOnTheScreen();
   expect(readBytes).not.toHaveBeenCalled();
 });
 
 it('shows the list after restoring several portfolios', async () => {
-  const nana = buildPortfolio({
-    name: 'Nana Rose',
-    shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802',
-  });
-  const device = await launchApp(
-    createDevice({ portfolios: [{ ...portfolio, origin: 'imported' }] }),
-  );
-  await press('Settings');
-  await press('Restore a backup');
-  await chooseFile(
-    device,
-    serializeBackup({ createdOn: TODAY, portfolios: [portfolio, nana] }).value,
-  );
+  await openBackup(createDevice(), [portfolio, nana]);
 
   await press('Restore');
 
   expect(screen.getByText('Nana Rose')).toBeOnTheScreen();
-  expect(screen.getByText('Grandma & Grandpa')).toBeOnTheScreen();
+  expect(screen.getByText('New portfolio')).toBeOnTheScreen();
 });

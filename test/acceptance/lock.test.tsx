@@ -98,7 +98,7 @@ describe('while locked', () => {
 
   it('a link updates a received portfolio without the PIN', async () => {
     const device = await launchLocked(
-      buildImportPath(buildPortfolio({ name: 'Oma' })),
+      buildImportPath(buildPortfolio({ name: 'Oma', revision: 2 })),
       buildPortfolio({ origin: 'imported' }),
     );
 
@@ -152,7 +152,7 @@ describe('edit mode', () => {
     await press('Edit mode');
     await press('Back');
 
-    expect(screen.getByText('Edit portfolio')).toBeOnTheScreen();
+    expect(screen.getByText('Yes, make it mine')).toBeOnTheScreen();
   });
 
   it('starts from Settings after the PIN', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, press } from '../support/app-driver';
 import { buildPortfolio } from '../support/builders';
 import { serializeRecord } from '../support/stored-records';
-import { createDevice } from '../support/test-device';
+import { createDevice, failReadsOf } from '../support/test-device';
 
 const portfolios = [buildPortfolio()];
 
@@ -70,5 +70,35 @@ it('does not repeat an acknowledged notice about a corrupt portfolio', async () 
 
   await launchApp(device);
 
+  expect(screen.getByText('Grandma & Grandpa')).toBeOnTheScreen();
   expect(screen.queryByText(/could not be opened/)).toBeNull();
+});
+
+describe('a portfolio whose notice was once acknowledged', () => {
+  async function createAcknowledgedDevice() {
+    const device = await launchApp(createDevice({ entries: { 'portfolio:family': '{' } }));
+    await press('OK');
+    device.storage.entries.set('portfolio:family', serializeRecord(portfolios[0], 2));
+    return device;
+  }
+
+  it('opens after "Try again" when its read has failed', async () => {
+    const device = await createAcknowledgedDevice();
+    failReadsOf(device, 'portfolio:family');
+    await launchApp(device);
+    failReadsOf(device, null);
+
+    await press('Try again');
+
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
+  });
+
+  it('is reported again when it becomes corrupt a second time', async () => {
+    const device = await launchApp(await createAcknowledgedDevice());
+    device.storage.entries.set('portfolio:family', '{');
+
+    await launchApp(device);
+
+    expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import * as z from 'zod';
 
 import { parseBackup, serializeBackup } from '@/domain/formats/backup';
+import { previewImport } from '@/domain/portfolio/import-rules';
 import { portfolioSchema } from '@/domain/portfolio/portfolio';
 import { upsertGrandchild } from '@/domain/portfolio/portfolio-edits';
 
@@ -10,7 +11,7 @@ import { buildPortfolio, sendThroughLink } from '../support/builders';
 import { loadStores } from '../support/load-stores';
 import { createDevice } from '../support/test-device';
 
-const DEVICE_FIELDS = ['id', 'origin', 'updatedAt', 'lastShare'];
+const DEVICE_FIELDS = ['id', 'origin', 'editorId', 'updatedAt', 'lastShare', 'isBackedUp'];
 
 function omitDeviceFields(value) {
   return JSON.parse(
@@ -55,7 +56,9 @@ it.each([
   ],
 ])('keeps every field through %s and an import', (_name, transfer) =>
   assertAsyncProperty(portfolioArbitrary, async (portfolio) => {
-    const imported = await runAndRestart([], (store) => store.importPortfolio(transfer(portfolio)));
+    const imported = await runAndRestart([], (store) =>
+      store.importPortfolio(previewImport(transfer(portfolio), [])),
+    );
 
     expect(omitDeviceFields(imported)).toEqual(omitDeviceFields(portfolio));
   }),

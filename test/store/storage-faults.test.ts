@@ -1,22 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { upsertGrandchild, upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
 import { buildOneOffPlan, buildPortfolio } from '../support/builders';
-import { loadStores } from '../support/load-stores';
+import { importInto, loadStores } from '../support/load-stores';
 import { serializeRecord } from '../support/stored-records';
-import { createDevice, readStoredPortfolios, setToday } from '../support/test-device';
+import { createDevice, failReadsOf, readStoredPortfolios, setToday } from '../support/test-device';
 
 const SERIES_KEY = 'series:price:VWCE.DE';
 const portfolio = buildPortfolio();
 
 function createFamilyDevice(entries) {
   return createDevice({ portfolios: [portfolio], entries });
-}
-
-function failReadsOf({ storage }, failingKey) {
-  storage.getItem.mockImplementation(async (key) => {
-    if (key === failingKey) throw new Error(`read of key=${key} failed`);
-    return storage.entries.get(key) ?? null;
-  });
 }
 
 describe('a read that fails', () => {
@@ -46,7 +41,7 @@ it.each([
     const device = createDevice({ entries: { 'portfolio:family': text } });
     const { portfolioStore } = await loadStores(device);
 
-    await portfolioStore.getState().importPortfolio(portfolio);
+    await importInto(portfolioStore, portfolio);
 
     expect(device.storage.entries.get('portfolio:family')).toBe(text);
   },
@@ -192,12 +187,34 @@ it('keeps both of two edits that overlap in time', async () => {
 });
 
 it('refuses a 51st portfolio', async () => {
-  const portfolios = Array.from({ length: 50 }, (_, index) => buildPortfolio({ id: `${index}` }));
+  const portfolios = Array.from({ length: 50 }, (_, index) =>
+    buildPortfolio({ id: `${index}`, shareId: randomUUID() }),
+  );
   const { portfolioStore } = await loadStores(createDevice({ portfolios }));
 
-  const result = await portfolioStore
-    .getState()
-    .importPortfolio(buildPortfolio({ shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802' }));
+  const result = await importInto(
+    portfolioStore,
+    buildPortfolio({ shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802' }),
+  );
 
   expect(result).toEqual({ ok: false, error: 'portfolio_limit' });
+});
+
+it('writes nothing for an edit that changes nothing', async () => {
+  const device = createFamilyDevice();
+  const { portfolioStore } = await loadStores(device);
+
+  await portfolioStore.getState().editPortfolio(portfolio, (current) => ({ ...current }));
+
+  expect(readStoredPortfolios(device)).toEqual([portfolio]);
+});
+
+it('replaces nothing when the previous version cannot be kept', async () => {
+  const device = createFamilyDevice();
+  const { portfolioStore } = await loadStores(device);
+  device.storage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await importInto(portfolioStore, buildPortfolio({ name: 'Oma', revision: 2 }));
+
+  expect(readStoredPortfolios(device)).toEqual([portfolio]);
 });

@@ -135,7 +135,12 @@ export const portfolioArbitrary = fc
     shareId: fc.uuid(),
     name: createTextArbitrary(40),
     currency: fc.constantFrom(...PORTFOLIO_CURRENCIES),
-    revision: fc.integer({ min: 1 }),
+    versionVector: fc.dictionary(
+      fc.stringMatching(/^[0-9a-f]{6}$/),
+      fc.integer({ min: 1, max: 1000 }),
+      { minKeys: 1, maxKeys: 4, noNullPrototype: true },
+    ),
+    lastShare: fc.option(fc.record({ date, revision: fc.constant(1) })),
     grandchildren: fc.uniqueArray(
       fc.record({
         id: fc.uuid(),

@@ -80,10 +80,14 @@ export function buildStatement(fields = {}) {
   };
 }
 
-/** `plans` and `transactions` are a shorthand for one grandchild, Emma, with those entries. */
+/**
+ * `plans` and `transactions` are a shorthand for one grandchild, Emma, with those entries,
+ * and `revision` for a version vector with one editor.
+ */
 export function buildPortfolio({
   plans = [buildPlan()],
   transactions = [],
+  revision = 1,
   ...fields
 }: Partial<Portfolio> & { plans?: Plan[] } = {}): Portfolio {
   const grandchildren = fields.grandchildren ?? [buildGrandchild('Emma', plans, { transactions })];
@@ -94,9 +98,11 @@ export function buildPortfolio({
     name: 'Grandma & Grandpa',
     currency: 'EUR',
     origin: 'own',
-    revision: 1,
+    versionVector: { v1: revision },
+    editorId: null,
     updatedAt: '2026-06-01T12:00:00.000Z',
     lastShare: null,
+    isBackedUp: true,
     securityNames: Object.fromEntries(
       symbols.map((symbol) => [symbol, SECURITY_NAMES[symbol] ?? symbol]),
     ),

@@ -1,3 +1,4 @@
+import { previewImport } from '@/domain/portfolio/import-rules';
 import { loadAppStores } from '@/store/app-stores';
 
 import { setToday, TODAY } from './test-device';
@@ -9,4 +10,10 @@ export async function loadStores(device) {
   const stores = await loadAppStores(device);
   await jest.advanceTimersByTimeAsync(0);
   return stores;
+}
+
+/** Confirms whatever the preview of `incoming` offers, other than Keep or Combine. */
+export function importInto(portfolioStore, incoming) {
+  const { portfolios, importPortfolio } = portfolioStore.getState();
+  return importPortfolio(previewImport(incoming, portfolios));
 }

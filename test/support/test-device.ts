@@ -74,3 +74,10 @@ export function readStoredPortfolios(device) {
 export function readStoredPlans(device) {
   return readStoredPortfolios(device)[0].grandchildren.flatMap(({ plans }) => plans);
 }
+
+export function failReadsOf({ storage }, failingKey) {
+  storage.getItem.mockImplementation(async (key) => {
+    if (key === failingKey) throw new Error(`read of key=${key} failed`);
+    return storage.entries.get(key) ?? null;
+  });
+}

@@ -20,9 +20,10 @@ export function BackButton(): ReactNode {
   );
 }
 
-export function CancelButton(): ReactNode {
+export function CancelButton({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useI18n();
-  return <HeaderButton label={t('common.cancel')} icon="close" onPress={useNavigator().goBack} />;
+  const { goBack } = useNavigator();
+  return <HeaderButton label={t('common.cancel')} icon="close" onPress={onPress ?? goBack} />;
 }
 
 export function SettingsButton(): ReactNode {

@@ -27,8 +27,14 @@ function LockoutCountdown({ seconds }: { seconds: number }): ReactNode {
   );
 }
 
+type PinPromptProps = {
+  onVerified: () => void | Promise<void>;
+  /** Defaults to leaving the screen. */
+  onCancel?: () => void;
+};
+
 /** Rendered instead of whatever the PIN protects, so that no deep link can skip it. */
-export function PinPrompt({ onVerified }: { onVerified: () => void | Promise<void> }): ReactNode {
+export function PinPrompt({ onVerified, onCancel }: PinPromptProps): ReactNode {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
   const { lockStore } = useStores();
@@ -42,7 +48,7 @@ export function PinPrompt({ onVerified }: { onVerified: () => void | Promise<voi
   }
 
   return (
-    <Page header={<CancelButton />}>
+    <Page header={<CancelButton onPress={onCancel} />}>
       <PinEntry
         title={t('pin.enter')}
         feedback={

@@ -21,16 +21,6 @@ const backupSchema = z.object({
   portfolios: z.array(z.unknown()).min(1).max(MAX_PORTFOLIO_COUNT),
 });
 
-/** Refuses to create a file that parseBackup would reject as too large. */
-export function serializeBackup(
-  backup: Backup,
-): Result<Uint8Array<ArrayBuffer>, 'backup_too_large'> {
-  const json = JSON.stringify({ format: BACKUP_FORMAT, version: PORTFOLIO_VERSION, ...backup });
-  const bytes = new TextEncoder().encode(json);
-  if (bytes.length > MAX_BACKUP_BYTES) return { ok: false, error: 'backup_too_large' };
-  return { ok: true, value: bytes };
-}
-
 export function parseBackup(bytes: Uint8Array): Result<Backup, BackupError> {
   if (bytes.length > MAX_BACKUP_BYTES) return { ok: false, error: 'backup_too_large' };
   const json = parseJsonBytes(bytes);
@@ -40,10 +30,18 @@ export function parseBackup(bytes: Uint8Array): Result<Backup, BackupError> {
   const backup = backupSchema.safeParse(json).data;
   if (!backup) return { ok: false, error: 'damaged_backup' };
 
-  const portfolios = backup.portfolios.flatMap(
-    (data) => migratePortfolio(data, header.version) ?? [],
-  );
+  const portfolios = backup.portfolios
+    .flatMap((data) => migratePortfolio(data, header.version) ?? [])
+    .map((portfolio) => ({ ...portfolio, isBackedUp: true }));
   const shareIds = listUnique(portfolios.map(({ shareId }) => shareId));
   if (shareIds.length < backup.portfolios.length) return { ok: false, error: 'damaged_backup' };
   return { ok: true, value: { createdOn: backup.createdOn, portfolios } };
+}
+
+/** Refuses to create a file that parseBackup would reject. */
+export function serializeBackup(backup: Backup): Result<Uint8Array<ArrayBuffer>, BackupError> {
+  const json = JSON.stringify({ format: BACKUP_FORMAT, version: PORTFOLIO_VERSION, ...backup });
+  const bytes = new TextEncoder().encode(json);
+  const parsed = parseBackup(bytes);
+  return parsed.ok ? { ok: true, value: bytes } : parsed;
 }

@@ -4,13 +4,13 @@ type Fields = Record<string, unknown>;
 
 /**
  * Both tables only shorten the payload: a field that they lack travels under its full name.
- * Their entries are part of the format and must not change. No code is upper case like a symbol.
+ * Their entries are part of the format and must not change. No code looks like a symbol or an editor id.
  */
 const FIELD_CODES = new Map(
   Object.entries({
     shareId: 'i',
     sharedAt: 'at',
-    revision: 'r',
+    versionVector: 'r',
     name: 'n',
     currency: 'c',
     securityNames: 'f',
@@ -33,6 +33,10 @@ const FIELD_CODES = new Map(
     pauses: 'pa',
     firstMonth: 'fm',
     lastMonth: 'lm',
+    note: 'no',
+    date: 'da',
+    units: 'u',
+    close: 'cl',
     closesPosition: 'cp',
     targetSymbol: 'ts',
     additionalPaidInCents: 'ap',

@@ -3,21 +3,20 @@ import * as z from 'zod';
 import { migratePortfolio, PORTFOLIO_VERSION } from './migrations';
 import { packFields, unpackFields } from './payload-fields';
 import { readVersion1Payload } from './version-1-payload';
-import type { Portfolio } from '../portfolio/portfolio';
-import type { IsoDate } from '../util/iso-date';
+import { getSharedFields, type Portfolio } from '../portfolio/portfolio';
+import { getRevision } from '../portfolio/version-vector';
+import { isoDateSchema, type IsoDate } from '../util/iso-date';
 import type { Result } from '../util/result';
 
 export type PayloadError = 'unreadable' | 'newer_version';
 
 const headerSchema = z.looseObject({ v: z.int().min(1) });
 
-/** Carries every field of `portfolio` except those that describe the sending device. */
 export function buildSharePayload(
   portfolio: Portfolio,
   sharedAt: IsoDate,
 ): Record<string, unknown> {
-  const { origin, updatedAt, lastShare, ...sharedFields } = portfolio;
-  return { v: PORTFOLIO_VERSION, ...packFields({ ...sharedFields, sharedAt }) };
+  return { v: PORTFOLIO_VERSION, ...packFields({ ...getSharedFields(portfolio), sharedAt }) };
 }
 
 /** The ids of the result are positional. Importing it assigns the ids of the receiving device. */
@@ -27,13 +26,15 @@ export function parseSharePayload(json: unknown): Result<Portfolio, PayloadError
   if (payload.v > PORTFOLIO_VERSION) return { ok: false, error: 'newer_version' };
 
   const fields = payload.v === 1 ? readVersion1Payload(payload) : unpackFields(payload);
-  const data = fields && {
-    ...fields,
-    id: fields.shareId,
-    origin: 'imported',
-    updatedAt: `${fields.sharedAt}T00:00:00.000Z`,
-    lastShare: { date: fields.sharedAt, revision: fields.revision },
+  const date = isoDateSchema.safeParse(fields?.sharedAt).data;
+  const deviceFields = { origin: 'imported', updatedAt: `${date}T00:00:00.000Z`, lastShare: null };
+  const portfolio = migratePortfolio(
+    { ...fields, id: fields?.shareId, ...deviceFields },
+    payload.v,
+  );
+  if (!portfolio || !date) return { ok: false, error: 'unreadable' };
+  return {
+    ok: true,
+    value: { ...portfolio, lastShare: { date, revision: getRevision(portfolio) } },
   };
-  const portfolio = migratePortfolio(data, payload.v);
-  return portfolio ? { ok: true, value: portfolio } : { ok: false, error: 'unreadable' };
 }

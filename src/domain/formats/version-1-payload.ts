@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { MAX_EDIT_COUNT } from '../util/limits';
+
 const PLAN_COLUMNS = [
   'symbol',
   'isin',
@@ -25,7 +27,10 @@ const planRowSchema = createRowSchema(PLAN_COLUMNS).pipe(
   z.looseObject({ amountChanges: z.array(createRowSchema(['effectiveDate', 'amountCents'])) }),
 );
 
-const payloadSchema = z.looseObject({ g: z.array(z.tuple([z.unknown(), z.array(planRowSchema)])) });
+const payloadSchema = z.looseObject({
+  r: z.int().max(MAX_EDIT_COUNT),
+  g: z.array(z.tuple([z.unknown(), z.array(planRowSchema)])),
+});
 
 /** Names the fields of a version 1 share payload. Returns undefined if `json` is none. */
 export function readVersion1Payload(json: unknown): Record<string, unknown> | undefined {

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import type { Pause, PlanChange } from '../plan/plan';
+import { DEFAULT_EDITOR_ID, toEditorId, type VersionVector } from '../portfolio/version-vector';
 import { isoDateSchema } from '../util/iso-date';
 import { addMonths, getDateInMonth, getMonth, type IsoMonth } from '../util/iso-month';
-import { MAX_DATE } from '../util/limits';
+import { MAX_DATE, MAX_EDIT_COUNT } from '../util/limits';
 
 // These schemas check only what the migration reads. portfolioSchema checks its result.
 
@@ -16,7 +17,15 @@ const planSchema = z.looseObject({
   amountChanges: z.array(amountChangeSchema),
 });
 
+const revisionSchema = z
+  .int()
+  .min(1)
+  .transform((revision) => Math.min(revision, MAX_EDIT_COUNT));
+
 const portfolioSchema = z.looseObject({
+  id: z.string(),
+  revision: revisionSchema,
+  lastShare: z.looseObject({ revision: revisionSchema }).nullable(),
   grandchildren: z.array(z.looseObject({ plans: z.array(planSchema) })),
 });
 
@@ -49,6 +58,21 @@ function migratePlan({ amountChanges, ...plan }: z.infer<typeof planSchema>): un
   return { ...plan, fee: null, changes, pauses };
 }
 
+/** The edits that a device made to a received copy are its own, so that no update overwrites them. */
+function buildVersionVector({
+  id,
+  origin,
+  revision,
+  lastShare,
+}: z.infer<typeof portfolioSchema>): VersionVector {
+  if (origin === 'own' || !lastShare || lastShare.revision >= revision)
+    return { [DEFAULT_EDITOR_ID]: revision };
+  return {
+    [DEFAULT_EDITOR_ID]: lastShare.revision,
+    [toEditorId(id)]: revision - lastShare.revision,
+  };
+}
+
 /** Returns the version 2 form of a version 1 portfolio, or undefined if `data` is none. */
 export function migrateVersion1(data: unknown): unknown {
   const portfolio = portfolioSchema.safeParse(data).data;
@@ -59,5 +83,5 @@ export function migrateVersion1(data: unknown): unknown {
     plans: grandchild.plans.map(migratePlan),
     transactions: [],
   }));
-  return { ...portfolio, grandchildren };
+  return { ...portfolio, versionVector: buildVersionVector(portfolio), grandchildren };
 }

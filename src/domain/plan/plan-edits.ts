@@ -25,12 +25,15 @@ export function addChange(plan: RecurringPlan, change: PlanChange): RecurringPla
   return { ...plan, changes };
 }
 
-export function findOverlappingPause(plan: RecurringPlan, pause: Pause): Pause | undefined {
-  return plan.pauses.find(
-    ({ firstMonth, lastMonth }) =>
-      (pause.lastMonth === null || firstMonth <= pause.lastMonth) &&
-      (lastMonth === null || pause.firstMonth <= lastMonth),
+export function arePausesOverlapping(left: Pause, right: Pause): boolean {
+  return (
+    (right.lastMonth === null || left.firstMonth <= right.lastMonth) &&
+    (left.lastMonth === null || right.firstMonth <= left.lastMonth)
   );
+}
+
+export function findOverlappingPause(plan: RecurringPlan, pause: Pause): Pause | undefined {
+  return plan.pauses.find((other) => arePausesOverlapping(other, pause));
 }
 
 export function removePause(plan: RecurringPlan, firstMonth: IsoMonth): RecurringPlan {

@@ -1,19 +1,23 @@
 import type { PortfolioCurrency } from './currency';
+import { listDifferingParts } from './plan-parts';
 import type { Grandchild, Portfolio } from './portfolio';
 import type { Transaction } from './transaction';
 import type { Plan } from '../plan/plan';
 import { hasSameContent } from '../util/content';
 import { countDaysBetween } from '../util/iso-date';
-import { pairItems, type Pair } from '../util/pairing';
+import { listDifferingPairs, pairItems, type Pair } from '../util/pairing';
 import { isSameName } from '../util/text';
+
+/** `storedGrandchildId` is undefined for a new grandchild. */
+type Owner = { grandchildName: string; storedGrandchildId: string | undefined };
 
 /** Without `previous` the subject was added, and without `next` it was removed. */
 export type Difference =
   | { subject: 'name'; previous: string; next: string }
   | { subject: 'currency'; previous: PortfolioCurrency; next: PortfolioCurrency }
   | ({ subject: 'grandchild' } & Pair<Grandchild>)
-  | ({ subject: 'plan'; grandchild: Grandchild } & Pair<Plan>)
-  | ({ subject: 'transaction'; grandchild: Grandchild } & Pair<Transaction>);
+  | ({ subject: 'plan' } & Owner & Pair<Plan>)
+  | ({ subject: 'transaction' } & Owner & Pair<Transaction>);
 
 function isSamePlan(left: Plan, right: Plan): boolean {
   return (
@@ -47,15 +51,26 @@ function isSameTransaction(left: Transaction, right: Transaction): boolean {
   return left.symbol === right.symbol && left.kind === right.kind && left.date === right.date;
 }
 
-/** Unchanged entries are paired first, because two entries can have the same identity. */
-function listDifferingPairs<Entry>(
-  previousEntries: Entry[],
-  nextEntries: Entry[],
-  criteria: ((left: Entry, right: Entry) => boolean)[],
-): Pair<Entry>[] {
-  return pairItems(previousEntries, nextEntries, [hasSameContent, ...criteria]).filter(
-    ({ previous, next }) => !hasSameContent(previous, next),
-  );
+function hasSameBirthDate(left: Grandchild, right: Grandchild): boolean {
+  return left.birthDate !== null && left.birthDate === right.birthDate;
+}
+
+/** Siblings often have equal plans, so two different birth dates outweigh them. */
+function hasCommonPlan(left: Grandchild, right: Grandchild): boolean {
+  if (left.birthDate && right.birthDate && left.birthDate !== right.birthDate) return false;
+  return left.plans.some((plan) => right.plans.some((other) => isSamePlan(plan, other)));
+}
+
+/** Pairs by name. What is left over counts as renamed when its plans or its birth date match. */
+export function pairGrandchildren(previous: Grandchild[], next: Grandchild[]): Pair<Grandchild>[] {
+  return pairItems(previous, next, [
+    (left, right) => isSameName(left.name, right.name),
+    (left, right) =>
+      left.plans.length + left.transactions.length > 0 &&
+      hasSameContent({ ...left, name: right.name }, right),
+    hasSameBirthDate,
+    hasCommonPlan,
+  ]);
 }
 
 function getOwnFields({ plans, transactions, ...ownFields }: Grandchild): unknown {
@@ -74,14 +89,11 @@ function listGrandchildDifferences({ previous, next }: Pair<Grandchild>): Differ
     isSameTransaction,
     isCorrectedTransaction,
   ]);
+  const owner = { grandchildName: next.name, storedGrandchildId: previous?.id };
   return [
     ...(isUnchanged ? [] : [ownDifference]),
-    ...planPairs.map((pair): Difference => ({ subject: 'plan', grandchild: next, ...pair })),
-    ...transactionPairs.map((pair): Difference => ({
-      subject: 'transaction',
-      grandchild: next,
-      ...pair,
-    })),
+    ...planPairs.map((pair): Difference => ({ subject: 'plan', ...owner, ...pair })),
+    ...transactionPairs.map((pair): Difference => ({ subject: 'transaction', ...owner, ...pair })),
   ];
 }
 
@@ -92,8 +104,17 @@ export function listDifferences(previous: Portfolio, next: Portfolio): Differenc
     differences.push({ subject: 'name', previous: previous.name, next: next.name });
   if (previous.currency !== next.currency)
     differences.push({ subject: 'currency', previous: previous.currency, next: next.currency });
-  const grandchildPairs = pairItems(previous.grandchildren, next.grandchildren, [
-    (left, right) => isSameName(left.name, right.name),
-  ]);
+  const grandchildPairs = pairGrandchildren(previous.grandchildren, next.grandchildren);
   return [...differences, ...grandchildPairs.flatMap(listGrandchildDifferences)];
+}
+
+/** True when the next version lacks an entry, a birth date or a line of a plan's history. */
+export function isRemoval(difference: Difference): boolean {
+  if (!difference.previous || !difference.next) return !difference.next;
+  if (difference.subject === 'grandchild')
+    return difference.previous.birthDate !== null && difference.next.birthDate === null;
+  return (
+    difference.subject === 'plan' &&
+    listDifferingParts(difference.previous, difference.next).some((part) => !part.next)
+  );
 }

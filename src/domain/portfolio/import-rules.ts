@@ -1,61 +1,110 @@
-import { listDifferences, type Difference } from './differences';
-import { findGrandchildByName, hasSameEntries, type Portfolio } from './portfolio';
-
-type ImportAction = 'import' | 'up_to_date' | 'replace_own' | 'update' | 'replace_newer';
+import { listDifferences, pairGrandchildren, type Difference } from './differences';
+import { hasSameEntries, type Portfolio } from './portfolio';
+import { isCurrentVersionShared } from './share-status';
+import { getRevision, isNewerVersion, mergeVectors } from './version-vector';
+import { compareDates } from '../util/iso-date';
 
 /** What importing one portfolio from a share link or a backup would do. */
-export type ImportPreview = {
-  action: ImportAction;
-  incoming: Portfolio;
-  stored: Portfolio | undefined;
-  differences: Difference[];
-};
+export type ImportPreview = { incoming: Portfolio; differences: Difference[] } & (
+  | { relation: 'unknown'; stored: undefined }
+  | { relation: 'same' | 'newer' | 'older' | 'conflict'; stored: Portfolio }
+);
 
-function chooseAction(incoming: Portfolio, stored: Portfolio): ImportAction {
-  // A backup turns a received copy back into the parent's own portfolio, even with equal content.
-  const restoresOwnership = incoming.origin === 'own' && stored.origin !== 'own';
-  if (hasSameEntries(stored, incoming) && !restoresOwnership) return 'up_to_date';
-  if (stored.origin === 'own') return 'replace_own';
-  return incoming.revision >= stored.revision ? 'update' : 'replace_newer';
+export type Comparison = ImportPreview & { stored: Portfolio };
+
+export function comparePortfolios(incoming: Portfolio, stored: Portfolio): Comparison {
+  const comparison = { incoming, stored, differences: listDifferences(stored, incoming) };
+  if (hasSameEntries(stored, incoming)) return { ...comparison, relation: 'same' };
+  if (isNewerVersion(incoming.versionVector, stored.versionVector))
+    return { ...comparison, relation: 'newer' };
+  // The same entries in another order are no conflict.
+  if (comparison.differences.length === 0) return { ...comparison, relation: 'same' };
+  const isOlder = isNewerVersion(stored.versionVector, incoming.versionVector);
+  return { ...comparison, relation: isOlder ? 'older' : 'conflict' };
 }
 
 export function previewImport(incoming: Portfolio, storedPortfolios: Portfolio[]): ImportPreview {
   const stored = storedPortfolios.find(({ shareId }) => shareId === incoming.shareId);
-  if (!stored) return { action: 'import', incoming, stored, differences: [] };
-  const differences = listDifferences(stored, incoming);
-  return { action: chooseAction(incoming, stored), incoming, stored, differences };
+  return stored
+    ? comparePortfolios(incoming, stored)
+    : { relation: 'unknown', incoming, stored, differences: [] };
 }
 
-/** Returns the record to store. Incoming ids are never used, so no other record can be overwritten. */
-export function buildImportedPortfolio(
-  { action, incoming, stored }: ImportPreview,
+/** True when the import discards edits that the incoming version does not know. */
+export function discardsEdits({ relation }: ImportPreview): boolean {
+  return relation === 'older' || relation === 'conflict';
+}
+
+export function canCombine(preview: ImportPreview): boolean {
+  return preview.relation === 'conflict' && preview.stored.origin === 'own';
+}
+
+/** Only a backup carries the origin 'own'. */
+export function grantsOwnership({ incoming, stored }: ImportPreview): boolean {
+  return incoming.origin === 'own' && stored?.origin === 'imported';
+}
+
+/** Applies to a link. A restore from a backup always needs the PIN. */
+export function isPinProtected(preview: ImportPreview): boolean {
+  return (
+    discardsEdits(preview) || (preview.relation === 'newer' && preview.stored.origin === 'own')
+  );
+}
+
+/** Incoming ids are never used, so no other record can be overwritten. */
+export function assignLocalIds(
+  incoming: Portfolio,
   createId: () => string,
+  stored?: Portfolio,
 ): Portfolio {
-  if (stored && action === 'up_to_date') {
-    // Without the higher revision, a link that is older than this one would pass as an update.
-    const { revision, lastShare } = incoming;
-    return revision > stored.revision ? { ...stored, revision, lastShare } : stored;
-  }
-  const imported: Portfolio = {
-    ...incoming,
-    id: stored?.id ?? createId(),
-    grandchildren: incoming.grandchildren.map((grandchild) => ({
-      ...grandchild,
-      id: findGrandchildByName(stored?.grandchildren ?? [], grandchild.name)?.id ?? createId(),
-      transactions: grandchild.transactions.map((transaction) => ({
-        ...transaction,
-        id: createId(),
-      })),
-      plans: grandchild.plans.map((plan) => ({ ...plan, id: createId() })),
-    })),
-  };
-  if (stored?.origin !== 'own') return imported;
-  // An own portfolio's revision never decreases, or other devices would see its next share as older.
-  const revision = Math.max(incoming.revision, stored.revision + 1);
+  const grandchildren = pairGrandchildren(
+    stored?.grandchildren ?? [],
+    incoming.grandchildren,
+  ).flatMap(({ previous, next }) =>
+    next
+      ? {
+          ...next,
+          id: previous?.id ?? createId(),
+          plans: next.plans.map((plan) => ({ ...plan, id: createId() })),
+          transactions: next.transactions.map((transaction) => ({
+            ...transaction,
+            id: createId(),
+          })),
+        }
+      : [],
+  );
+  return { ...incoming, id: stored?.id ?? createId(), grandchildren };
+}
+
+function mergeEqualVersions({ incoming, stored }: Comparison): Portfolio {
+  const versionVector = mergeVectors(stored.versionVector, incoming.versionVector);
+  const date = [stored, incoming]
+    .filter(isCurrentVersionShared)
+    .map(({ lastShare }) => lastShare!.date)
+    .sort(compareDates)
+    .at(-1);
+  const lastShare = date ? { date, revision: getRevision({ versionVector }) } : stored.lastShare;
+  return { ...stored, versionVector, lastShare };
+}
+
+/** An id whose count the import changes is retired, so that no count ever stands for two versions. */
+function findReusableEditorId(
+  { editorId, versionVector }: Portfolio,
+  imported: Portfolio,
+): string | null {
+  return editorId && versionVector[editorId] === imported.versionVector[editorId] ? editorId : null;
+}
+
+/** Returns the record that Import, Open, Update and Replace store. */
+export function buildImportedPortfolio(preview: ImportPreview, createId: () => string): Portfolio {
+  const { incoming, stored } = preview;
+  const imported =
+    preview.relation === 'same'
+      ? mergeEqualVersions(preview)
+      : assignLocalIds(incoming, createId, stored);
   return {
     ...imported,
-    origin: 'own',
-    revision,
-    lastShare: incoming.lastShare ?? stored.lastShare,
+    origin: stored?.origin === 'own' ? 'own' : incoming.origin,
+    editorId: stored ? findReusableEditorId(stored, imported) : null,
   };
 }

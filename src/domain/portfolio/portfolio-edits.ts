@@ -1,10 +1,5 @@
-import {
-  getSecurityName,
-  hasSameEntries,
-  listSymbols,
-  type Grandchild,
-  type Portfolio,
-} from './portfolio';
+import { getSecurityName, listSymbols, type Grandchild, type Portfolio } from './portfolio';
+import { incrementVector, toEditorId } from './version-vector';
 import type { Plan } from '../plan/plan';
 import { upsertById } from '../util/collections';
 
@@ -15,8 +10,10 @@ export function createPortfolio(
   return {
     ...fields,
     origin: 'own',
-    revision: 0,
+    versionVector: {},
+    editorId: null,
     lastShare: null,
+    isBackedUp: false,
     securityNames: {},
     grandchildren: [],
   };
@@ -61,16 +58,16 @@ export function setSecurityName(portfolio: Portfolio, symbol: string, name: stri
   return { ...portfolio, securityNames: { ...portfolio.securityNames, [symbol]: name } };
 }
 
-/** Returns `edited` as the next revision, or `previous` itself when the content is unchanged. */
+/** Counts one edit of this device, and drops the names of securities that are no longer used. */
 export function createRevision(
-  previous: Portfolio,
   edited: Portfolio,
   updatedAt: string,
+  createUuid: () => string,
 ): Portfolio {
-  if (hasSameEntries(previous, edited)) return previous;
-  const usedSymbols = listSymbols(edited.grandchildren);
+  const editorId = edited.editorId ?? toEditorId(createUuid());
+  const versionVector = incrementVector(edited.versionVector, editorId);
   const securityNames = Object.fromEntries(
-    usedSymbols.map((symbol) => [symbol, getSecurityName(edited, symbol)]),
+    listSymbols(edited.grandchildren).map((symbol) => [symbol, getSecurityName(edited, symbol)]),
   );
-  return { ...edited, securityNames, revision: previous.revision + 1, updatedAt };
+  return { ...edited, securityNames, versionVector, editorId, updatedAt };
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { PORTFOLIO_CURRENCIES } from './currency';
 import { listTransactionSymbols, transactionSchema } from './transaction';
+import { DEFAULT_EDITOR_ID, editorIdSchema, versionVectorSchema } from './version-vector';
 import { listPlanSymbols, planSchema, type Plan } from '../plan/plan';
 import { getDistributionPolicy } from '../security/distribution-policy';
 import { symbolSchema } from '../security/identifiers';
@@ -91,10 +92,13 @@ export const portfolioSchema = z
     name: createTextSchema(MAX_PORTFOLIO_NAME_LENGTH),
     currency: z.enum(PORTFOLIO_CURRENCIES),
     origin: z.enum(['own', 'imported']),
-    revision: z.int().min(1),
+    versionVector: versionVectorSchema.default({ [DEFAULT_EDITOR_ID]: 1 }),
+    /** The id under which this device counts its edits. The next edit draws one if there is none. */
+    editorId: editorIdSchema.nullable().default(null),
     updatedAt: z.iso.datetime({ offset: true }),
     /** The latest version that this device sent or received. */
     lastShare: z.object({ date: isoDateSchema, revision: z.int().min(1) }).nullable(),
+    isBackedUp: z.boolean().default(false),
     /** By symbol. Stored with the portfolio, so that names show before any price has loaded. */
     securityNames: z.record(symbolSchema, createTextSchema(MAX_SECURITY_NAME_LENGTH)),
     /** The array order is the sort order. */
@@ -151,13 +155,14 @@ export function findPlan(portfolio: Portfolio, planId: string): PlanLocation | u
   return undefined;
 }
 
-export function hasUnsharedChanges({ origin, revision, lastShare }: Portfolio): boolean {
-  return origin === 'own' && lastShare !== null && revision > lastShare.revision;
+/** Leaves out the fields that describe this device. A new field is shared by default. */
+export function getSharedFields(portfolio: Portfolio): Partial<Portfolio> {
+  const { origin, editorId, updatedAt, lastShare, isBackedUp, ...sharedFields } = portfolio;
+  return sharedFields;
 }
 
-/** Names only the bookkeeping fields, so that a new field counts as an entry by default. */
 function getEntries(portfolio: Portfolio): unknown {
-  const { origin, revision, updatedAt, lastShare, securityNames, ...entries } = portfolio;
+  const { versionVector, securityNames, ...entries } = getSharedFields(portfolio);
   return entries;
 }
 

@@ -24,7 +24,15 @@ export const MAX_DATE = '2100-12-31';
 /** Applies when a start date is entered or changed, not to stored or imported plans. */
 export const MAX_START_AGE_YEARS = 10;
 
+// Per version vector.
+export const MAX_EDITOR_COUNT = 100;
+export const MAX_EDIT_COUNT = 1_000_000;
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+/** Holds the JSON of a portfolio at every limit above, with the longest value in every field. */
+export const MAX_PORTFOLIO_BYTES = BYTES_PER_MEGABYTE;
+/** Compression saves more than base64 adds, which leaves room for the message around a link. */
+export const MAX_PASTED_TEXT_LENGTH = MAX_PORTFOLIO_BYTES;
+export const MAX_INFLATED_PAYLOAD_BYTES = MAX_PORTFOLIO_BYTES;
+export const MAX_BACKUP_BYTES = MAX_PORTFOLIO_COUNT * MAX_PORTFOLIO_BYTES;
 export const MAX_QR_CODE_BYTES = 2000;
-export const MAX_PASTED_TEXT_LENGTH = 64 * 1024;
-export const MAX_INFLATED_PAYLOAD_BYTES = 256 * 1024;
-export const MAX_BACKUP_BYTES = 5 * 1024 * 1024;

@@ -1,3 +1,4 @@
+import { hasSameContent } from './content';
 /** Both entries are set for a match. */
 export type Pair<Item> = { previous?: Item; next?: Item };
 
@@ -21,4 +22,15 @@ export function pairItems<Item>(
     }
   }
   return [...pairs, ...unmatchedItems.map((previous) => ({ previous }))];
+}
+
+/** Unchanged items are paired first, because two items can meet the same criterion. */
+export function listDifferingPairs<Item>(
+  previousItems: Item[],
+  nextItems: Item[],
+  criteria: IsMatch<Item>[],
+): Pair<Item>[] {
+  return pairItems(previousItems, nextItems, [hasSameContent, ...criteria]).filter(
+    ({ previous, next }) => !hasSameContent(previous, next),
+  );
 }

@@ -11,6 +11,8 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useLockState, useStores } from '@/store/hooks/store-hooks';
 
+import { OwnershipQuestion } from './components/ownership-question';
+
 /**
  * Mounts `children` only once editing is allowed. When edit mode then times out, they are hidden
  * instead of unmounted, so that unsaved input is still there after the PIN.
@@ -56,17 +58,23 @@ export function EditGuard({
   );
 }
 
-/** A PortfolioRoute behind the EditGuard. */
-export function EditRoute({
-  children,
-}: {
+type EditRouteProps = {
+  /** For a screen that changes nothing. Any other first asks to make a received portfolio one's own. */
+  acceptsReceived?: boolean;
   children: (portfolio: Portfolio) => ReactNode;
-}): ReactNode {
+};
+
+/** A PortfolioRoute behind the EditGuard. */
+export function EditRoute({ acceptsReceived, children }: EditRouteProps): ReactNode {
   return (
     <PortfolioRoute>
       {(portfolio) => (
         <EditGuard key={portfolio.id} origin={portfolio.origin}>
-          {children(portfolio)}
+          {portfolio.origin === 'own' || acceptsReceived ? (
+            children(portfolio)
+          ) : (
+            <OwnershipQuestion portfolio={portfolio} />
+          )}
         </EditGuard>
       )}
     </PortfolioRoute>

@@ -4,7 +4,6 @@ import { BackButton } from '@/components/navigation/header-buttons';
 import { useBackupExport } from '@/components/portfolio/use-backup-export';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
-import { ErrorMessage } from '@/components/ui/error-message';
 import { PageTitle } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -16,7 +15,7 @@ const STEP_NUMBERS = [1, 2, 3] as const;
 
 export function ForgotPinScreen(): ReactNode {
   const { t } = useI18n();
-  const { canExport, exportBackup, errorMessage } = useBackupExport();
+  const { canExport, exportBackup, feedback } = useBackupExport();
   return (
     <Page header={<BackButton />}>
       <PageTitle>{t('pin.forgot')}</PageTitle>
@@ -31,7 +30,7 @@ export function ForgotPinScreen(): ReactNode {
           />
         ))}
       </GroupedList>
-      <ErrorMessage message={errorMessage} />
+      {feedback}
       {canExport && (
         <Button
           label={t('backup.save')}

@@ -17,6 +17,7 @@ import { THEME_PREFERENCES } from '@/store/settings-store';
 import { APP_VERSION } from './app-version';
 import { BackupSection } from './components/backup-section';
 import { FamilySection } from './components/family-section';
+import { PreviousVersionsSection } from './components/previous-versions-section';
 import { RefreshPricesRow } from './components/refresh-prices-row';
 
 export function SettingsScreen(): ReactNode {
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
       </GroupedList>
       <FamilySection />
       <BackupSection />
+      <PreviousVersionsSection />
       <SectionHeading>{t('settings.about')}</SectionHeading>
       <GroupedList>
         <ListRow

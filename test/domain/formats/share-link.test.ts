@@ -22,12 +22,12 @@ function decodeJson(json) {
   return decodePayload(deflateSync(json).toString('base64url'));
 }
 
-function getContent({ shareId, name, currency, revision, securityNames, grandchildren }) {
+function getContent({ shareId, name, currency, versionVector, securityNames, grandchildren }) {
   const withoutIds = grandchildren.map((grandchild) => [
     grandchild.name,
     grandchild.plans.map((plan) => ({ ...plan, id: undefined })),
   ]);
-  return { shareId, name, currency, revision, securityNames, withoutIds };
+  return { shareId, name, currency, versionVector, securityNames, withoutIds };
 }
 
 it('carries every valid portfolio unchanged', () => {
@@ -89,7 +89,7 @@ it.each([
       buildSharePayload(buildPortfolio({ plans: [buildPlan({ amountCents: -1 })] }), SHARED_AT),
     ),
   ],
-  ['a valid payload that inflates past 256 KB', JSON.stringify(payload).padEnd(256 * 1024 + 1)],
+  ['a valid payload that inflates past 1 MB', JSON.stringify(payload).padEnd(1024 * 1024 + 1)],
 ])('rejects %s', (_name, json) => {
   expect(decodeJson(json)).toEqual({ ok: false, error: 'unreadable' });
 });

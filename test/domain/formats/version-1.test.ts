@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { migratePortfolio } from '@/domain/formats/migrations';
+import { parseSharePayload } from '@/domain/formats/share-payload';
 
 import { assertProperty } from '../../support/arbitraries';
 import { listPurchases } from '../../support/purchases';
@@ -72,4 +73,46 @@ it('opens a plan with a change on the last possible date', () => {
   expect(
     migratePlan({ ...storedPortfolio.grandchildren[0].plans[0], amountChanges }).changes,
   ).toEqual([]);
+});
+
+describe('the revision', () => {
+  const migrateVector = (fields) =>
+    migratePortfolio({ ...storedPortfolio, ...fields }, 1).versionVector;
+
+  it('becomes the count of one fixed editor', () => {
+    expect(migrateVector({ origin: 'own', revision: 7 })).toEqual({ v1: 7 });
+  });
+
+  it('counts the edits of a received copy under an editor of their own', () => {
+    const lastShare = { date: '2026-06-01', revision: 5 };
+
+    expect(migrateVector({ id: 'abcdef12', origin: 'imported', revision: 7, lastShare })).toEqual({
+      v1: 5,
+      abcdef: 2,
+    });
+  });
+
+  it('is clamped in stored data, which stays editable', () => {
+    expect(migrateVector({ origin: 'own', revision: Number.MAX_SAFE_INTEGER })).toEqual({
+      v1: 1_000_000,
+    });
+  });
+
+  it.each([
+    [7, true],
+    [Number.MAX_SAFE_INTEGER, false],
+  ])('%d in a link is accepted: %s', (r, expected) => {
+    const payload = {
+      v: 1,
+      i: storedPortfolio.shareId,
+      r,
+      d: '2026-06-10',
+      n: 'Oma',
+      c: 'EUR',
+      s: {},
+      g: [],
+    };
+
+    expect(parseSharePayload(payload).ok).toBe(expected);
+  });
 });

@@ -1,5 +1,9 @@
-import { listDifferences } from '@/domain/portfolio/differences';
-import { buildImportedPortfolio, previewImport } from '@/domain/portfolio/import-rules';
+import { listDifferences, pairGrandchildren } from '@/domain/portfolio/differences';
+import {
+  buildImportedPortfolio,
+  isPinProtected,
+  previewImport,
+} from '@/domain/portfolio/import-rules';
 
 import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
 
@@ -7,16 +11,28 @@ const own = buildPortfolio({ revision: 5 });
 const received = { ...own, origin: 'imported' };
 const changed = { ...received, name: 'Oma' };
 
+const withVector = (portfolio, versionVector) => ({ ...portfolio, versionVector });
+
 it.each([
-  ['an unknown shareId', changed, [], 'import'],
-  ['the same content at another revision', { ...received, revision: 2 }, [own], 'up_to_date'],
-  ['other content for an own portfolio', { ...changed, revision: 9 }, [own], 'replace_own'],
-  ['an equal revision', changed, [received], 'update'],
-  ['a higher revision', { ...changed, revision: 6 }, [received], 'update'],
-  ['a lower revision', { ...changed, revision: 4 }, [received], 'replace_newer'],
-  ['the own backup of a received copy', own, [received], 'update'],
-])('offers the right action for %s', (_name, incoming, storedPortfolios, expectedAction) => {
-  expect(previewImport(incoming, storedPortfolios).action).toBe(expectedAction);
+  ['an unknown shareId', changed, [], 'unknown'],
+  ['the same content at another version', withVector(received, { bbbbbb: 2 }), [own], 'same'],
+  ['more edits of the same editor', withVector(changed, { v1: 6 }), [own], 'newer'],
+  ['the edits of one more editor', withVector(changed, { v1: 5, bbbbbb: 1 }), [received], 'newer'],
+  ['fewer edits', withVector(changed, { v1: 4 }), [received], 'older'],
+  ['an equal vector with other content', changed, [received], 'conflict'],
+  ['a higher sum that lacks an edit', withVector(changed, { v1: 4, bbbbbb: 9 }), [own], 'conflict'],
+])('classifies %s', (_name, incoming, storedPortfolios, expectedRelation) => {
+  expect(previewImport(incoming, storedPortfolios).relation).toBe(expectedRelation);
+});
+
+it.each([
+  ['a first import', changed, [], false],
+  ['an update of a received copy', withVector(changed, { v1: 6 }), [received], false],
+  ['an update of an own portfolio', withVector(changed, { v1: 6 }), [own], true],
+  ['an older version', withVector(changed, { v1: 4 }), [received], true],
+  ['a conflict', changed, [received], true],
+])('decides whether %s needs the PIN', (_name, incoming, storedPortfolios, expected) => {
+  expect(isPinProtected(previewImport(incoming, storedPortfolios))).toBe(expected);
 });
 
 describe('the stored result', () => {
@@ -31,16 +47,34 @@ describe('the stored result', () => {
     expect(importInto({ ...changed, id: 'other' }, [received]).id).toBe('family');
   });
 
-  it('takes a higher revision of the same content', () => {
-    expect(importInto({ ...received, revision: 9 }, [received]).revision).toBe(9);
+  it('merges the vectors of the same content', () => {
+    expect(
+      importInto(withVector(received, { v1: 2, bbbbbb: 3 }), [received]).versionVector,
+    ).toEqual({ v1: 5, bbbbbb: 3 });
   });
 
-  it('stays an own portfolio, with a revision above every earlier share', () => {
-    expect(importInto({ ...changed, revision: 2 }, [own])).toMatchObject({
-      origin: 'own',
-      revision: 6,
-    });
+  it('stays an own portfolio', () => {
+    expect(importInto(changed, [own]).origin).toBe('own');
   });
+
+  it('never takes the editor id of a backup', () => {
+    expect(importInto({ ...own, editorId: 'aaaaaa' }, []).editorId).toBeNull();
+  });
+
+  it.each([
+    ['keeps', 3, 'aaaaaa'],
+    ['retires', 2, null],
+    ['retires', 1_000_000, null],
+  ])(
+    '%s an editor id with three edits when the import has %d of them',
+    (_verb, editCount, expectedId) => {
+      const stored = { ...withVector(own, { aaaaaa: 3 }), editorId: 'aaaaaa' };
+
+      expect(
+        importInto(withVector(changed, { aaaaaa: editCount, bbbbbb: 1 }), [stored]).editorId,
+      ).toBe(expectedId);
+    },
+  );
 });
 
 describe('the list of changes', () => {
@@ -53,8 +87,13 @@ describe('the list of changes', () => {
       ['plan_added'],
     ],
     [
-      'another grandchild name',
+      'another name with the same plans',
       { grandchildren: [buildGrandchild('Emmy', [buildPlan()])] },
+      ['grandchild_changed'],
+    ],
+    [
+      'another name with other plans',
+      { grandchildren: [buildGrandchild('Noah', [buildPlan({ symbol: 'SPY' })])] },
       ['grandchild_added', 'plan_added', 'grandchild_removed'],
     ],
     [
@@ -72,3 +111,17 @@ describe('the list of changes', () => {
     ).toEqual(expectedTypes);
   });
 });
+
+it.each([
+  ['the same birth date and other plans', '2020-03-01', [], 1],
+  ['another birth date and the same plans', '2022-08-09', [buildPlan()], 2],
+])(
+  'counts the grandchildren behind another name with %s',
+  (_name, birthDate, plans, expectedCount) => {
+    const emma = buildGrandchild('Emma', [buildPlan()], { birthDate: '2020-03-01' });
+
+    expect(pairGrandchildren([emma], [buildGrandchild('Emmy', plans, { birthDate })])).toHaveLength(
+      expectedCount,
+    );
+  },
+);

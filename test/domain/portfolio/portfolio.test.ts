@@ -95,20 +95,36 @@ describe('an edit', () => {
     grandchildren: [buildGrandchild('Emma', [buildPlan()]), buildGrandchild('Noah')],
   });
 
-  it('increments the revision, even for a change of letter case', () => {
-    expect(
-      createRevision(portfolio, upsertGrandchild(portfolio, { id: 'emma', name: 'EMMA' }), NOW),
-    ).toMatchObject({ revision: 2, updatedAt: NOW });
+  const createUuid = () => '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802';
+
+  it('draws an editor id when it is the first one on this device', () => {
+    expect(createRevision(portfolio, NOW, createUuid)).toMatchObject({
+      versionVector: { v1: 1, '0b9d3c': 1 },
+      editorId: '0b9d3c',
+    });
   });
 
-  it('keeps the revision when it changes nothing', () => {
-    expect(createRevision(portfolio, upsertPlan(portfolio, 'emma', buildPlan()), NOW)).toBe(
-      portfolio,
+  it('counts under the existing editor id', () => {
+    const edited = { ...portfolio, versionVector: { aaaaaa: 4 }, editorId: 'aaaaaa' };
+
+    expect(createRevision(edited, NOW, createUuid).versionVector).toEqual({ aaaaaa: 5 });
+  });
+
+  it('stays valid when the version vector is full', () => {
+    const versionVector = Object.fromEntries(
+      buildList(100, (index) => [`a${10_000 + index}`, 1_000_000]),
     );
+
+    expect(
+      portfolioSchema.safeParse(createRevision({ ...portfolio, versionVector }, NOW, createUuid))
+        .success,
+    ).toBe(true);
   });
 
   it('drops the name of a security that is no longer used', () => {
-    expect(createRevision(portfolio, removePlan(portfolio, 'plan'), NOW).securityNames).toEqual({});
+    expect(createRevision(removePlan(portfolio, 'plan'), NOW, createUuid).securityNames).toEqual(
+      {},
+    );
   });
 
   it('moves a plan to another grandchild', () => {

@@ -4,5 +4,7 @@ import { EditRoute } from '@/features/lock/edit-guard';
 import { ShareScreen } from '@/features/sharing/share/share-screen';
 
 export default function ShareRoute(): ReactNode {
-  return <EditRoute>{(portfolio) => <ShareScreen portfolio={portfolio} />}</EditRoute>;
+  return (
+    <EditRoute acceptsReceived>{(portfolio) => <ShareScreen portfolio={portfolio} />}</EditRoute>
+  );
 }

@@ -2,13 +2,15 @@ import { useState, type ReactNode } from 'react';
 
 import { HeaderButton } from '@/components/navigation/header-buttons';
 import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
-import { UnsharedChangesNotice } from '@/components/portfolio/unshared-changes-notice';
+import { SharingReminder } from '@/components/portfolio/sharing-reminder';
 import { Divider } from '@/components/ui/card';
 import { Spacer } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { isCurrentVersionShared } from '@/domain/portfolio/share-status';
+import { getRevision } from '@/domain/portfolio/version-vector';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getShareRoute } from '@/lib/routes';
 import { useHasPainted } from '@/lib/use-has-painted';
@@ -20,6 +22,7 @@ import { DeleteButton } from '../components/delete-button';
 import { CurrencyField } from './components/currency-field';
 import { GrandchildCard } from './components/grandchild-card';
 import { PortfolioNameField } from './components/portfolio-name-field';
+import { ViewOnlyButton } from './components/view-only-button';
 import { GrandchildSheet } from '../grandchild/components/grandchild-sheet';
 
 /** Every change is stored at once, so the screen has no save button. */
@@ -29,7 +32,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
   const { portfolioStore } = useStores();
   const [isAddingGrandchild, setIsAddingGrandchild] = useState(false);
   const { id, name, grandchildren } = portfolio;
-  const isStored = portfolio.revision > 0;
+  const isStored = getRevision(portfolio) > 0;
   const hasGrandchildren = grandchildren.length > 0;
   // The other cards start below the first screenful, so a large family does not delay the tap.
   const renderedGrandchildren = useHasPainted() ? grandchildren : grandchildren.slice(0, 2);
@@ -63,7 +66,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       <PageTitle>{t(isStored ? 'editor.editTitle' : 'editor.newTitle')}</PageTitle>
       <PortfolioNameField portfolio={portfolio} />
       <CurrencyField portfolio={portfolio} />
-      <UnsharedChangesNotice portfolio={portfolio} />
+      <SharingReminder portfolio={portfolio} />
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
       {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
       {renderedGrandchildren.map((grandchild) => (
@@ -85,6 +88,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
         <>
           <Spacer />
           <Divider />
+          {isCurrentVersionShared(portfolio) && <ViewOnlyButton portfolio={portfolio} />}
           <DeleteButton
             label={t('editor.deletePortfolio')}
             title={t('editor.deleteNamed', { name })}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useBackupExport } from '@/components/portfolio/use-backup-export';
 import { GroupedList } from '@/components/ui/card';
-import { ErrorMessage } from '@/components/ui/error-message';
 import { SectionHeading } from '@/components/ui/heading';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,7 +12,7 @@ import { useNavigator } from '@/lib/use-navigator';
 export function BackupSection(): ReactNode {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
-  const { canExport, exportBackup, errorMessage } = useBackupExport();
+  const { canExport, exportBackup, feedback } = useBackupExport();
   return (
     <>
       <SectionHeading>{t('backup.title')}</SectionHeading>
@@ -27,7 +26,7 @@ export function BackupSection(): ReactNode {
           />
         </GroupedList>
       )}
-      <ErrorMessage message={errorMessage} />
+      {feedback}
       <GroupedList>
         <ListRow
           leading={<IconTile icon="backup-restore" tone="warning" />}

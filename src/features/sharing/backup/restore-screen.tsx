@@ -3,18 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { BackButton } from '@/components/navigation/header-buttons';
 import { Button } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
-import { PageTitle } from '@/components/ui/heading';
 import { StatusPage } from '@/components/ui/status-page';
 import { parseBackup, type Backup, type BackupError } from '@/domain/formats/backup';
-import { MAX_BACKUP_BYTES } from '@/domain/util/limits';
+import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '@/domain/util/limits';
 import type { Result } from '@/domain/util/result';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 
-import { ImportReview } from '../import/components/import-review';
+import { BackupReview } from './components/backup-review';
 
 export function RestoreScreen(): ReactNode {
-  const { t, formatDate } = useI18n();
+  const { t } = useI18n();
   const { pickFile } = useServices();
   const [result, setResult] = useState<Result<Backup, BackupError | 'read_failed'>>();
 
@@ -30,11 +29,7 @@ export function RestoreScreen(): ReactNode {
     }
   }
 
-  if (result?.ok) {
-    const { createdOn, portfolios } = result.value;
-    const heading = <PageTitle>{t('backup.createdOn', { date: formatDate(createdOn) })}</PageTitle>;
-    return <ImportReview source="backup" portfolios={portfolios} heading={heading} />;
-  }
+  if (result?.ok) return <BackupReview backup={result.value} />;
   return (
     <StatusPage
       header={<BackButton />}
@@ -42,7 +37,13 @@ export function RestoreScreen(): ReactNode {
       title={t('backup.restore')}
       message={t('backup.chooseMessage')}
     >
-      {result && <ErrorMessage message={t(`backupError.${result.error}`)} />}
+      {result && (
+        <ErrorMessage
+          message={t(`backupError.${result.error}`, {
+            limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE,
+          })}
+        />
+      )}
       <Button
         label={t('backup.choose')}
         icon="folder-open-outline"

@@ -5,13 +5,13 @@ import { StatusPage } from '@/components/ui/status-page';
 import { decodePayload } from '@/domain/formats/share-link';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-import { ImportReview } from './components/import-review';
+import { LinkReview } from './components/link-review';
 import { UnreadableCodeScreen } from './unreadable-code-screen';
 
 export function ImportScreen({ encodedPayload }: { encodedPayload: string }): ReactNode {
   const { t } = useI18n();
   const result = useMemo(() => decodePayload(encodedPayload), [encodedPayload]);
-  if (result.ok) return <ImportReview source="link" portfolios={[result.value]} />;
+  if (result.ok) return <LinkReview key={encodedPayload} incoming={result.value} />;
   if (result.error === 'unreadable') return <UnreadableCodeScreen />;
   return (
     <StatusPage

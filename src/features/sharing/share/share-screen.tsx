@@ -12,6 +12,7 @@ import { Paragraph } from '@/components/ui/paragraph';
 import { StatusPanel } from '@/components/ui/status-panel';
 import { ThemedText } from '@/components/ui/themed-text';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getRevision } from '@/domain/portfolio/version-vector';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useToday } from '@/store/hooks/store-hooks';
 
@@ -24,7 +25,9 @@ export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode 
   const { link, hasQrCode, setCodeSvg, shareLink, shareImage, errorMessage } =
     useSharing(portfolio);
   const revisionBadge = (
-    <Badge label={t('share.revision', { revision: portfolio.revision, date: formatDate(today) })} />
+    <Badge
+      label={t('share.revision', { revision: getRevision(portfolio), date: formatDate(today) })}
+    />
   );
 
   return (

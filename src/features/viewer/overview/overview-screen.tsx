@@ -1,8 +1,7 @@
-import { OverviewLayout } from './components/overview-layout';
 import type { ReactNode } from 'react';
 
+import { SharingReminder } from '@/components/portfolio/sharing-reminder';
 import { StorageNotices } from '@/components/portfolio/storage-notices';
-import { UnsharedChangesNotice } from '@/components/portfolio/unshared-changes-notice';
 import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
 import { Spacer } from '@/components/ui/flex';
@@ -22,6 +21,7 @@ import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 
+import { OverviewLayout } from './components/overview-layout';
 import { HistoryChart } from '../history-chart/history-chart';
 import { UpcomingList } from './components/upcoming-list';
 import { PriceFooter } from '../labels/price-footer';
@@ -46,7 +46,7 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
   const summary = (
     <>
       <SavingsFigures portfolio={portfolio} priceStatus={priceStatus} />
-      {access === 'granted' && <UnsharedChangesNotice portfolio={portfolio} />}
+      {access === 'granted' && <SharingReminder portfolio={portfolio} />}
     </>
   );
   const chart = useHasPainted() && <HistoryChart portfolio={portfolio} />;
@@ -74,8 +74,15 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
       >
         {!isTablet && <PageTitle>{portfolio.name}</PageTitle>}
         <StorageNotices />
-  <OverviewLayout grandchildCount={portfolio.grandchildren.length} summary={summary} grandchildren={<GrandchildList portfolio={portfolio} />} upcoming={<UpcomingList portfolio={portfolio} />} chart={chart} holdingsLink={holdingsLink} />
-      <Spacer />
+        <OverviewLayout
+          grandchildCount={portfolio.grandchildren.length}
+          summary={summary}
+          grandchildren={<GrandchildList portfolio={portfolio} />}
+          upcoming={<UpcomingList portfolio={portfolio} />}
+          chart={chart}
+          holdingsLink={holdingsLink}
+        />
+        <Spacer />
         <PriceFooter
           grandchildren={portfolio.grandchildren}
           valuation={valuation}

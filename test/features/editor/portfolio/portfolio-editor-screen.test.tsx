@@ -32,7 +32,9 @@ describe('the name', () => {
 
     await press('Done');
 
-    expect(readStoredPortfolios(device)).toMatchObject([{ name: 'Oma Rose', revision: 2 }]);
+    expect(readStoredPortfolios(device)).toMatchObject([
+      { name: 'Oma Rose', versionVector: { aaaaaa: 2 } },
+    ]);
   });
 
   it('names its length limit', async () => {
@@ -75,7 +77,7 @@ describe('a grandchild', () => {
     await pressTwice('Save');
 
     expect(readStoredPortfolios(device)).toMatchObject([
-      { revision: 2, grandchildren: [{ name: 'Emma' }, { name: 'Noah' }] },
+      { versionVector: { aaaaaa: 2 }, grandchildren: [{ name: 'Emma' }, { name: 'Noah' }] },
     ]);
   });
 

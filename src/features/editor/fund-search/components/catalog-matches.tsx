@@ -68,7 +68,7 @@ export function CatalogMatches({
         {entries.length > rowCount && (
           <ListActions>
             <Button
-              label={t('lookup.showMore')}
+              label={t('common.showMore')}
               icon="chevron-down"
               variant="tonal"
               onPress={() => setPagination({ queryText, rowCount: rowCount + PAGE_SIZE })}

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getRevision } from '@/domain/portfolio/version-vector';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '@/domain/util/limits';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -49,7 +50,7 @@ export function PortfolioNameField({ portfolio }: { portfolio: Portfolio }): Rea
         onChangeText={setTypedText}
         onBlur={saveName}
         autoCapitalize="words"
-        selectTextOnFocus={portfolio.revision === 0}
+        selectTextOnFocus={getRevision(portfolio) === 0}
       />
       <DiscardGuard hasUnsavedInput={error !== undefined && text.trim() !== ''} />
     </>

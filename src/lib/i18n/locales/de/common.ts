@@ -13,6 +13,7 @@ export const commonTexts: typeof englishTexts = {
     tryAgain: 'Erneut versuchen',
     year: 'Jahr',
     and: '%{first} und %{last}',
+    showMore: 'Mehr anzeigen',
   },
   welcome: {
     title: 'Sehen, wie das Ersparte wächst',
@@ -48,7 +49,7 @@ export const commonTexts: typeof englishTexts = {
     settings_write_failed:
       'Eine Einstellung ließ sich nicht speichern. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
     portfolio_read_failed:
-      'Ein gespeichertes Depot ließ sich gerade nicht lesen. Es wurde nicht gelöscht. Schließen Sie Lindling und öffnen Sie es erneut.',
+      'Ein gespeichertes Depot ließ sich gerade nicht lesen. Es wurde nicht gelöscht.',
   },
   errors: {
     notFoundTitle: 'Diese Seite gibt es nicht',

@@ -146,6 +146,8 @@ export const editorTexts: typeof englishTexts = {
     pause_limit: 'In einem Depot sind höchstens %{limit} Pausen möglich.',
     transaction_limit:
       'In einem Depot sind höchstens %{limit} Entnahmen, Fondswechsel und Depotauszüge möglich.',
+    outdated_preview:
+      'Das Depot auf diesem Gerät hat sich gerade geändert. Prüfen Sie die Liste noch einmal.',
   },
   planOccasion: {
     monthly: '%{note} · seit %{year}',

@@ -14,7 +14,6 @@ export const fundSearchTexts: typeof englishTexts = {
     emptyTitle: 'Ein Stichwort genügt',
     emptyMessage: 'Name, ISIN und WKN stehen im Depotauszug und in der App Ihrer Bank.',
     noCatalogMatch: 'Kein Treffer unter den gängigen ETFs. Die Online-Suche kennt viele weitere.',
-    showMore: 'Mehr anzeigen',
     results: 'Suchergebnisse',
     catalogMatches: 'Gängige ETFs',
     chosenFund: 'Zurzeit gewählt',

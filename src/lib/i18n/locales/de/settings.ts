@@ -92,6 +92,17 @@ export const settingsTexts: typeof englishTexts = {
       'Code, Link und Sicherungs\u00ADkopie enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Sie gehen nur dorthin, wohin Sie sie senden.',
     nothingElse: 'Sonst nichts',
     nothingElseDetail:
-      'Lindling braucht keine Anmeldung und hat keinen Server, keine Werbung und kein Tracking. Wenn Sie das ganze Gerät sichern oder auf ein neues umziehen, können die Daten der App dabei sein.',
+      'Lindling braucht keine Anmeldung und hat keinen Server, keine Werbung und kein Tracking. Die Daten sind nicht Teil der Cloud-Sicherung Ihres Geräts. Teilen Sie Ihre Depots deshalb, oder speichern Sie in den Einstellungen eine Sicherungs\u00ADkopie.',
+  },
+  ownership: {
+    title: 'Kümmern Sie sich auch um dieses Depot?',
+    message:
+      '„%{name}“ wurde an dieses Gerät geschickt. Als Elternteil machen Sie es zu Ihrem eigenen: Dann können Sie es ändern und teilen.',
+    confirm: 'Ja, zu meinem machen',
+    forward: 'Nein, nur weitergeben',
+    release: 'Hier nur noch ansehen',
+    releaseMessage:
+      '„Bearbeiten“ verschwindet, und neue Stände der Familie brauchen keine PIN. Mit „Bearbeiten erlauben“ in den Einstellungen geht es zurück.',
+    releaseConfirm: 'Nur noch ansehen',
   },
 };

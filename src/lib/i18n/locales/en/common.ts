@@ -11,6 +11,7 @@ export const commonTexts = {
     tryAgain: 'Try again',
     year: 'Year',
     and: '%{first} and %{last}',
+    showMore: 'Show more',
   },
   welcome: {
     title: 'Watch their savings\u00A0grow',
@@ -45,8 +46,7 @@ export const commonTexts = {
       'The settings could not be read and are back at their defaults. The edit lock is off.',
     settings_write_failed:
       'A setting could not be saved. Free some space on this device and try again.',
-    portfolio_read_failed:
-      'A saved portfolio could not be read just now. It has not been deleted. Close Lindling and open it again.',
+    portfolio_read_failed: 'A saved portfolio could not be read just now. It has not been deleted.',
   },
   errors: {
     notFoundTitle: 'This page does not exist',

@@ -138,6 +138,7 @@ export const editorTexts = {
     pause_limit: 'A portfolio can have at most %{limit} pauses.',
     transaction_limit:
       'A portfolio can have at most %{limit} withdrawals, changes of fund and statements.',
+    outdated_preview: 'The portfolio on this device has just changed. Check the list again.',
   },
   planOccasion: {
     monthly: '%{note} · since %{year}',

@@ -12,7 +12,6 @@ export const fundSearchTexts = {
     emptyTitle: 'A few letters will do',
     emptyMessage: 'Your statement or your broker’s app shows the name, ISIN and WKN.',
     noCatalogMatch: 'No match among the widely held ETFs. The online search has many more.',
-    showMore: 'Show more',
     results: 'Search results',
     catalogMatches: 'Widely held ETFs',
     chosenFund: 'Chosen now',

@@ -87,6 +87,17 @@ export const settingsTexts = {
       'A code, a link or a backup holds names, birth dates, funds, amounts and dates, and is not encrypted. It goes only where you send it.',
     nothingElse: 'Nothing else',
     nothingElseDetail:
-      'Lindling has no account, server, advertising or tracking. A backup or transfer of the whole device, if you make one, can include its data.',
+      'Lindling has no account, server, advertising or tracking. Its data is not part of your device’s cloud backup, so share your portfolios or save a backup in Settings.',
+  },
+  ownership: {
+    title: 'Do you look after these savings too?',
+    message:
+      '“%{name}” was sent to this device. If you are a parent, make it your own: you can then change it and share it.',
+    confirm: 'Yes, make it mine',
+    forward: 'No, only pass it on',
+    release: 'Only view it on this device',
+    releaseMessage:
+      'The Edit button goes, and updates from the family need no PIN. Edit mode in Settings brings it back.',
+    releaseConfirm: 'Only view it',
   },
 };

@@ -26,18 +26,19 @@ function describeGrandchildPair(
   const { t, formatDate } = i18n;
   const { name, birthDate, plans, transactions } = next ?? previous!;
   const birthLine = birthDate && t('editor.born', { date: formatDate(birthDate) });
+  const count = plans.length + transactions.length;
+  const entriesLine = count > 0 && t('change.withEntries', { count });
   if (!previous)
     return {
       icon: 'account-plus-outline',
       title: t('change.grandchildAdded', { name }),
-      details: [birthLine],
+      details: [birthLine, entriesLine],
     };
   if (!next) {
-    const count = plans.length + transactions.length;
     return {
       icon: 'account-minus-outline',
       title: t('change.grandchildRemoved', { name }),
-      details: [count > 0 && t('change.withEntries', { count })],
+      details: [entriesLine],
     };
   }
   const isRenamed = previous.name !== name;
@@ -78,31 +79,34 @@ function describePlanPair(
   };
 }
 
+export function describeInOneLine(transaction: Transaction, context: DifferenceContext): string {
+  const { title, details } = describeTransaction(transaction, context, context);
+  const isEverything = transaction.kind === 'withdrawal' && transaction.closesPosition;
+  return [
+    title,
+    ...details,
+    ...(isEverything ? [context.i18n.t('withdrawal.everything')] : []),
+  ].join(' · ');
+}
+
 function describeTransactionPair(
   { previous, next }: Pair<Transaction>,
   name: string,
   context: DifferenceContext,
 ): DifferenceText {
   const { t } = context.i18n;
-
-  function describeInOneLine(transaction: Transaction): string {
-    const { title, details } = describeTransaction(transaction, context, context);
-    const isEverything = transaction.kind === 'withdrawal' && transaction.closesPosition;
-    return [title, ...details, ...(isEverything ? [t('withdrawal.everything')] : [])].join(' · ');
-  }
-
   if (!next)
     return {
       icon: 'minus',
       title: t('change.entryRemoved', { name }),
-      details: [describeInOneLine(previous!)],
+      details: [describeInOneLine(previous!, context)],
     };
   return {
     icon: describeTransaction(next, context, context).icon,
     title: t(previous ? 'change.entryChanged' : 'change.entryAdded', { name }),
     details: [
-      describeInOneLine(next),
-      previous && t('change.before', { previous: describeInOneLine(previous) }),
+      describeInOneLine(next, context),
+      previous && t('change.before', { previous: describeInOneLine(previous, context) }),
     ],
   };
 }
@@ -128,8 +132,8 @@ export function describeDifference(
     case 'grandchild':
       return describeGrandchildPair(difference, context);
     case 'plan':
-      return describePlanPair(difference, difference.grandchild.name, context);
+      return describePlanPair(difference, difference.grandchildName, context);
     case 'transaction':
-      return describeTransactionPair(difference, difference.grandchild.name, context);
+      return describeTransactionPair(difference, difference.grandchildName, context);
   }
 }

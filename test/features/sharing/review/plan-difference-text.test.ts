@@ -1,4 +1,4 @@
-import { listPlanDifferences } from '@/features/sharing/import/plan-difference-text';
+import { listPlanDifferences } from '@/features/sharing/review/plan-difference-text';
 
 import { buildPlan } from '../../../support/builders';
 import { listVisibleLines, planTextContext } from '../../../support/text';

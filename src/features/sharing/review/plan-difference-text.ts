@@ -28,7 +28,7 @@ function listEntryLines<Entry>(
   ];
 }
 
-function describePause(pause: Pause, context: PlanTextContext): string {
+export function describePause(pause: Pause, context: PlanTextContext): string {
   const { t, formatMonth } = context.i18n;
   const sentence = t('change.pause', { period: describePausePeriod(pause, context) });
   if (pause.lastMonth === null) return sentence;

@@ -1,0 +1,153 @@
+import { listDifferences, type Difference } from './differences';
+import { assignLocalIds, type Comparison } from './import-rules';
+import { listDifferingParts } from './plan-parts';
+import { findPlan, type Grandchild, type Portfolio } from './portfolio';
+import { removeGrandchild, removePlan, upsertGrandchild, upsertPlan } from './portfolio-edits';
+import { mergeVectors } from './version-vector';
+import { upsertById } from '../util/collections';
+import type { Pair } from '../util/pairing';
+import { isSameName } from '../util/text';
+
+type Edit = (portfolio: Portfolio) => Portfolio;
+type DifferenceOf<Subject> = Extract<Difference, { subject: Subject }>;
+
+export type CombineChoice = 'stored' | 'incoming' | 'both';
+
+/** One decision of a combination. */
+export type CombineItem = {
+  difference: Difference;
+  /** Which versions have the entry. */
+  presence: 'stored' | 'incoming' | 'both';
+  takeIncoming: Edit;
+  /** Set where the two versions may be separate entries that only look alike. */
+  keepBoth?: Edit;
+};
+
+type Combination = { stored: Portfolio; incoming: Portfolio; items: CombineItem[] };
+
+function getPresence({ previous, next }: Pair<unknown>): CombineItem['presence'] {
+  if (!previous) return 'incoming';
+  return next ? 'both' : 'stored';
+}
+
+/** No default drops anything, so an entry with two versions has none. */
+export function getDefaultChoice({ presence }: CombineItem): CombineChoice | undefined {
+  return presence === 'both' ? undefined : presence;
+}
+
+function updateGrandchild(
+  id: string,
+  getFields: (grandchild: Grandchild) => Partial<Grandchild>,
+): Edit {
+  return (portfolio) => ({
+    ...portfolio,
+    grandchildren: portfolio.grandchildren.map((grandchild) =>
+      grandchild.id === id ? { ...grandchild, ...getFields(grandchild) } : grandchild,
+    ),
+  });
+}
+
+function listGrandchildItems(difference: DifferenceOf<'grandchild'>): CombineItem[] {
+  const { previous, next } = difference;
+  if (!previous || !next) {
+    const takeIncoming: Edit = (portfolio) =>
+      next ? upsertGrandchild(portfolio, next) : removeGrandchild(portfolio, previous!.id);
+    return [{ difference, presence: getPresence(difference), takeIncoming }];
+  }
+  const keepBoth: Edit = (portfolio) =>
+    upsertGrandchild(upsertGrandchild(portfolio, previous), next);
+  return (['name', 'birthDate'] as const)
+    .filter((field) => previous[field] !== next[field])
+    .map((field) => ({
+      difference: { ...difference, next: { ...previous, [field]: next[field] } },
+      presence: getPresence({ previous: previous[field], next: next[field] }),
+      takeIncoming: updateGrandchild(previous.id, () => ({ [field]: next[field] })),
+      keepBoth: field === 'name' && !isSameName(previous.name, next.name) ? keepBoth : undefined,
+    }));
+}
+
+function listPlanItems(difference: DifferenceOf<'plan'>, grandchildId: string): CombineItem[] {
+  const { previous, next } = difference;
+  if (!previous || !next) {
+    const takeIncoming: Edit = (portfolio) =>
+      next ? upsertPlan(portfolio, grandchildId, next) : removePlan(portfolio, previous!.id);
+    return [{ difference, presence: getPresence(difference), takeIncoming }];
+  }
+  const keepBoth: Edit = (portfolio) =>
+    upsertPlan(upsertPlan(portfolio, grandchildId, previous), grandchildId, next);
+  return listDifferingParts(previous, next).map((part) => ({
+    difference: { ...difference, next: part.apply(previous) },
+    presence: getPresence(part),
+    takeIncoming: (portfolio) =>
+      upsertPlan(portfolio, grandchildId, part.apply(findPlan(portfolio, previous.id)!.plan)),
+    keepBoth: part.isFirstTerms ? keepBoth : undefined,
+  }));
+}
+
+function createTransactionItem(
+  difference: DifferenceOf<'transaction'>,
+  grandchildId: string,
+): CombineItem {
+  const { previous, next } = difference;
+  return {
+    difference,
+    presence: getPresence(difference),
+    takeIncoming: updateGrandchild(grandchildId, ({ transactions }) => ({
+      transactions: next
+        ? upsertById(transactions, { ...next, id: (previous ?? next).id })
+        : transactions.filter((transaction) => transaction !== previous),
+    })),
+    keepBoth:
+      previous &&
+      next &&
+      updateGrandchild(grandchildId, ({ transactions }) => ({
+        transactions: [...transactions, next],
+      })),
+  };
+}
+
+function listItems(difference: Difference): CombineItem[] {
+  if (difference.subject === 'name' || difference.subject === 'currency') {
+    const takeIncoming: Edit = (portfolio) => ({
+      ...portfolio,
+      [difference.subject]: difference.next,
+    });
+    return [{ difference, presence: 'both', takeIncoming }];
+  }
+  if (difference.subject === 'grandchild') return listGrandchildItems(difference);
+  const { storedGrandchildId } = difference;
+  // The entries of a new grandchild come with that grandchild's item.
+  if (storedGrandchildId === undefined) return [];
+  return difference.subject === 'plan'
+    ? listPlanItems(difference, storedGrandchildId)
+    : [createTransactionItem(difference, storedGrandchildId)];
+}
+
+export function prepareCombination(comparison: Comparison, createId: () => string): Combination {
+  const { stored } = comparison;
+  // No incoming id equals a stored one, so an entry can be kept in both versions.
+  const incoming = assignLocalIds(comparison.incoming, createId);
+  return { stored, incoming, items: listDifferences(stored, incoming).flatMap(listItems) };
+}
+
+/** The result needs a revision of its own before it is stored. */
+export function combinePortfolios(
+  { stored, incoming, items }: Combination,
+  choices: Map<CombineItem, CombineChoice | undefined>,
+): Portfolio {
+  const listChosenItems = (choice: CombineChoice): CombineItem[] =>
+    items.filter((item) => choices.get(item) === choice);
+  // keepBoth restores the stored entry as a whole, so it runs last, and a grandchild's after a plan's.
+  const edits = [
+    ...listChosenItems('incoming').map(({ takeIncoming }) => takeIncoming),
+    ...listChosenItems('both')
+      .reverse()
+      .flatMap(({ keepBoth }) => keepBoth ?? []),
+  ];
+  return {
+    ...edits.reduce((portfolio, edit) => edit(portfolio), stored),
+    securityNames: { ...incoming.securityNames, ...stored.securityNames },
+    versionVector: mergeVectors(stored.versionVector, incoming.versionVector),
+    lastShare: stored.lastShare ?? incoming.lastShare,
+  };
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { isRemoval, type Difference } from '@/domain/portfolio/differences';
+import type { ImportPreview } from '@/domain/portfolio/import-rules';
+import { groupItems } from '@/domain/util/collections';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { describeDifference } from './difference-text';
+import { PagedList } from './paged-list';
+import { useDifferenceContext } from './use-difference-context';
+
+/** Lists the removals first. */
+export function DifferenceList({ preview }: { preview: ImportPreview }): ReactNode {
+  const { t } = useI18n();
+  const context = useDifferenceContext(preview);
+  const isUpdate = preview.relation === 'newer';
+  const groups = groupItems(preview.differences, isRemoval);
+
+  function renderRow(difference: Difference, index: number): ReactNode {
+    const { icon, title, details } = describeDifference(difference, context);
+    const tone = isRemoval(difference) ? 'warning' : 'accent';
+    return (
+      <ListRow
+        key={index}
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        details={details}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        heading={t(isUpdate ? 'import.whatWasRemoved' : 'import.whatWouldBeLost')}
+        items={groups.get(true) ?? []}
+        renderItem={renderRow}
+      />
+      <PagedList
+        heading={t(isUpdate ? 'import.whatIsNew' : 'import.whatWouldChange')}
+        items={groups.get(false) ?? []}
+        renderItem={renderRow}
+      />
+    </>
+  );
+}

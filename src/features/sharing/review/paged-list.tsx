@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { GroupedList } from '@/components/ui/card';
+import { SectionHeading } from '@/components/ui/heading';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+const PAGE_SIZE = 12;
+
+type PagedListProps<Item> = {
+  heading: string;
+  items: Item[];
+  renderItem: (item: Item, index: number) => ReactNode;
+};
+
+/** Renders nothing without `items`. */
+export function PagedList<Item>({ heading, items, renderItem }: PagedListProps<Item>): ReactNode {
+  const { t, formatCount } = useI18n();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (items.length === 0) return null;
+  const hiddenCount = items.length - visibleCount;
+  return (
+    <>
+      <SectionHeading>{heading}</SectionHeading>
+      <GroupedList>{items.slice(0, visibleCount).map(renderItem)}</GroupedList>
+      {hiddenCount > 0 && (
+        <Button
+          label={`${t('common.showMore')} (${formatCount(hiddenCount)})`}
+          icon="chevron-down"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + 2 * PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

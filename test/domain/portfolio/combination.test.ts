@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import * as fc from 'fast-check';
+
+import {
+  combinePortfolios,
+  getDefaultChoice,
+  prepareCombination,
+} from '@/domain/portfolio/combination';
+import { listDifferences } from '@/domain/portfolio/differences';
+import { comparePortfolios } from '@/domain/portfolio/import-rules';
+
+import { assertProperty, portfolioArbitrary } from '../../support/arbitraries';
+import {
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+  buildWithdrawal,
+} from '../../support/builders';
+
+const RAISE = { effectiveMonth: '2026-05', amountCents: 15_000 };
+const PAUSE = { firstMonth: '2026-08', lastMonth: null };
+
+function prepareVersions(storedFields, incomingFields) {
+  return prepareCombination(
+    comparePortfolios(buildPortfolio(incomingFields), buildPortfolio(storedFields)),
+    randomUUID,
+  );
+}
+
+/** Applies `choice` to every item, or else the defaults. Returns the grandchildren. */
+function combineVersions(storedFields, incomingFields, choice) {
+  const combination = prepareVersions(storedFields, incomingFields);
+  const choices = new Map(
+    combination.items.map((item) => [item, choice ?? getDefaultChoice(item)]),
+  );
+  return combinePortfolios(combination, choices).grandchildren;
+}
+
+describe('the default choices', () => {
+  it('keep a grandchild of each version', () => {
+    const noah = buildGrandchild('Noah', [buildOneOffPlan()]);
+
+    expect(combineVersions({}, { grandchildren: [noah] })).toMatchObject([
+      { name: 'Emma', plans: [{ kind: 'monthly' }] },
+      { name: 'Noah', plans: [{ kind: 'oneoff' }] },
+    ]);
+  });
+
+  it('keep a change of one version and a pause of the other in one plan', () => {
+    const [emma] = combineVersions(
+      { plans: [buildPlan({ changes: [RAISE] })] },
+      { plans: [buildPlan({ pauses: [PAUSE] })] },
+    );
+
+    expect(emma.plans).toEqual([buildPlan({ changes: [RAISE], pauses: [PAUSE] })]);
+  });
+
+  it('keep the transactions of both versions', () => {
+    const later = { date: '2026-06-01', amountCents: 500 };
+
+    const [emma] = combineVersions(
+      { transactions: [buildWithdrawal()] },
+      { transactions: [buildWithdrawal(later)] },
+    );
+
+    expect(emma.transactions).toMatchObject([{ date: '2026-05-15' }, later]);
+  });
+
+  it('take a birth date that only the incoming version has', () => {
+    const incoming = buildGrandchild('Emma', [buildPlan()], { birthDate: '2020-03-01' });
+
+    expect(combineVersions({}, { grandchildren: [incoming] })).toEqual([incoming]);
+  });
+
+  it('do not decide between two amounts', () => {
+    const { items } = prepareVersions({}, { plans: [buildPlan({ amountCents: 5000 })] });
+
+    expect(items.map(getDefaultChoice)).toEqual([undefined]);
+  });
+});
+
+it.each([
+  ['stored', [10_000]],
+  ['incoming', [5000]],
+  ['both', [10_000, 5000]],
+])('follows the choice %s for two gifts on one date', (choice, expectedAmounts) => {
+  const [emma] = combineVersions(
+    { plans: [buildOneOffPlan()] },
+    { plans: [buildOneOffPlan({ amountCents: 5000 })] },
+    choice,
+  );
+
+  expect(emma.plans.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
+});
+
+it('keeps twins that look like a rename', () => {
+  const grandchildren = combineVersions(
+    {},
+    { grandchildren: [buildGrandchild('Mia', [buildPlan({ amountCents: 5000 })])] },
+    'both',
+  );
+
+  expect(grandchildren).toMatchObject([
+    { name: 'Emma', plans: [{ amountCents: 10_000 }] },
+    { name: 'Mia', plans: [{ amountCents: 5000 }] },
+  ]);
+});
+
+it('replaces a pause by the incoming one that overlaps it', () => {
+  const pauses = [{ firstMonth: '2026-07', lastMonth: '2026-10' }];
+
+  const [emma] = combineVersions(
+    { plans: [buildPlan({ pauses: [PAUSE] })] },
+    { plans: [buildPlan({ pauses })] },
+    'incoming',
+  );
+
+  expect(emma.plans).toEqual([buildPlan({ pauses })]);
+});
+
+it('equals the incoming version when every choice is incoming', () =>
+  assertProperty(fc.tuple(portfolioArbitrary, portfolioArbitrary), ([stored, other]) => {
+    const grandchildren = other.grandchildren
+      .slice(0, stored.grandchildren.length)
+      .map((grandchild, index) => ({ ...grandchild, name: stored.grandchildren[index].name }));
+    const incoming = { ...stored, grandchildren };
+
+    const combined = { ...stored, grandchildren: combineVersions(stored, incoming, 'incoming') };
+
+    expect(listDifferences(combined, incoming)).toEqual([]);
+  }));
