@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { editorScenes } from './editor-scenes';
+import { printScenes } from './print-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
 import { transactionScenes } from './transaction-scenes';
@@ -28,6 +29,7 @@ async function growViewportToContent(page) {
 
 for (const [name, showScene] of Object.entries({
   ...viewerScenes,
+  ...printScenes,
   ...editorScenes,
   ...transactionScenes,
   ...sharingScenes,

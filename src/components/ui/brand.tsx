@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path, Rect, Svg } from 'react-native-svg';
+import { SvgXml } from 'react-native-svg';
 
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { LEAF_PATH } from '@/lib/tree-geometry';
@@ -9,30 +9,20 @@ import { useLayout } from '@/theme/layout';
 import { Row } from './flex';
 import { ThemedText } from './themed-text';
 
+/** Markup instead of components, because the printed page embeds it in HTML. */
+export const LOGO_SVG = `<svg viewBox="0 0 100 100">
+  <rect width="100" height="100" rx="24" fill="${fixedColors.logoBackground}"/>
+  <path d="M47 83C47 66 49 57 59 44M47 73C45 66 41 61 34 55" fill="none"
+    stroke="${fixedColors.logoLargeLeaf}" stroke-width="4.5" stroke-linecap="round"/>
+  <path d="${LEAF_PATH}" transform="translate(55 50) rotate(33) scale(0.95)"
+    fill="${fixedColors.logoLargeLeaf}"/>
+  <path d="${LEAF_PATH}" transform="translate(39 60) rotate(-50) scale(0.66)"
+    fill="${fixedColors.logoSmallLeaf}"/>
+</svg>`;
+
 export function Logo(): ReactNode {
   const logoSize = useLayout().isNarrow ? 32 : 44;
-  return (
-    <Svg aria-hidden width={logoSize} height={logoSize} viewBox="0 0 100 100">
-      <Rect width={100} height={100} rx={24} fill={fixedColors.logoBackground} />
-      <Path
-        d="M47 83C47 66 49 57 59 44M47 73C45 66 41 61 34 55"
-        fill="none"
-        stroke={fixedColors.logoLargeLeaf}
-        strokeWidth={4.5}
-        strokeLinecap="round"
-      />
-      <Path
-        d={LEAF_PATH}
-        transform="translate(55 50) rotate(33) scale(0.95)"
-        fill={fixedColors.logoLargeLeaf}
-      />
-      <Path
-        d={LEAF_PATH}
-        transform="translate(39 60) rotate(-50) scale(0.66)"
-        fill={fixedColors.logoSmallLeaf}
-      />
-    </Svg>
-  );
+  return <SvgXml aria-hidden xml={LOGO_SVG} width={logoSize} height={logoSize} />;
 }
 
 export function Brand(): ReactNode {

@@ -11,6 +11,8 @@ import { Field, useInputBoxStyle, type FieldProps } from './field';
 import { FormContext } from './form-context';
 import { ThemedText } from './themed-text';
 
+const MIN_MULTILINE_LINE_COUNT = 3;
+
 type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
     prefix?: string;
@@ -36,7 +38,7 @@ export function TextField({
   const isUnfinished = isFocused || inputProps.value === '';
   const shownError = form && !form.hasFailedSubmission && isUnfinished ? undefined : error;
   const boxStyle = useInputBoxStyle(shownError, isFocused);
-  const { fontFamily, fontSize } = scaleTypography('body', fontScale);
+  const { fontFamily, fontSize, lineHeight } = scaleTypography('body', fontScale);
   const hasInlineAction = action && !isStacked;
 
   function handleBlur(): void {
@@ -57,7 +59,14 @@ export function TextField({
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, { color: colors.onSurface, fontFamily, fontSize }]}
+          style={[
+            styles.input,
+            { color: colors.onSurface, fontFamily, fontSize },
+            inputProps.multiline && {
+              minHeight: MIN_MULTILINE_LINE_COUNT * lineHeight + spacing.sm,
+              textAlignVertical: 'top',
+            },
+          ]}
         />
         {hasInlineAction && <Button {...action} variant="plain" isCompact />}
       </View>

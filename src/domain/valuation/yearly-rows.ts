@@ -16,7 +16,7 @@ type PriceInput = Omit<ValuationInput, 'grandchildren'>;
 /** `isApproximate` is true when a part of the value has no current price. */
 type DatedValue = { valueCents: number; isApproximate: boolean };
 
-export type NotedAmount = { note: string | null; amountCents: number };
+type NotedAmount = { note: string | null; amountCents: number };
 
 /** The value is that at the end of `lastYear`. In the last row it is the valuation's. */
 export type YearlyRow = DatedValue & {
