@@ -6,6 +6,7 @@ import { printScenes } from './print-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
 import { transactionScenes } from './transaction-scenes';
+import { versionScenes } from './version-scenes';
 import { viewerScenes } from './viewer-scenes';
 import { test } from '../support/fixtures';
 import { listOverflowingTexts } from '../support/screen-checks';
@@ -35,6 +36,7 @@ for (const [name, showScene] of Object.entries({
   ...fundSearchScenes,
   ...transactionScenes,
   ...sharingScenes,
+  ...versionScenes,
   ...settingsScenes,
 })) {
   test(name, async ({ app }, { project }) => {

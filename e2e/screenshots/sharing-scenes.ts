@@ -42,10 +42,9 @@ export const sharingScenes = {
   'import-update': openImport(updatedFamily, [receivedFamily]),
   'import-up-to-date': openImport(family, [receivedFamily]),
   'import-older': openImport(family, [{ ...updatedFamily, origin: 'imported' }], '2026-11-20'),
-  'import-own': openImport(updatedFamily, [family]),
   'import-unreadable': (app) => app.open('/import/abc'),
   'import-newer-version': (app) =>
-    app.open(`/import/${deflateSync('{"v":2}').toString('base64url')}`),
+    app.open(`/import/${deflateSync('{"v":3}').toString('base64url')}`),
   'restore-wrong-file': restoreFile('{}'),
   'restore-preview': restoreFile(
     serializeBackup({ createdOn: '2027-01-05', portfolios: [family, nanaRose] }).value,

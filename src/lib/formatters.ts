@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@/domain/util/iso-date';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { memoize } from '@/domain/util/memoize';
 
@@ -42,6 +43,9 @@ export type Formatters = {
   formatNearDate: (date: IsoDate, today: IsoDate) => string;
   getCurrencySymbol: (currency: string) => string;
 };
+
+/** A date further ahead gets its year, or next December would read as the last one. */
+const MAX_NEAR_DAYS = 183;
 
 /** Hermes on iOS has no signDisplay option. */
 function getSign(value: number): string {
@@ -114,7 +118,12 @@ export function createFormatters(locale: string, dateLocale: string): Formatters
       getNumberFormat({ style: 'percent', maximumFractionDigits: 2 }).format(basisPoints / 10_000),
     formatMonth: (monthOrDate) => formatDate(`${monthOrDate.slice(0, 7)}-01`, 'monthYear'),
     formatNearDate: (date, today) =>
-      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'long'),
+      formatDate(
+        date,
+        date.slice(0, 4) === today.slice(0, 4) && countDaysBetween(today, date) < MAX_NEAR_DAYS
+          ? 'dayMonth'
+          : 'long',
+      ),
     getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),
   };
 }

@@ -7,6 +7,8 @@ import { useTheme } from './theme-context';
 
 /** Below this content width, divided by the font scale, side-by-side parts stack. */
 const MIN_ROW_WIDTH = 290;
+/** Below this content width, divided by the font scale, a row gives its tile's width to the text. */
+const MIN_TILED_ROW_WIDTH = 245;
 /** Below this content width, two header buttons fit side by side only with reduced padding. */
 const MIN_PADDED_WIDTH = 340;
 /** Up to this font scale, a tablet keeps two columns in portrait. iOS's nearest step is 1.35. */
@@ -31,6 +33,7 @@ export type Layout = {
   /** The width inside a card's padding and border. */
   cardContentWidth: number;
   isStacked: boolean;
+  hasRoomForTiles: boolean;
   isNarrow: boolean;
   /** A phone in landscape, where buttons pinned above the keyboard would hide the field. */
   isShort: boolean;
@@ -55,6 +58,7 @@ export function useLayout(): Layout {
     contentWidth,
     cardContentWidth: contentWidth - 2 * (spacing.xl + 1),
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
+    hasRoomForTiles: contentWidth / fontScale >= MIN_TILED_ROW_WIDTH,
     isNarrow: contentWidth < MIN_PADDED_WIDTH,
     isShort: window.height < MIN_PINNED_FOOTER_HEIGHT,
   };

@@ -13,7 +13,7 @@ export type ListRowProps = {
   title?: ReactNode;
   /** One line each. Empty entries are skipped. */
   details?: (string | null | undefined | false)[];
-  /** Decorative. A stacked layout gives its width to the text. */
+  /** Decorative. At large font sizes its width goes to the text. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
@@ -33,10 +33,10 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactNode {
-  const { isStacked } = useLayout();
+  const { isStacked, hasRoomForTiles } = useLayout();
   const content = (
     <>
-      {!isStacked && leading}
+      {hasRoomForTiles && leading}
       <Column isFlexible>
         {title !== undefined && (
           <ThemedText

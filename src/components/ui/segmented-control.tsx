@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
+import { UnbrokenText } from './fitted-text';
 import { WrappingRow } from './flex';
-import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 
 type SegmentedControlProps<Value> = {
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   columnCount,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const maxLabelWidth = useLayout().cardContentWidth / (columnCount ?? 1) - spacing.lg;
   return (
     <WrappingRow
       role="radiogroup"
@@ -47,13 +49,14 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: colors.accent },
             ]}
           >
-            <ThemedText
+            <UnbrokenText
+              maxWidth={maxLabelWidth}
               variant="labelStrong"
               color={isSelected ? 'onAccent' : 'onSurfaceVariant'}
               isCentered
             >
               {option.label}
-            </ThemedText>
+            </UnbrokenText>
           </Touchable>
         );
       })}

@@ -37,11 +37,22 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** By ISIN: the tickers of dollar listings by which some funds are best known. */
+const DOLLAR_TICKERS: Record<string, string[]> = {
+  IE00B4L5Y983: ['IWDA'],
+  IE00B5BMR087: ['CSPX'],
+  IE00BKM4GZ66: ['EIMI'],
+  IE00B6R52259: ['ISAC'],
+  IE00BK5BQT80: ['VWRA'],
+  IE00B3RBWM25: ['VWRD'],
+};
+
 const getSearchTerms = memoize(
   ({ isin, wkn, name, policy, listings }: CatalogEntry): SearchTerms => {
     const identifiers = [
       isin,
       wkn,
+      ...(DOLLAR_TICKERS[isin] ?? []),
       ...listings.flatMap(({ symbol }) => [symbol, getTicker(symbol)]),
     ];
     const synonyms = SYNONYM_GROUPS.filter((group) =>

@@ -32,7 +32,12 @@ export function parseSecurityQuery(input: string): SecurityQuery {
 
   const upperCaseText = text.toUpperCase();
   const isin = findIsin(upperCaseText);
-  if (isin) return { kind: hasValidCheckDigit(isin) ? 'isin' : 'mistyped_isin', text: isin };
+  // OO for 00 can leave the check digit valid.
+  if (isin)
+    return {
+      kind: hasValidCheckDigit(isin) && !isin.startsWith('OO', 2) ? 'isin' : 'mistyped_isin',
+      text: isin,
+    };
   if (WKN_PATTERN.test(upperCaseText)) return { kind: 'wkn', text: upperCaseText };
   if (SYMBOL_PATTERN.test(upperCaseText)) return { kind: 'ticker', text: upperCaseText };
   return { kind: 'name', text };

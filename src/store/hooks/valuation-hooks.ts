@@ -45,7 +45,7 @@ function getFigures(input: ValuationInput): Figures {
   return figures;
 }
 
-function useValuationInput({ grandchildren, currency }: Portfolio): ValuationInput {
+export function useValuationInput({ grandchildren, currency }: Portfolio): ValuationInput {
   return { grandchildren, currency, marketData: useMarketData(), today: useToday() };
 }
 

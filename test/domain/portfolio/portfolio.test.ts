@@ -1,10 +1,5 @@
 import { findExceededLimit, portfolioSchema } from '@/domain/portfolio/portfolio';
-import {
-  createRevision,
-  removePlan,
-  upsertGrandchild,
-  upsertPlan,
-} from '@/domain/portfolio/portfolio-edits';
+import { createRevision, removePlan, upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
 import {
   buildGrandchild,

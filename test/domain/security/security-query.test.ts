@@ -8,6 +8,7 @@ it.each([
   ['Vanguard All-World (WKN A2PKXG, ISIN IE00BK5BQT80)', 'isin', 'IE00BK5BQT80'],
   ['BRPETRACNPR6', 'isin', 'BRPETRACNPR6'],
   ['IE00BK5BQT81', 'mistyped_isin', 'IE00BK5BQT81'],
+  ['IEOOBK5BQT80', 'mistyped_isin', 'IEOOBK5BQT80'],
   ['IEOOBK5BQT81', 'mistyped_isin', 'IEOOBK5BQT81'],
   ['WKN: a2pkxg', 'wkn', 'A2PKXG'],
   [' vwce.de ', 'ticker', 'VWCE.DE'],

@@ -133,3 +133,20 @@ describe('the chart', () => {
     ).toBe(expectedResult);
   });
 });
+
+it('shows a payment on its due date, before its price is known', async () => {
+  await launchWith({
+    plans: [buildPlan(), buildOneOffPlan({ startDate: '2026-06-10', amountCents: 50_000 })],
+  });
+
+  expect(screen.getByText('€500 paid in on 10 June')).toBeOnTheScreen();
+});
+
+it('shows no monthly total during a pause', async () => {
+  await launchWith({
+    plans: [buildPlan({ pauses: [{ firstMonth: '2026-06', lastMonth: '2026-09' }] })],
+  });
+
+  expect(screen.getByText('Next: €100 on 15 October')).toBeOnTheScreen();
+  expect(screen.queryByText(/a month in all/)).toBeNull();
+});

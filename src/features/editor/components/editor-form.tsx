@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 
+import { DiscardGuard } from '@/components/navigation/discard-guard';
 import { CancelButton } from '@/components/navigation/header-buttons';
 import { Button } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
@@ -15,7 +16,6 @@ import type { PortfolioEdit } from '@/store/portfolio-store';
 import { spacing } from '@/theme/metrics';
 
 import { DeleteButton } from './delete-button';
-import { DiscardGuard } from './discard-guard';
 import { usePortfolioEdit } from '../hooks/use-portfolio-edit';
 
 type EditorFormProps = {

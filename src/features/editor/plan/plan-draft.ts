@@ -27,6 +27,8 @@ export type PlanDraft = Omit<TermsDraft, 'dayOfMonth'> &
     dayOfMonth: number | null;
     endDate: IsoDate | null;
     occasion: Occasion | null;
+    /** What clearing the occasion restores. */
+    beforeOccasion?: Pick<PlanDraft, 'kind' | 'startDate' | 'dayOfMonth' | 'noteText'>;
     /** By grandchild id. For a birthday, these replace the date that the birth date gives. */
     birthdayDates: Record<string, IsoDate>;
     noteText: string;
@@ -45,16 +47,15 @@ export function getRhythm({ kind, intervalMonths }: PlanDraft): Rhythm {
   return kind === 'monthly' && intervalMonths === 12 ? 'yearly' : kind;
 }
 
+function clearOccasion({ beforeOccasion }: PlanDraft): Partial<PlanDraft> {
+  return { ...beforeOccasion, occasion: null, beforeOccasion: undefined };
+}
+
 export function selectRhythm(draft: PlanDraft, rhythm: Rhythm): Partial<PlanDraft> {
   if (rhythm === getRhythm(draft)) return {};
   if (rhythm === 'oneoff') return { kind: 'oneoff' };
   if (rhythm === 'yearly') return { kind: 'monthly', intervalMonths: 12, dayOfMonth: null };
-  return {
-    kind: 'monthly',
-    intervalMonths: 1,
-    occasion: null,
-    noteText: draft.occasion ? '' : draft.noteText,
-  };
+  return { ...clearOccasion(draft), kind: 'monthly', intervalMonths: 1 };
 }
 
 /** Returns the latest anniversary of `date`, or the next one if it is near. */
@@ -62,33 +63,74 @@ function getNearestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
   return getAnniversary(date, countFullYears(date, addCalendarDays(today, UPCOMING_OCCASION_DAYS)));
 }
 
-/** Selecting the current occasion again clears it. */
+function getAnniversaryOnOrAfter(date: IsoDate, earliestDate: IsoDate): IsoDate {
+  return getAnniversary(
+    date,
+    Math.max(countFullYears(date, addCalendarDays(earliestDate, -1)) + 1, 0),
+  );
+}
+
+/** Returns the anniversary of `date` in the year of a start date that the user has entered. */
+function findAnniversaryInEnteredYear(
+  date: IsoDate,
+  startDate: IsoDate,
+  today: IsoDate,
+): IsoDate | undefined {
+  return startDate === today
+    ? undefined
+    : getAnniversaryOnOrAfter(date, `${startDate.slice(0, 4)}-01-01`);
+}
+
+/** Keeps an entered year and note. Selecting the current occasion again clears it. */
 export function toggleOccasion(
   draft: PlanDraft,
   occasion: Occasion,
   { i18n, today }: EditorContext,
 ): Partial<PlanDraft> {
-  if (occasion === draft.occasion) return { occasion: null, noteText: '' };
+  if (occasion === draft.occasion) return clearOccasion(draft);
+  const { kind, startDate, dayOfMonth, noteText } = draft.beforeOccasion ?? draft;
+  const christmasDate =
+    findAnniversaryInEnteredYear(CHRISTMAS_EVE, startDate, today) ??
+    getNearestAnniversary(CHRISTMAS_EVE, today);
   return {
     occasion,
-    noteText: i18n.t(`occasion.${occasion}`),
+    beforeOccasion: { kind, startDate, dayOfMonth, noteText },
+    noteText: noteText || i18n.t(`occasion.${occasion}`),
     kind: getRhythm(draft) === 'yearly' ? 'monthly' : 'oneoff',
     dayOfMonth: null,
-    startDate:
-      occasion === 'christmas' ? getNearestAnniversary(CHRISTMAS_EVE, today) : draft.startDate,
+    startDate: occasion === 'christmas' ? christmasDate : startDate,
   };
+}
+
+/** True when `draft` is for several grandchildren and starts before this one's birth. */
+export function startsBeforeBirth(draft: PlanDraft, { birthDate }: Grandchild): boolean {
+  return draft.grandchildIds.length > 1 && birthDate !== null && draft.startDate < birthDate;
+}
+
+function getBirthdayDate(draft: PlanDraft, birthDate: IsoDate, today: IsoDate): IsoDate {
+  const getDefaultDate = draft.kind === 'oneoff' ? getNearestAnniversary : getAnniversaryOnOrAfter;
+  return (
+    findAnniversaryInEnteredYear(birthDate, draft.startDate, today) ??
+    getDefaultDate(birthDate, today)
+  );
 }
 
 /** Returns undefined for a birthday that is not known. */
 export function getStartDate(
   draft: PlanDraft,
-  { id, birthDate }: Grandchild,
+  grandchild: Grandchild,
   today: IsoDate,
 ): IsoDate | undefined {
-  if (draft.occasion !== 'birthday') return draft.startDate;
-  return (
-    draft.birthdayDates[id] ?? (birthDate ? getNearestAnniversary(birthDate, today) : undefined)
-  );
+  const { id, birthDate } = grandchild;
+  if (draft.occasion === 'birthday')
+    return (
+      draft.birthdayDates[id] ?? (birthDate ? getBirthdayDate(draft, birthDate, today) : undefined)
+    );
+  if (!birthDate || draft.kind === 'oneoff' || !startsBeforeBirth(draft, grandchild))
+    return draft.startDate;
+  return getRhythm(draft) === 'yearly'
+    ? getAnniversaryOnOrAfter(draft.startDate, birthDate)
+    : birthDate;
 }
 
 /** Presets the security of the grandchild's latest recurring plan, or else of a sibling's. */

@@ -1,6 +1,7 @@
 import {
   hasExcessiveFee,
   listPlanSecurities,
+  MAX_DAY_OF_MONTH,
   type Plan,
   type RecurringTerms,
 } from '@/domain/plan/plan';
@@ -9,7 +10,7 @@ import { isOpeningBalance } from '@/domain/portfolio/transaction';
 import { isDistributing } from '@/domain/security/distribution-policy';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
-import { getDayOfMonth, getRhythm, getStartDate, type PlanDraft } from './plan-draft';
+import { getDayOfMonth, getStartDate, startsBeforeBirth, type PlanDraft } from './plan-draft';
 import { readTermsDraft, type TermsErrors } from './terms-draft';
 import { getChosenSecurity, type ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
@@ -19,7 +20,7 @@ import { readNoteInput } from '../input/name-validation';
 /** `remedy` is what would allow the date. */
 export type StartDateError = { message: string; remedy?: 'birth_date' | 'opening_balance' };
 
-export type PlanErrors = TermsErrors & {
+type PlanErrors = TermsErrors & {
   startDate?: StartDateError;
   endDate?: string;
   note?: string;
@@ -29,11 +30,14 @@ export type PlanTarget = { planId: string; grandchild: Grandchild; storedPlan?: 
 
 /** A stored start date stays valid as it ages. */
 function checkStartDate(
-  { startDate, security }: PlanDraft,
+  draft: PlanDraft,
   { grandchild, storedPlan }: PlanTarget,
   context: EditorContext,
 ): StartDateError | undefined {
   const { t, formatDate, formatMonth } = context.i18n;
+  const { startDate, security } = draft;
+  if (startsBeforeBirth(draft, grandchild))
+    return { message: t('planError.start_before_birth', { name: grandchild.name }) };
   const isNewDate = startDate !== storedPlan?.startDate;
   if (security && (isNewDate || security.symbol !== storedPlan.symbol)) {
     const message = checkFirstClose(security.symbol, startDate, context);
@@ -111,9 +115,9 @@ function buildPlan(
 ): Plan {
   const { kind, endDate } = draft;
   const { dayOfMonth, intervalMonths, ...purchaseTerms } = terms;
-  // A yearly date after the 28th moves back to that day, so that the gift stays in its month.
-  const isYearlyDate = getRhythm(draft) === 'yearly' && draft.dayOfMonth === null;
-  const startDate = isYearlyDate
+  // A date after the 28th moves back to that day, so that its purchase stays in its month.
+  const isDayMoved = draft.dayOfMonth === null && dayOfMonth === MAX_DAY_OF_MONTH;
+  const startDate = isDayMoved
     ? getDateInMonth(getMonth(draft.startDate), dayOfMonth)
     : draft.startDate;
   const fields = {
@@ -141,7 +145,7 @@ export function validatePlanDraft(
   const startDate = getStartDate(sharedDraft, grandchild, context.today);
   const draft = { ...sharedDraft, startDate: startDate ?? sharedDraft.startDate };
   const { terms, errors: termsErrors } = readTermsDraft(
-    { ...draft, dayOfMonth: getDayOfMonth(draft) },
+    { ...draft, dayOfMonth: getDayOfMonth(draft.occasion === 'birthday' ? draft : sharedDraft) },
     context,
   );
   const note = readNoteInput(draft.noteText, t);

@@ -24,6 +24,7 @@ export function DifferenceList({ preview }: { preview: ImportPreview }): ReactNo
     return (
       <ListRow
         key={index}
+        isTopAligned
         leading={<IconTile icon={icon} tone={tone} />}
         title={title}
         details={details}

@@ -10,7 +10,7 @@ export const MAX_AXIS_FONT_SCALE = 1.3;
 export const MARKER_RADIUS = 8;
 
 /** A range leaves out the paid-in line if the axis would have to grow by more than this factor. */
-const MAX_AXIS_STRETCH = 2;
+const MAX_AXIS_STRETCH = 1.5;
 const MIN_PLOT_HEIGHT = 160;
 const MAX_PLOT_HEIGHT = 200;
 

@@ -10,10 +10,13 @@ import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 import { estimateTextWidth } from '@/theme/typography';
 
-import { getNetPaidInCents, MAX_AXIS_FONT_SCALE } from './chart-geometry';
+import { getNetPaidInCents } from './chart-geometry';
 import { PAID_IN_DASH_PATTERN } from './chart-lines';
 
 const SAMPLE_WIDTH = 18;
+/** The longest date stays on one line of a small phone, so that a drag moves nothing. */
+const MAX_DATE_SCALE = 1.35;
+const MAX_FIGURE_SCALE = 1.8;
 
 function ReadoutLine({ text, ...lineProps }: LineProps & { text: string }): ReactNode {
   return (
@@ -21,7 +24,7 @@ function ReadoutLine({ text, ...lineProps }: LineProps & { text: string }): Reac
       <Svg aria-hidden width={SAMPLE_WIDTH} height={4}>
         <Line x2={SAMPLE_WIDTH} y1={2} y2={2} {...lineProps} />
       </Svg>
-      <ThemedText variant="label" color="onSurfaceVariant" maxScale={MAX_AXIS_FONT_SCALE}>
+      <ThemedText variant="label" color="onSurfaceVariant" maxScale={MAX_FIGURE_SCALE}>
         {text}
       </ThemedText>
     </Row>
@@ -49,14 +52,19 @@ export function ChartReadout({
   const netPaidInCents = getNetPaidInCents(point);
 
   function formatLine(label: string, cents: number): string {
-    const longestAmount = formatMoney(Math.max(lastPoint.paidInCents, lastPoint.valueCents), currency);
-    const width = estimateTextWidth(`${label} ${longestAmount}`, 'label') * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
+    const longestAmount = formatMoney(
+      Math.max(lastPoint.paidInCents, lastPoint.valueCents),
+      currency,
+    );
+    const width =
+      estimateTextWidth(`${label} ${longestAmount}`, 'label') *
+      Math.min(fontScale, MAX_FIGURE_SCALE);
     return label + (width <= maxLineWidth ? ' ' : '\n') + formatMoney(cents, currency);
   }
 
   return (
     <Column>
-      <ThemedText variant="bodyStrong" maxScale={MAX_AXIS_FONT_SCALE}>
+      <ThemedText variant="bodyStrong" maxScale={MAX_DATE_SCALE}>
         {formatDate(point.date)}
       </ThemedText>
       <ReadoutLine
@@ -65,7 +73,10 @@ export function ChartReadout({
         strokeWidth={4}
       />
       <ReadoutLine
-        text={formatLine(netPaidInCents < 0 ? t('chart.netWithdrawn') : paidInLabel, Math.abs(netPaidInCents))}
+        text={formatLine(
+          netPaidInCents < 0 ? t('chart.netWithdrawn') : paidInLabel,
+          Math.abs(netPaidInCents),
+        )}
         stroke={hasPaidInLine ? colors.onSurfaceVariant : colors.transparent}
         strokeWidth={2}
         strokeDasharray={PAID_IN_DASH_PATTERN}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { DiscardGuard } from '@/components/navigation/discard-guard';
 import type { GrandchildProps } from '@/components/navigation/grandchild-route';
 import { BackButton } from '@/components/navigation/header-buttons';
 import { useGrandchildColors } from '@/components/portfolio/grandchild-tree';
@@ -16,7 +17,6 @@ import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 
-import { DedicationGuard } from './components/dedication-guard';
 import { PagePreview } from './components/page-preview';
 import { usePageContent } from './hooks/use-page-content';
 import { usePrinting } from './hooks/use-printing';
@@ -90,7 +90,8 @@ export function PrintScreen(props: GrandchildProps): ReactNode {
           )}
         </Page>
       </WideLayout>
-      <DedicationGuard hasDedication={dedication !== ''} />
+      {/* It stays active after printing, because a cancelled print job also resolves. */}
+      <DiscardGuard hasUnsavedInput={dedication !== ''} textSection="print" />
     </>
   );
 }

@@ -13,8 +13,9 @@ import { tones, type ColorName } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
-import { estimateTextWidth, typography } from '@/theme/typography';
+import { typography } from '@/theme/typography';
 
+import { getFittingScale, MainFigure } from './main-figure';
 import { useDatedValueLabel } from '../labels/use-dated-value-label';
 
 /** With these limits, all three figures fit on a small phone at 200% font size. */
@@ -91,8 +92,7 @@ export function SummaryCard({ valuation, currency, isRefreshing }: SummaryCardPr
     },
   ];
   const maxMainSize =
-    (typography.display.fontSize * useLayout().cardContentWidth) /
-    estimateTextWidth(mainFigure.amount, 'display');
+    typography.display.fontSize * getFittingScale(mainFigure.amount, useLayout().cardContentWidth);
   const maxScale = Math.min(
     MAX_METRIC_SCALE,
     maxMainSize / MIN_MAIN_FIGURE_LEAD / typography.heading.fontSize,
@@ -113,7 +113,7 @@ export function SummaryCard({ valuation, currency, isRefreshing }: SummaryCardPr
         <Row style={isRefreshing && styles.besideSpinner}>
           <Label>{mainFigure.label}</Label>
         </Row>
-        <FittedText variant="display">{mainFigure.amount}</FittedText>
+        <MainFigure amount={mainFigure.amount} />
       </FigureGroup>
       <Divider />
       <Metrics figures={metrics} maxScale={maxScale} />

@@ -4,7 +4,9 @@ import { blurField, launchApp, press, pressTwice, typeText } from '../../../supp
 import { buildGrandchild, buildPortfolio } from '../../../support/builders';
 import { createDevice, readStoredPortfolios } from '../../../support/test-device';
 
-async function openEditor(portfolio = buildPortfolio()) {
+async function openEditor(
+  portfolio = buildPortfolio({ versionVector: { aaaaaa: 1 }, editorId: 'aaaaaa' }),
+) {
   const device = await launchApp(createDevice({ portfolios: [portfolio] }));
   await press('Edit');
   return device;

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { PlanRow } from '@/components/portfolio/plan-row';
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import type { Plan } from '@/domain/plan/plan';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getCurrentTerms } from '@/domain/plan/schedule';
+import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { describeInactivity, describeStart } from '@/lib/plan-text';
 import { getPlanRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
@@ -11,12 +12,15 @@ import { useNavigator } from '@/lib/use-navigator';
 export function EditorPlanRow({
   portfolio,
   plan,
+  showsFund,
 }: {
   portfolio: Portfolio;
   plan: Plan;
+  showsFund: boolean;
 }): ReactNode {
   const context = usePlanTextContext(portfolio.currency);
   const { openRoute } = useNavigator();
+  const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
   const occasion =
     plan.note &&
     context.i18n.t(`planOccasion.${plan.kind}`, {
@@ -27,7 +31,10 @@ export function EditorPlanRow({
     <PlanRow
       plan={plan}
       context={context}
-      details={[describeInactivity(plan, context) ?? occasion ?? describeStart(plan, context)]}
+      details={[
+        describeInactivity(plan, context) ?? occasion ?? describeStart(plan, context),
+        showsFund && getShortSecurityName(portfolio, symbol),
+      ]}
       onPress={() => openRoute(getPlanRoute(portfolio.id, plan.id))}
     />
   );

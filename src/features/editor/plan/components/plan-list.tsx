@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { GrandchildProps } from '@/components/navigation/grandchild-route';
 import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
 import { GroupedList, ListActions } from '@/components/ui/card';
-import { listPlans } from '@/domain/portfolio/portfolio';
+import { listPlans, listSymbols } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getNewPlanRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
@@ -17,11 +17,17 @@ export function PlanList({
 }: GrandchildProps & { firstRow?: ReactNode }): ReactNode {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
+  const hasSeveralFunds = listSymbols([grandchild]).length > 1;
   return (
     <GroupedList>
       {firstRow}
       {grandchild.plans.map((plan) => (
-        <EditorPlanRow key={plan.id} portfolio={portfolio} plan={plan} />
+        <EditorPlanRow
+          key={plan.id}
+          portfolio={portfolio}
+          plan={plan}
+          showsFund={hasSeveralFunds}
+        />
       ))}
       <ListActions>
         <LimitedAddButton

@@ -14,6 +14,7 @@ import {
   getStartDate,
   RHYTHMS,
   selectRhythm,
+  startsBeforeBirth,
   toggleOccasion,
   type PlanDraft,
 } from '../plan-draft';
@@ -73,6 +74,17 @@ export function DateFields({
     ? results
     : [results.find(({ errors }) => errors.startDate) ?? results[0]!];
 
+  function getHint(date: IsoDate | undefined): string | undefined {
+    if (rhythm === 'oneoff') return undefined;
+    const names = results.flatMap(({ grandchild }) =>
+      !isPerGrandchild && startsBeforeBirth(draft, grandchild) ? grandchild.name : [],
+    );
+    if (names.length > 0)
+      return t('planEditor.startsAfterBirth', { names: context.i18n.formatNames(names) });
+    const isDayMoved = draft.dayOfMonth === null && Number(date?.slice(8)) > MAX_DAY_OF_MONTH;
+    return isDayMoved ? t('planEditor.dayMoved') : undefined;
+  }
+
   function selectDate(grandchildId: string, date: IsoDate): void {
     if (isPerGrandchild)
       onChange({ birthdayDates: { ...draft.birthdayDates, [grandchildId]: date } });
@@ -83,8 +95,7 @@ export function DateFields({
   return (
     <>
       {shownResults.map(({ grandchild, errors }, index) => {
-        const date = getStartDate(draft, grandchild, today);
-        const isDayMoved = rhythm === 'yearly' && Number(date?.slice(8)) > MAX_DAY_OF_MONTH;
+        const date = isPerGrandchild ? getStartDate(draft, grandchild, today) : draft.startDate;
         return (
           <Fragment key={index}>
             <DateField
@@ -95,7 +106,7 @@ export function DateFields({
               }
               value={date ?? today}
               placeholder={date ? undefined : t('editor.noBirthDate')}
-              hint={isDayMoved ? t('planEditor.dayMoved') : undefined}
+              hint={getHint(date)}
               error={errors.startDate?.message}
               onChange={(newDate) => selectDate(grandchild.id, newDate)}
             />

@@ -2,13 +2,13 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { DiscardGuard } from '@/components/navigation/discard-guard';
 import { TextField } from '@/components/ui/text-field';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { getRevision } from '@/domain/portfolio/version-vector';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '@/domain/util/limits';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-import { DiscardGuard } from '../../components/discard-guard';
 import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
 import { validateName } from '../../input/name-validation';
 

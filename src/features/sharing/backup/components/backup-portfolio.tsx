@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { GroupedList } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { GroupedList, ListActions } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -15,14 +15,6 @@ import {
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { DifferenceList } from '../../review/difference-list';
-
-const ICONS = {
-  unknown: 'plus',
-  same: 'check',
-  newer: 'update',
-  older: 'history',
-  conflict: 'call-split',
-} as const;
 
 type BackupPortfolioProps = {
   preview: ImportPreview;
@@ -41,33 +33,35 @@ export function BackupPortfolio({
   const { t } = useI18n();
   const { relation, incoming } = preview;
   const detail = t(`backupRelation.${relation}`);
-  const tile = (
-    <IconTile icon={ICONS[relation]} tone={discardsEdits(preview) ? 'warning' : 'accent'} />
-  );
   return (
     <>
       <GroupedList>
         {relation === 'same' && !grantsOwnership(preview) ? (
-          <ListRow leading={tile} title={incoming.name} details={[detail]} />
+          <ListRow
+            trailing={<Icon name="check-circle-outline" color="gain" />}
+            title={incoming.name}
+            details={[detail]}
+          />
         ) : (
           <SwitchRow
-            leading={tile}
             title={incoming.name}
             detail={`${detail}\n${t(isChosen ? 'backup.isRestored' : 'backup.isLeftAlone')}`}
             isOn={isChosen}
             onToggle={onToggle}
           />
         )}
+        {canCombine(preview) && (
+          <ListActions>
+            <Button
+              label={t('importAction.combine')}
+              spokenLabel={`${t('importAction.combine')}: ${incoming.name}`}
+              icon="call-merge"
+              variant="tonal"
+              onPress={onCombine}
+            />
+          </ListActions>
+        )}
       </GroupedList>
-      {canCombine(preview) && (
-        <Button
-          label={t('importAction.combine')}
-          spokenLabel={`${t('importAction.combine')}: ${incoming.name}`}
-          icon="call-merge"
-          variant="tonal"
-          onPress={onCombine}
-        />
-      )}
       {isChosen && grantsOwnership(preview) && (
         <Notice
           icon="pencil-outline"

@@ -34,7 +34,11 @@ const ROW_FIXED_WIDTH = 148;
 /** The later ones start below the first screenful, so a large family does not delay the launch. */
 const FIRST_PAINT_COUNT = 6;
 
-function GrandchildRow({ portfolio, grandchild }: GrandchildProps): ReactNode {
+function GrandchildRow({
+  portfolio,
+  grandchild,
+  hasNameLine,
+}: GrandchildProps & { hasNameLine: boolean }): ReactNode {
   const { openRoute } = useNavigator();
   return (
     <ListRow
@@ -45,7 +49,11 @@ function GrandchildRow({ portfolio, grandchild }: GrandchildProps): ReactNode {
         valuation={useValuation(portfolio, grandchild)}
         currency={portfolio.currency}
         variant="bodyStrong"
-        title={<ThemedText variant="bodyStrong">{grandchild.name}</ThemedText>}
+        title={
+          <ThemedText variant="bodyStrong" style={hasNameLine && styles.nameLine}>
+            {grandchild.name}
+          </ThemedText>
+        }
       />
     </ListRow>
   );
@@ -82,28 +90,35 @@ function GrandchildCard({ width, ...props }: GrandchildProps & { width: number }
   );
 }
 
-/** Returns undefined for rows. The portfolio's figures bound the width of each grandchild's. */
-function useCardWidth(portfolio: Portfolio): number | undefined {
+/** `cardWidth` is undefined for rows. The portfolio's figures bound the width of each grandchild's. */
+function useListLayout(portfolio: Portfolio): { cardWidth?: number; hasNameLines: boolean } {
   const { formatMoney } = useI18n();
-  const { contentWidth, isStacked, isTablet } = useLayout();
+  const { contentWidth, hasRoomForTiles, isTablet } = useLayout();
   const { fontScale } = useTheme();
   const { valueCents, withdrawnCents } = useValuation(portfolio);
   const figureWidth =
     estimateTextWidth(formatMoney(valueCents + withdrawnCents, portfolio.currency), 'heading') *
     fontScale;
-  if (!isTablet && !isStacked && figureWidth + spacing.xxl <= contentWidth - ROW_FIXED_WIDTH)
-    return undefined;
+  if (!isTablet && hasRoomForTiles && figureWidth + spacing.sm <= contentWidth - ROW_FIXED_WIDTH) {
+    const nameWidths = portfolio.grandchildren.map(
+      ({ name }) => estimateTextWidth(name, 'label') * fontScale,
+    );
+    return { hasNameLines: Math.max(...nameWidths) + figureWidth > contentWidth - ROW_FIXED_WIDTH };
+  }
 
   const minWidth = Math.max(MIN_CARD_WIDTH * fontScale, figureWidth + spacing.sm + CARD_PADDING);
   const columnCount = Math.max(
     Math.floor((contentWidth + spacing.md) / (minWidth + spacing.md)),
     1,
   );
-  return Math.floor((contentWidth + spacing.md) / columnCount) - spacing.md;
+  return {
+    cardWidth: Math.floor((contentWidth + spacing.md) / columnCount) - spacing.md,
+    hasNameLines: true,
+  };
 }
 
 export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNode {
-  const cardWidth = useCardWidth(portfolio);
+  const { cardWidth, hasNameLines } = useListLayout(portfolio);
   const grandchildren = portfolio.grandchildren.slice(
     0,
     useHasPainted() ? undefined : FIRST_PAINT_COUNT,
@@ -123,13 +138,19 @@ export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNo
   ) : (
     <GroupedList>
       {grandchildren.map((grandchild) => (
-        <GrandchildRow key={grandchild.id} portfolio={portfolio} grandchild={grandchild} />
+        <GrandchildRow
+          key={grandchild.id}
+          portfolio={portfolio}
+          grandchild={grandchild}
+          hasNameLine={hasNameLines}
+        />
       ))}
     </GroupedList>
   );
 }
 
 const styles = StyleSheet.create({
+  nameLine: { width: '100%' },
   cards: { rowGap: spacing.md },
   card: { flexGrow: 1, paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
   ground: { paddingTop: spacing.md },

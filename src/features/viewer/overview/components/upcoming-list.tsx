@@ -18,7 +18,7 @@ export function UpcomingList({ portfolio }: { portfolio: Portfolio }): ReactNode
   const { openRoute } = useNavigator();
   const today = useToday();
   const { id, currency, grandchildren } = portfolio;
-  const latest = findLatestPayment(useValuation(portfolio));
+  const latest = findLatestPayment(grandchildren, useValuation(portfolio), today);
   const next = findNextPayment(listPlans(grandchildren), useMarketData(), today);
   const birthdays = listUpcomingBirthdays(grandchildren, today);
   if (!latest && !next && birthdays.length === 0) return null;
@@ -35,7 +35,10 @@ export function UpcomingList({ portfolio }: { portfolio: Portfolio }): ReactNode
             amount: formatShortMoney(latest.amountCents, currency),
             date: formatNearDate(latest.date, today),
           })}
-          details={[t('overview.latestPaymentDetail', { names: formatNames(names) })]}
+          details={[
+            t('overview.latestPaymentDetail', { names: formatNames(names) }),
+            latest.isPending && t('overview.pendingPayment'),
+          ]}
         />
       )}
       {next && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { renderTreeSvg } from '@/components/portfolio/tree-svg';
 import { Card } from '@/components/ui/card';
 import { FittedText, UnbrokenText } from '@/components/ui/fitted-text';
 import { Column, Row } from '@/components/ui/flex';
@@ -14,7 +15,6 @@ import { useTheme } from '@/theme/theme-context';
 import { estimateTextWidth } from '@/theme/typography';
 
 import type { PageContent, PageFigure } from '../page-content';
-import { renderTreeSvg } from '../tree-svg';
 
 const MAX_TITLE_SCALE = 1.5;
 const LINE_WIDTH = 3;

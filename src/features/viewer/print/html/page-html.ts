@@ -1,3 +1,4 @@
+import { renderTreeSvg } from '@/components/portfolio/tree-svg';
 import { LOGO_SVG } from '@/components/ui/brand';
 import type { Localization } from '@/lib/i18n/localization';
 import type { Translate } from '@/lib/i18n/translator';
@@ -6,7 +7,6 @@ import type { GrandchildColors } from '@/theme/colors';
 import { computePageLayout, selectDescription, type PageLayout } from './page-layout';
 import { renderPageStyles } from './page-styles';
 import type { PageContent, PageFigure, PageRow } from '../page-content';
-import { renderTreeSvg } from '../tree-svg';
 
 type PageOptions = { dedication: string; colors: GrandchildColors; i18n: Localization };
 

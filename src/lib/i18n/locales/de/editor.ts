@@ -80,7 +80,7 @@ export const editorTexts: typeof englishTexts = {
       one: 'Bisher 1 Einzahlung.',
       other: 'Bisher %{count} Einzahlungen.',
     },
-    previewResult: '%{paidIn} eingezahlt, %{value} wert.',
+    previewResult: '%{paidIn} eingezahlt, heutiger Wert %{value}.',
     previewUnpriced: 'Der Wert folgt, sobald die Kurse da sind.',
     copy: 'Für anderes Enkelkind kopieren',
     copyMessage: 'Für wen? Sie können die Kopie vor dem Speichern anpassen.',
@@ -98,7 +98,8 @@ export const editorTexts: typeof englishTexts = {
       'Sie geht vom Betrag ab. Bucht die Bank sie zusätzlich ab, rechnen Sie sie zum Betrag hinzu.',
     previewPaidIn: '%{paidIn} eingezahlt.',
     dateFor: 'Datum für %{name}',
-    dayMoved: 'Es zählt jedes Jahr am 28. dieses Monats.',
+    dayMoved: 'Es zählt am 28., denn diesen Tag hat jeder Monat.',
+    startsAfterBirth: 'Für %{names} beginnt er erst nach der Geburt.',
   },
   interval: {
     1: 'Monatlich',
@@ -132,6 +133,8 @@ export const editorTexts: typeof englishTexts = {
     birthday_missing: 'Wählen Sie das Datum oder tragen Sie das Geburtsdatum ein.',
     start_in_opening_balance:
       'Der Anfangsbestand enthält schon die Einzahlungen bis zum %{date}. Wählen Sie einen späteren Tag, damit nichts doppelt zählt.',
+    start_before_birth:
+      '%{name} war da noch nicht geboren. Wählen Sie ein späteres Datum, oder wählen Sie %{name} ab.',
   },
   saveError: {
     portfolio_limit: 'Auf einem Gerät sind höchstens %{limit} Depots möglich.',

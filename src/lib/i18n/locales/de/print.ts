@@ -18,7 +18,7 @@ export const printTexts: typeof englishTexts = {
     discardTitle: 'Widmung verwerfen?',
     discardMessage: 'Lindling behält sie nicht, wenn Sie diese Seite verlassen.',
     discard: 'Verwerfen',
-    stay: 'Hier bleiben',
+    keepEditing: 'Hier bleiben',
   },
   printedPage: {
     title: 'Für %{name}',

@@ -16,6 +16,7 @@ export const viewerTexts: typeof englishTexts = {
     birthdaySoon: '%{name} wird bald %{age}',
     birthdayToday: '%{name} wird heute %{age}',
     birthdayDetail: 'Ein Blatt zum %{date} drucken',
+    pendingPayment: 'Zählt mit, sobald der Kurs feststeht',
   },
   summary: {
     currentValue: 'Aktueller Wert',

@@ -94,7 +94,8 @@ export const editorTexts = {
     feeHint: 'It comes out of the amount. If the bank charges it on top, add it to the amount.',
     previewPaidIn: '%{paidIn} paid in.',
     dateFor: 'Date for %{name}',
-    dayMoved: 'Each year, it counts on the 28th of that month.',
+    dayMoved: 'It counts on the 28th, a day that every month has.',
+    startsAfterBirth: 'For %{names} it starts only after their birth.',
   },
   interval: {
     1: 'Monthly',
@@ -126,6 +127,7 @@ export const editorTexts = {
     birthday_missing: 'Choose the date, or enter the birth date.',
     start_in_opening_balance:
       'The opening balance already includes what was paid in until %{date}. Choose a later day, so that nothing counts twice.',
+    start_before_birth: '%{name} was not born yet. Choose a later date, or leave %{name} out.',
   },
   saveError: {
     portfolio_limit: 'A device can hold at most %{limit} portfolios.',

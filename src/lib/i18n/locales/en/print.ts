@@ -16,7 +16,7 @@ export const printTexts = {
     discardTitle: 'Discard your words?',
     discardMessage: 'Lindling does not keep them when you leave this page.',
     discard: 'Discard',
-    stay: 'Stay here',
+    keepEditing: 'Stay here',
   },
   printedPage: {
     title: 'For %{name}',

@@ -14,6 +14,7 @@ export const viewerTexts = {
     birthdaySoon: '%{name} will soon be %{age}',
     birthdayToday: '%{name} is %{age} today',
     birthdayDetail: 'Print a page for %{date}',
+    pendingPayment: 'It counts as soon as its price is known',
   },
   summary: {
     currentValue: 'Current value',

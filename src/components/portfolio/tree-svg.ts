@@ -6,7 +6,7 @@ export function renderTreeSvg(leafCount: number, color: string): string {
   const leafGroups = leaves.map(
     ({ transform, tint }) => `<g transform="${transform}">
       <path d="${LEAF_PATH}" fill="${color}"/>
-      <path d="${LEAF_PATH}" fill="${fixedColors.leafHighlight}" fill-opacity="${tint}"/>
+      ${tint > 0 ? `<path d="${LEAF_PATH}" fill="${fixedColors.leafHighlight}" fill-opacity="${tint}"/>` : ''}
       <path d="${VEIN_PATH}" stroke="${fixedColors.leafHighlight}" stroke-opacity="0.5"
         stroke-width="2" stroke-linecap="round"/>
     </g>`,

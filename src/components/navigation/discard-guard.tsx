@@ -3,12 +3,22 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { use, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { HiddenScreenContext } from '@/components/ui/hidden-screen-context';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
+import { ConfirmationSheet } from '../ui/confirmation-sheet';
+import { HiddenScreenContext } from '../ui/hidden-screen-context';
+
+type DiscardGuardProps = {
+  hasUnsavedInput: boolean;
+  /** The section of the texts that words the question. */
+  textSection?: 'editor' | 'print';
+};
+
 /** Requires a confirmation for any navigation that removes the screen: a button, the back gesture or Android's back button. */
-export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
+export function DiscardGuard({
+  hasUnsavedInput,
+  textSection = 'editor',
+}: DiscardGuardProps): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const router = useRouter();
@@ -31,10 +41,10 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
 
   return (
     <ConfirmationSheet
-      title={t('editor.discardTitle')}
-      message={t('editor.discardMessage')}
-      confirmLabel={t('editor.discard')}
-      closeLabel={t('editor.keepEditing')}
+      title={t(`${textSection}.discardTitle`)}
+      message={t(`${textSection}.discardMessage`)}
+      confirmLabel={t(`${textSection}.discard`)}
+      closeLabel={t(`${textSection}.keepEditing`)}
       isDestructive
       onConfirm={() => discardInput(blockedAction)}
       onClose={() => setBlockedAction(null)}
