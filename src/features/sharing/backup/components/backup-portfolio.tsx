@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/switch-row';
 import {
   canCombine,
-  discardsEdits,
   grantsOwnership,
   type ImportPreview,
 } from '@/domain/portfolio/import-rules';
