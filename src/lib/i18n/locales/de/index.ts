@@ -1,6 +1,7 @@
 import { commonTexts } from './common';
 import { editorTexts } from './editor';
 import { fundSearchTexts } from './fund-search';
+import { sendingTexts } from './sending';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
 import { transactionTexts } from './transactions';
@@ -10,6 +11,7 @@ export const de = {
   ...commonTexts,
   ...editorTexts,
   ...fundSearchTexts,
+  ...sendingTexts,
   ...settingsTexts,
   ...sharingTexts,
   ...transactionTexts,
