@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { SHARE_FILE_MIME_TYPE } from '@/domain/formats/share-file';
+
 type ManifestElement = { $: Record<string, string> };
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
@@ -120,6 +122,26 @@ describe('Android', () => {
       expect.objectContaining({ data: [{ $: { 'android:scheme': 'lindling' } }] }),
     );
   });
+
+  it('opens content URIs of both attachment types, whatever their path', () => {
+    expect(application.activity[0]['intent-filter']).toContainEqual(
+      expect.objectContaining({
+        action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+        category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
+        data: [
+          { $: { 'android:scheme': 'content', 'android:mimeType': SHARE_FILE_MIME_TYPE } },
+          { $: { 'android:scheme': 'content', 'android:mimeType': 'application/octet-stream' } },
+        ],
+      }),
+    );
+  });
+
+  it.each(['fontScale', 'density', 'orientation'])(
+    'keeps the activity when %s changes',
+    (configChange) => {
+      expect(application.activity[0].$['android:configChanges'].split('|')).toContain(configChange);
+    },
+  );
 });
 
 describe('iOS', () => {
@@ -147,5 +169,34 @@ describe('iOS', () => {
 
   it('registers the lindling scheme', () => {
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('lindling');
+  });
+
+  it('exports the type of .lindling files', () => {
+    expect(ios.infoPlist.UTExportedTypeDeclarations).toMatchObject([
+      {
+        UTTypeIdentifier: 'app.lindling.share',
+        UTTypeConformsTo: ['public.data', 'public.content'],
+        UTTypeTagSpecification: {
+          'public.filename-extension': ['lindling'],
+          'public.mime-type': [SHARE_FILE_MIME_TYPE],
+        },
+      },
+    ]);
+  });
+
+  it('owns the type of .lindling files', () => {
+    expect(ios.infoPlist.CFBundleDocumentTypes).toMatchObject([
+      { LSHandlerRank: 'Owner', LSItemContentTypes: ['app.lindling.share'] },
+    ]);
+  });
+
+  it('receives a copy of a file, whose size is readable without a security scope', () => {
+    expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  });
+
+  it('adopts the scene life cycle with the delegate that forwards URLs', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   });
 });

@@ -4,6 +4,7 @@ import { decodeBase64Url, encodeBase64Url } from './base64';
 import { parseJsonBytes } from './json';
 import { buildSharePayload, parseSharePayload, type PayloadError } from './share-payload';
 import type { Portfolio } from '../portfolio/portfolio';
+import { groupItems, listUnique } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
 import {
   MAX_INFLATED_PAYLOAD_BYTES,
@@ -13,11 +14,16 @@ import {
 import type { Result } from '../util/result';
 
 const LINK_PREFIX = 'lindling://import/';
-const LINK_PATTERN = new RegExp(`${LINK_PREFIX}([\\w-]+)`, 'i');
+const LINK_PREFIX_PATTERN = new RegExp(LINK_PREFIX, 'i');
+const LEADING_BASE64URL = /^[\w-]+/;
 /** What mail programs and messengers insert into a long link: breaks, soft hyphens, quote marks. */
 const INSERTED_CHARACTERS = /[\s>\u00AD\u200B-\u200F\u2060]/g;
+/** Bounds the work for one text: each link can inflate to MAX_INFLATED_PAYLOAD_BYTES. */
+const MAX_LINK_COUNT = 20;
 
-export type ExtractionError = 'no_link' | 'text_too_long';
+export type ExtractionError = 'no_link' | 'text_too_long' | 'too_many_links';
+
+type ReadableLink = { encodedPayload: string; portfolio: Portfolio };
 
 export function buildShareLink(portfolio: Portfolio, sharedAt: IsoDate): string {
   const json = JSON.stringify(buildSharePayload(portfolio, sharedAt));
@@ -29,13 +35,48 @@ export function fitsInQrCode(link: string): boolean {
 }
 
 /**
- * Finds the first link in scanned or pasted `text`. Words that follow the link may become part of
- * the result, which is harmless: a zlib stream marks its own end.
+ * Finds the newest readable link in scanned or pasted `text`. Words that follow the link may become
+ * part of the result, which is harmless: a zlib stream marks its own end.
  */
 export function extractEncodedPayload(text: string): Result<string, ExtractionError> {
   if (text.length > MAX_PASTED_TEXT_LENGTH) return { ok: false, error: 'text_too_long' };
-  const encodedPayload = LINK_PATTERN.exec(text.replace(INSERTED_CHARACTERS, ''))?.[1];
-  return encodedPayload ? { ok: true, value: encodedPayload } : { ok: false, error: 'no_link' };
+  const encodedPayloads = listEncodedPayloads(text);
+  const [firstPayload] = encodedPayloads;
+  if (!firstPayload) return { ok: false, error: 'no_link' };
+  if (encodedPayloads.length === 1) return { ok: true, value: firstPayload };
+  if (encodedPayloads.length > MAX_LINK_COUNT) return { ok: false, error: 'too_many_links' };
+  return { ok: true, value: selectEncodedPayload(encodedPayloads) ?? firstPayload };
+}
+
+/** Splits at each prefix first, so that a payload cannot absorb the scheme of the next link. */
+function listEncodedPayloads(text: string): string[] {
+  const [, ...segments] = text.replace(INSERTED_CHARACTERS, '').split(LINK_PREFIX_PATTERN);
+  return listUnique(segments.flatMap((segment) => LEADING_BASE64URL.exec(segment)?.[0] ?? []));
+}
+
+/** Without a readable payload, returns one that an app update would make readable. */
+function selectEncodedPayload(encodedPayloads: string[]): string | undefined {
+  const readableLinks: ReadableLink[] = [];
+  let newerVersionPayload: string | undefined;
+  for (const encodedPayload of encodedPayloads) {
+    const result = decodePayload(encodedPayload);
+    if (result.ok) readableLinks.push({ encodedPayload, portfolio: result.value });
+    else if (result.error === 'newer_version') newerVersionPayload = encodedPayload;
+  }
+  return findNewestLink(readableLinks)?.encodedPayload ?? newerVersionPayload;
+}
+
+/** Revisions are comparable only within one shareId. The share date decides everything else. */
+function findNewestLink(links: ReadableLink[]): ReadableLink | undefined {
+  const getShareDate = ({ portfolio }: ReadableLink): string => portfolio.lastShare?.date ?? '';
+  const linksByDate = [...links].sort((left, right) =>
+    getShareDate(left).localeCompare(getShareDate(right)),
+  );
+  const groups = groupItems(linksByDate, ({ portfolio }) => portfolio.shareId);
+  const highestRevisionLinks = [...groups.values()].map((group) =>
+    group.sort((left, right) => left.portfolio.revision - right.portfolio.revision).at(-1),
+  );
+  return linksByDate.filter((link) => highestRevisionLinks.includes(link)).at(-1);
 }
 
 class SizeLimitedInflate extends Inflate {
