@@ -5,11 +5,16 @@ import { useEffect, type ReactNode } from 'react';
 import { readCameraMode } from '../dev-options';
 import { chooseFile } from './browser-files';
 
-/** Shows no picture and reads no code. */
-function Viewfinder({ onUnavailable }: ViewfinderProps): ReactNode {
+/** Shows no picture. `dispatchEvent(new CustomEvent('scan', { detail: text }))` simulates a code. */
+function Viewfinder({ onScan, onUnavailable }: ViewfinderProps): ReactNode {
   useEffect(() => {
     if (readCameraMode() === 'missing') onUnavailable();
   }, [onUnavailable]);
+  useEffect(() => {
+    const handleScan = (event: Event): void => onScan((event as CustomEvent<string>).detail);
+    window.addEventListener('scan', handleScan);
+    return () => window.removeEventListener('scan', handleScan);
+  }, [onScan]);
   return null;
 }
 

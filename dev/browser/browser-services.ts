@@ -2,7 +2,7 @@ import type { AppServices } from '@/services/app-services';
 
 import { readFontScale } from '../dev-options';
 import { BrowserDatePicker } from './browser-date-picker';
-import { chooseFile, downloadFile, downloadText } from './browser-files';
+import { chooseFile, downloadFile, downloadText, openDataUri } from './browser-files';
 import { browserPrinter } from './browser-printer';
 import { createBrowserScanner } from './browser-scanner';
 
@@ -22,6 +22,7 @@ export function createBrowserServices(): Partial<AppServices> {
         }
       );
     },
+    openReceivedFile: openDataUri,
     getFontScale: readFontScale,
     setDialogTheme: (theme) => {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;

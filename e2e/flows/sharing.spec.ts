@@ -22,6 +22,7 @@ test('imports a read-only copy from a screenshot of the QR code', async ({
 }) => {
   await openShareScreen(parent);
   await expectAccessibleLayout(parent.page);
+  await parent.page.getByText('Version 7').scrollIntoViewIfNeeded();
   const { data, width, height } = PNG.sync.read(await parent.page.screenshot());
   const link = jsQR(new Uint8ClampedArray(data), width, height).data;
 
@@ -37,15 +38,26 @@ test('imports a read-only copy from a screenshot of the QR code', async ({
   await expect(grandparent.page.getByRole('button', { name: 'Edit' })).toHaveCount(0);
 });
 
-test('imports from the picture that the parent sent', async ({ app: parent, launchDevice }) => {
+test('imports from the file that the parent sent', async ({ app: parent, launchDevice }) => {
   await openShareScreen(parent);
   const download = parent.page.waitForEvent('download');
-  await parent.press('share.image');
+  await parent.press('share.file');
 
   const grandparent = await launchDevice();
   await grandparent.open('/scan');
-  await grandparent.chooseFile('scan.chooseImage', await (await download).path());
+  await grandparent.chooseFile('scan.chooseFile', await (await download).path());
   await grandparent.press('importAction.import');
 
   await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
+});
+
+test('shows the error for an unreadable code without scrolling', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/scan');
+  await app.press('scan.turnOnCamera');
+
+  await app.scanCode('WIFI:S:Home;;');
+
+  await expect(app.getText('This code could not be read')).toBeInViewport({ ratio: 1 });
+  await expect(app.getText(app.t('noLink.camera'))).toBeInViewport({ ratio: 1 });
 });

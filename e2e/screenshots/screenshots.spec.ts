@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { editorScenes } from './editor-scenes';
 import { fundSearchScenes } from './fund-search-scenes';
+import { sendingScenes } from './sending-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
 import { transactionScenes } from './transaction-scenes';
@@ -32,6 +33,7 @@ for (const [name, showScene] of Object.entries({
   ...editorScenes,
   ...fundSearchScenes,
   ...transactionScenes,
+  ...sendingScenes,
   ...sharingScenes,
   ...settingsScenes,
 })) {

@@ -55,6 +55,11 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
         await page.getByRole('button', { name: digit, exact: true }).click();
     },
 
+    async scanCode(text) {
+      await page.getByLabel(t('scan.viewfinder')).waitFor();
+      await page.evaluate((detail) => dispatchEvent(new CustomEvent('scan', { detail })), text);
+    },
+
     async chooseFile(key, file) {
       const fileChooser = page.waitForEvent('filechooser');
       await app.press(key);

@@ -6,8 +6,7 @@ import type { ReactNode } from 'react';
 import type { AppServices } from '@/services/app-services';
 
 import { AppProviders } from './app-providers';
-
-const routeModules = require.context('../app', true, /\.tsx$/);
+import { routeModules } from './route-modules';
 
 export function registerApp(services: AppServices): void {
   void preventAutoHideAsync();

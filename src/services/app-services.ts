@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { SHARE_FILE_MIME_TYPE } from '@/domain/formats/share-file';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { PaperSize } from '@/lib/i18n/localization';
 import type { PriceSource } from '@/market-data/price-source';
@@ -24,13 +25,16 @@ type NetworkService = {
 
 export type SharedFile = {
   fileName: string;
-  mimeType: 'image/png' | 'application/json' | 'application/pdf';
+  mimeType: 'image/png' | 'application/json' | 'application/pdf' | typeof SHARE_FILE_MIME_TYPE;
   bytes: Uint8Array<ArrayBuffer>;
 };
 
+/** 'unknown' means that the platform does not report whether anything was sent. */
+export type ShareResult = 'sent' | 'cancelled' | 'unknown';
+
 export type ShareSheetService = {
-  shareText(text: string): Promise<void>;
-  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<ShareResult>;
+  shareFile(file: SharedFile): Promise<ShareResult>;
 };
 
 export type PrintDocument = { html: string; paperSize: PaperSize };
@@ -54,8 +58,11 @@ export type ScannerService = {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   openSystemSettings(): Promise<void>;
-  /** Resolves to the texts of the codes in an image that the user chooses; null on cancel. */
-  scanImage(): Promise<string[] | null>;
+  /**
+   * Resolves to the texts of the codes in an image that the user chooses, to null on cancel, and to
+   * 'unsupported' on an Android device without the Play Store.
+   */
+  scanImage(): Promise<string[] | 'unsupported' | null>;
   Viewfinder: ComponentType<ViewfinderProps>;
 };
 
@@ -86,6 +93,8 @@ export type AppServices = {
   datePicker: DatePickerService;
   /** Resolves to null on cancel. */
   pickFile: () => Promise<PickedFile | null>;
+  /** `uri` is the `content:` or `file:` URI with which another app opened this one. */
+  openReceivedFile: (uri: string) => PickedFile;
   readClipboard: () => Promise<string>;
   getFontScale: () => number;
   /** Makes system dialogs, such as the date picker, follow the app's theme. */

@@ -54,6 +54,8 @@ export function scaleTypography(
 /** Upper bounds of Inter's advance widths, in em. */
 function estimateCharacterWidth(character: string): number {
   if (/[\s.,'’]/.test(character)) return 0.32;
+  // CJK characters and emoji, which come from a system font.
+  if (/[\u{2600}-\u{3FFFF}]/u.test(character)) return 1.25;
   if (character === '1') return 0.48;
   if (/[%▲▼▬MW]/.test(character)) return 1.05;
   if (/[mw]/.test(character)) return 0.9;

@@ -31,7 +31,7 @@ it('restores on an empty device, which then updates the copy on a third device',
   await typeText('Name', 'Oma & Opa');
   await blurField('Name');
   await press('Share');
-  await press('Share link');
+  await press('As a link');
 
   const tablet = await launchApp(
     createDevice({ portfolios: [{ ...portfolio, origin: 'imported' }] }),

@@ -48,7 +48,7 @@ export function createDevice({
     storage: createMemoryStorage({ ...buildStorageEntries(storedData), ...entries }),
     crypto: { createUuid: () => randomUUID(), hashSha256: async (text) => hashSha256(text) },
     network: createTestNetwork(isOnline),
-    shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    shareSheet: { shareText: jest.fn(async () => 'sent'), shareFile: jest.fn(async () => 'sent') },
     printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     scanner: {
       getPermission: jest.fn(async () => cameraPermission),
@@ -59,6 +59,7 @@ export function createDevice({
     },
     datePicker: { presentation: 'dialog', Picker: () => null },
     pickFile: jest.fn(async () => null),
+    openReceivedFile: jest.fn(),
     readClipboard: jest.fn(async () => ''),
     setDialogTheme: jest.fn(),
     getFontScale: () => fontScale,

@@ -9,8 +9,9 @@ import { useLayout } from '@/theme/layout';
 import { Row } from './flex';
 import { ThemedText } from './themed-text';
 
-export function Logo(): ReactNode {
-  const logoSize = useLayout().isNarrow ? 32 : 44;
+export function Logo({ size }: { size?: number }): ReactNode {
+  const { isNarrow } = useLayout();
+  const logoSize = size ?? (isNarrow ? 32 : 44);
   return (
     <Svg aria-hidden width={logoSize} height={logoSize} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={24} fill={fixedColors.logoBackground} />

@@ -8,7 +8,7 @@ import { createYahooPriceSource } from '@/market-data/yahoo/yahoo-price-source';
 
 import type { AppServices } from '../app-services';
 import { deviceDatePicker } from './date-picker';
-import { deviceShareSheet, pickDeviceFile } from './files';
+import { deviceShareSheet, openReceivedDeviceFile, pickDeviceFile } from './files';
 import { devicePrinter } from './printer';
 import { deviceScanner } from './scanner';
 
@@ -37,6 +37,7 @@ export function createDeviceServices(): AppServices {
     scanner: deviceScanner,
     datePicker: deviceDatePicker,
     pickFile: pickDeviceFile,
+    openReceivedFile: openReceivedDeviceFile,
     readClipboard: getStringAsync,
     setDialogTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

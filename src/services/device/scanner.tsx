@@ -6,13 +6,20 @@ import { StyleSheet } from 'react-native';
 
 import type { CameraPermission, ScannerService, ViewfinderProps } from '../app-services';
 
+/** iOS reports this through onMountError although expo-camera restarts the session. */
+const SESSION_RESET_MESSAGE = 'Camera session was reset';
+/** The error's code is derived from a class name, which minification can change. */
+const ML_KIT_UNAVAILABLE_MESSAGE = 'MLKit is not available';
+
 function Viewfinder({ onScan, onUnavailable }: ViewfinderProps): ReactNode {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={({ data }) => onScan(data)}
-      onMountError={onUnavailable}
+      onMountError={({ message }) => {
+        if (message !== SESSION_RESET_MESSAGE) onUnavailable();
+      }}
     />
   );
 }
@@ -33,8 +40,13 @@ export const deviceScanner: ScannerService = {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     const uri = assets?.[0]?.uri;
     if (!uri) return null;
-    const codes = await scanFromURLAsync(uri, ['qr']);
-    return codes.map((code) => code.data);
+    try {
+      const codes = await scanFromURLAsync(uri, ['qr']);
+      return codes.map((code) => code.data);
+    } catch (error) {
+      if (String(error).includes(ML_KIT_UNAVAILABLE_MESSAGE)) return 'unsupported';
+      throw error;
+    }
   },
 
   Viewfinder,

@@ -1,67 +1,106 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { BackButton } from '@/components/navigation/header-buttons';
+import { SendConfirmationSheet } from '@/components/portfolio/send-confirmation';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ErrorMessage } from '@/components/ui/error-message';
-import { Column, Spacer } from '@/components/ui/flex';
 import { PageTitle } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
-import { StatusPanel } from '@/components/ui/status-panel';
-import { ThemedText } from '@/components/ui/themed-text';
+import { SheetModal } from '@/components/ui/sheet-modal';
+import { TwoColumns, WideLayout } from '@/components/ui/two-columns';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { fitsInQrCode } from '@/domain/formats/share-link';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useToday } from '@/store/hooks/store-hooks';
+import { useLayout } from '@/theme/layout';
 
+import { CodeImageSheet } from './components/code-image-sheet';
+import { MethodCard } from './components/method-card';
 import { QrCodeCard } from './components/qr-code-card';
+import { SendCard } from './components/send-card';
 import { useSharing } from './hooks/use-sharing';
 
 export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatDate } = useI18n();
+  const { hasTwoColumns } = useLayout();
   const today = useToday();
-  const { link, hasQrCode, setCodeSvg, shareLink, shareImage, errorMessage } =
+  const { link, status, confirmation, shareFile, shareLink, shareImage, errorMessage } =
     useSharing(portfolio);
-  const revisionBadge = (
-    <Badge label={t('share.revision', { revision: portfolio.revision, date: formatDate(today) })} />
+  const [isImageSheetOpen, setIsImageSheetOpen] = useState(false);
+  const closeImageSheet = (): void => setIsImageSheetOpen(false);
+  const hasQrCode = fitsInQrCode(link);
+  const revisionLabel = t('share.revision', {
+    revision: portfolio.revision,
+    date: formatDate(today),
+  });
+  const statusLabel = status === 'shared' ? t('share.shared') : undefined;
+  useAnnouncement(statusLabel);
+
+  const header = (
+    <>
+      <BackButton />
+      {statusLabel && <Badge label={statusLabel} icon="check" tone="accent" />}
+    </>
+  );
+  const sendCard = (
+    <SendCard
+      onSendFile={shareFile}
+      onSendLink={shareLink}
+      onSendImage={hasQrCode ? () => setIsImageSheetOpen(true) : undefined}
+    />
+  );
+  const codeCard = hasQrCode ? (
+    <QrCodeCard
+      link={link}
+      revisionLabel={revisionLabel}
+      onConfirmScan={status === 'unshared' ? confirmation.confirm : undefined}
+    />
+  ) : (
+    <MethodCard
+      icon="qrcode-remove"
+      title={t('share.nearbyTitle')}
+      instructions={t('share.tooLargeForCode')}
+    />
   );
 
   return (
-    <Page header={<BackButton />}>
-      <Column gap="xs">
-        <PageTitle isCentered>{portfolio.name}</PageTitle>
-        {hasQrCode && <Paragraph isCentered>{t('share.instructions')}</Paragraph>}
-      </Column>
-      {hasQrCode ? (
-        <QrCodeCard link={link} onSvgRef={setCodeSvg}>
-          {revisionBadge}
-        </QrCodeCard>
-      ) : (
-        <Card>
-          <StatusPanel
-            icon="link-variant"
-            title={t('share.linkOnlyTitle')}
-            message={t('share.linkOnlyMessage')}
-          >
-            <Column align="center">{revisionBadge}</Column>
-          </StatusPanel>
-        </Card>
+    <>
+      <WideLayout>
+        <Page header={header} footer={errorMessage && <ErrorMessage message={errorMessage} />}>
+          <PageTitle>{portfolio.name}</PageTitle>
+          {hasTwoColumns ? (
+            <TwoColumns left={sendCard} right={codeCard} />
+          ) : (
+            <>
+              {sendCard}
+              {codeCard}
+            </>
+          )}
+          <Paragraph variant="caption" isCentered>
+            {t('share.privacy')}
+          </Paragraph>
+        </Page>
+      </WideLayout>
+      {(confirmation.isPending || isImageSheetOpen) && (
+        <SheetModal
+          label={t('share.title')}
+          onClose={confirmation.isPending ? confirmation.dismiss : closeImageSheet}
+        >
+          {confirmation.isPending ? (
+            <SendConfirmationSheet title={t('share.confirmSend')} confirmation={confirmation} />
+          ) : (
+            <CodeImageSheet
+              link={link}
+              portfolioName={portfolio.name}
+              revisionLabel={revisionLabel}
+              onSend={shareImage}
+              onClose={closeImageSheet}
+            />
+          )}
+        </SheetModal>
       )}
-      <Spacer />
-      <Column gap="md">
-        <ErrorMessage message={errorMessage} />
-        <Button
-          label={t('share.link')}
-          icon="share-variant-outline"
-          variant="primary"
-          onPress={shareLink}
-        />
-        {hasQrCode && <Button label={t('share.image')} icon="image-outline" onPress={shareImage} />}
-        <ThemedText variant="caption" color="onSurfaceVariant" isCentered>
-          {t('share.privacy')}
-        </ThemedText>
-      </Column>
-    </Page>
+    </>
   );
 }

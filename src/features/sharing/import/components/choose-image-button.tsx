@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -11,17 +11,27 @@ export function ChooseImageButton(): ReactNode {
   const { t } = useI18n();
   const { scanner } = useServices();
   const { openLink, errorMessage } = useLinkOpener('image');
+  const [isUnsupported, setIsUnsupported] = useState(false);
 
   async function chooseImage(): Promise<void> {
     // An image that cannot be decoded needs the same next step as one without a code.
-    const codeTexts = await scanner.scanImage().catch(() => []);
-    if (codeTexts) openLink(codeTexts.join('\n'));
+    const result = await scanner.scanImage().catch(() => []);
+    if (!result) return;
+    setIsUnsupported(result === 'unsupported');
+    if (result !== 'unsupported') openLink(result.join('\n'));
   }
 
   return (
     <>
+      {isUnsupported ? (
+        <UnreadableNotice
+          title={t('scan.noPlayStoreTitle')}
+          message={t('scan.noPlayStoreMessage')}
+        />
+      ) : (
+        <UnreadableNotice message={errorMessage} />
+      )}
       <Button label={t('scan.chooseImage')} icon="image-outline" onPress={chooseImage} />
-      <UnreadableNotice message={errorMessage} />
     </>
   );
 }

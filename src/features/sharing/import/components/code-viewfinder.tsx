@@ -47,8 +47,9 @@ export function CodeViewfinder({
     <>
       <Column gap="xs">
         <PageTitle isCentered>{t('scan.title')}</PageTitle>
-        <Paragraph isCentered>{t('scan.aim')}</Paragraph>
+        {!errorMessage && <Paragraph isCentered>{t('scan.aim')}</Paragraph>}
       </Column>
+      <UnreadableNotice message={errorMessage} />
       <View accessible role="img" aria-label={t('scan.viewfinder')} style={styles.frame}>
         {isFocused && <SingleResultCamera acceptText={openLink} onUnavailable={onUnavailable} />}
         <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
@@ -61,7 +62,6 @@ export function CodeViewfinder({
           />
         </Svg>
       </View>
-      <UnreadableNotice message={errorMessage} />
     </>
   );
 }

@@ -33,6 +33,7 @@ export function PasteLinkField(): ReactNode {
 
   return (
     <>
+      <UnreadableNotice message={errorMessage} />
       <TextField
         label={t('scan.pasteLink')}
         placeholder={t('scan.pastePlaceholder')}
@@ -45,7 +46,6 @@ export function PasteLinkField(): ReactNode {
         returnKeyType="go"
         action={{ label: t('scan.paste'), icon: 'content-paste', onPress: pasteClipboard }}
       />
-      <UnreadableNotice message={errorMessage} />
     </>
   );
 }

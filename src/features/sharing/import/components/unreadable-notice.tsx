@@ -4,11 +4,12 @@ import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-/** Renders nothing without a message. */
-export function UnreadableNotice({ message }: { message: string | undefined }): ReactNode {
+type UnreadableNoticeProps = { title?: string; message: string | undefined };
+
+/** Renders nothing without a message. It belongs above its control: below, it can be off screen. */
+export function UnreadableNotice({ title, message }: UnreadableNoticeProps): ReactNode {
   const { t } = useI18n();
-  useAnnouncement(message);
-  return message ? (
-    <Notice tone="warning" title={t('import.unreadableTitle')} message={message} />
-  ) : null;
+  const noticeTitle = title ?? t('import.unreadableTitle');
+  useAnnouncement(message && `${noticeTitle}. ${message}`);
+  return message ? <Notice tone="warning" title={noticeTitle} message={message} /> : null;
 }

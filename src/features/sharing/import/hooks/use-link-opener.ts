@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { extractEncodedPayload } from '@/domain/formats/share-link';
+import { extractEncodedPayload, type ExtractionError } from '@/domain/formats/share-link';
+import { MAX_PASTED_TEXT_LENGTH } from '@/domain/util/limits';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getImportRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
@@ -13,20 +14,20 @@ type LinkOpener = {
 };
 
 export function useLinkOpener(source: 'camera' | 'text' | 'image'): LinkOpener {
-  const { t } = useI18n();
+  const { t, formatCount } = useI18n();
   const { openRoute } = useNavigator();
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  const errorMessages: Record<ExtractionError, string> = {
+    no_link: t(`noLink.${source}`),
+    text_too_long: t('scan.textTooLong', { limit: formatCount(MAX_PASTED_TEXT_LENGTH / 1024) }),
+    too_many_links: t('scan.tooManyLinks'),
+  };
+
   function openLink(text: string): boolean {
     const extraction = extractEncodedPayload(text);
-    if (extraction.ok) {
-      setErrorMessage(undefined);
-      openRoute(getImportRoute(extraction.value));
-    } else {
-      setErrorMessage(
-        t(extraction.error === 'text_too_long' ? 'scan.textTooLong' : `noLink.${source}`),
-      );
-    }
+    setErrorMessage(extraction.ok ? undefined : errorMessages[extraction.error]);
+    if (extraction.ok) openRoute(getImportRoute(extraction.value));
     return extraction.ok;
   }
 

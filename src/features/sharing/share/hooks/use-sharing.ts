@@ -1,21 +1,37 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Svg } from 'react-native-svg';
 
-import { decodeBase64 } from '@/domain/formats/base64';
-import { buildShareLink, fitsInQrCode } from '@/domain/formats/share-link';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import {
+  useSendConfirmation,
+  type SendConfirmation,
+} from '@/components/portfolio/send-confirmation';
+import { buildShareFileName, SHARE_FILE_MIME_TYPE } from '@/domain/formats/share-file';
+import { buildShareLink } from '@/domain/formats/share-link';
+import { hasUnsharedChanges, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import type { ShareResult } from '@/services/app-services';
 import { useServices } from '@/services/services-context';
 import { useStores, useToday } from '@/store/hooks/store-hooks';
 
+import { renderCodeImage } from '../render-code-image';
+
+/** A received portfolio is 'untracked': its lastShare is the date on which the family sent it. */
+type ShareStatus = 'unshared' | 'shared' | 'untracked';
+
 type Sharing = {
   link: string;
-  hasQrCode: boolean;
-  setCodeSvg: (svg: Svg | null) => void;
+  status: ShareStatus;
+  confirmation: SendConfirmation;
+  shareFile: () => Promise<void>;
   shareLink: () => Promise<void>;
-  shareImage: () => Promise<void>;
+  shareImage: (svg: Svg) => Promise<void>;
   errorMessage: string | undefined;
 };
+
+function getShareStatus(portfolio: Portfolio): ShareStatus {
+  if (portfolio.origin !== 'own') return 'untracked';
+  return portfolio.lastShare === null || hasUnsharedChanges(portfolio) ? 'unshared' : 'shared';
+}
 
 export function useSharing(portfolio: Portfolio): Sharing {
   const { t } = useI18n();
@@ -23,49 +39,48 @@ export function useSharing(portfolio: Portfolio): Sharing {
   const { portfolioStore } = useStores();
   const today = useToday();
   const link = useMemo(() => buildShareLink(portfolio, today), [portfolio, today]);
-  const hasQrCode = fitsInQrCode(link);
-  const [codeSvg, setCodeSvg] = useState<Svg | null>(null);
+  const status = getShareStatus(portfolio);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  function recordShare(): void {
-    // On a received portfolio, lastShare is the date on which the family sent it.
-    if (portfolio.origin !== 'own') return;
-    void portfolioStore
-      .getState()
-      .recordShare(portfolio)
-      .then(({ ok }) => {
-        if (!ok) setErrorMessage(t('share.notRecorded'));
-      });
+  async function recordShare(): Promise<void> {
+    const { ok } = await portfolioStore.getState().recordShare(portfolio);
+    setErrorMessage(ok ? undefined : t('share.notRecorded'));
   }
 
-  // The app cannot know whether a code was scanned, so showing it counts as sharing.
-  const recordShownCode = useEffectEvent(recordShare);
-  useEffect(() => {
-    if (codeSvg) recordShownCode();
-  }, [codeSvg, link]);
+  const confirmation = useSendConfirmation(recordShare);
 
-  async function runShare(share: () => Promise<void>): Promise<void> {
+  async function runShare(share: () => Promise<ShareResult>): Promise<void> {
     setErrorMessage(undefined);
-    await share().then(recordShare, () => setErrorMessage(t('share.failed')));
-  }
-
-  async function sendImage(): Promise<void> {
-    if (!codeSvg) throw new Error('codeSvg is null: the QR code is not mounted');
-    const base64 = await new Promise<string>((resolve) => codeSvg.toDataURL(resolve));
-    await shareSheet.shareFile({
-      fileName: 'lindling-code.png',
-      mimeType: 'image/png',
-      bytes: decodeBase64(base64),
-    });
+    try {
+      const result = await share();
+      if (status === 'unshared') confirmation.handleResult(result);
+    } catch {
+      setErrorMessage(t('share.failed'));
+    }
   }
 
   return {
     link,
-    hasQrCode,
-    setCodeSvg,
+    status,
+    confirmation,
+    shareFile: () =>
+      runShare(() =>
+        shareSheet.shareFile({
+          fileName: buildShareFileName(portfolio.name, today),
+          mimeType: SHARE_FILE_MIME_TYPE,
+          bytes: new TextEncoder().encode(link),
+        }),
+      ),
     shareLink: () =>
       runShare(() => shareSheet.shareText(t('share.message', { name: portfolio.name, link }))),
-    shareImage: () => runShare(sendImage),
+    shareImage: (svg) =>
+      runShare(async () =>
+        shareSheet.shareFile({
+          fileName: 'lindling-code.png',
+          mimeType: 'image/png',
+          bytes: await renderCodeImage(svg),
+        }),
+      ),
     errorMessage,
   };
 }

@@ -1,22 +1,40 @@
 export const sendingTexts = {
   share: {
     title: 'Share',
-    instructions: 'On their phone or tablet, open Lindling and tap “Scan a code”.',
+    remoteTitle: 'Far away',
+    remoteInstructions: 'A file is easiest. With Lindling installed, they just tap it.',
+    nearbyTitle: 'At the same table',
+    nearbyInstructions: 'On their phone or tablet, open Lindling and tap “Scan a code”.',
     codeLabel: 'QR code of this portfolio',
     revision: 'Version %{revision} · %{date}',
-    link: 'Share link',
-    image: 'Send code as a picture',
-    privacy: 'Anyone with the code or link can see the names, birth dates and amounts.',
+    file: 'Send as a file',
+    link: 'As a link',
+    image: 'As a picture',
+    sendImage: 'Send picture',
+    confirmScan: 'They have scanned it',
+    confirmSend: 'Did you send it?',
+    shared: 'Shared',
+    privacy: 'Anyone with the file, code or link can see the names, birth dates and amounts.',
     message:
-      'Here are the savings in “%{name}” for the Lindling app. Tap the link.\nIf it does not open, copy this whole message, open Lindling, tap “Scan a code” and then “Paste”.\n\n%{link}',
-    linkOnlyTitle: 'Share it as a link',
-    linkOnlyMessage:
-      'This portfolio is too large for a code that a camera can read. The link has everything.',
+      'Here are the savings in “%{name}”. To see them, you need the Lindling app installed.\n1. Copy this whole message.\n2. Open Lindling and tap “Scan a code”.\n3. Tap “Paste”.\n\n%{link}',
+    tooLargeForCode:
+      'This portfolio is too large for a code that a camera can read. Send the file instead: it has everything.',
     failed: 'Sharing did not work. Try again.',
     notRecorded: 'You can share, but this device could not save that you did.',
     unsharedTitle: 'Changes not shared yet',
     unsharedMessage: 'The grandparents still see the earlier version.',
     again: 'Share again',
+  },
+  sendConfirmation: {
+    message: 'Lindling cannot see what happens in other apps.',
+    yes: 'Yes',
+    no: 'Not yet',
+  },
+  codeImage: {
+    label: 'Picture with the code and instructions',
+    title: 'For %{name}',
+    firstLine: 'Open Lindling, tap “Scan a code”,',
+    secondLine: 'then “Choose a picture”.',
   },
   scan: {
     title: 'Scan a code',
@@ -27,18 +45,36 @@ export const sendingTexts = {
     deniedTitle: 'The camera is off',
     openSettings: 'Open settings',
     noCameraTitle: 'No camera available',
-    noCameraMessage: 'Ask your family to send you the link or a picture of the code.',
+    noCameraMessage: 'Ask your family to send you the file or the link.',
     or: 'or',
     pasteLink: 'Paste link',
     pastePlaceholder: 'Link from your family',
     paste: 'Paste',
     chooseImage: 'Choose a picture',
-    textTooLong: 'The text is longer than 64 KB. Copy only the message with the link.',
+    chooseFile: 'Choose a file',
+    textTooLong: 'The text is longer than %{limit} KB. Copy only the message with the link.',
+    tooManyLinks: 'This text has too many links. Copy only your family’s latest message.',
+    noPlayStoreTitle: 'This device cannot read codes in pictures',
+    noPlayStoreMessage:
+      'That needs the Google Play Store. Ask your family to send you the file or the link.',
+  },
+  fileErrorTitle: {
+    no_link: 'This is not a Lindling file',
+    backup: 'This is a Lindling backup',
+    too_large: 'This file is too large',
+    read_failed: 'The file could not be opened',
+  },
+  fileError: {
+    no_link: 'Nothing was changed. The file from your family has a name that ends in “.lindling”.',
+    backup: 'To open it, tap “Restore a backup” and choose this file there.',
+    too_large:
+      'Nothing was changed. The file from your family is small, and its name ends in “.lindling”. If this is a backup, tap “Restore a backup”.',
+    read_failed: 'Tap it again in your family’s message, or ask them to send it once more.',
   },
   noLink: {
     camera: 'It is not from Lindling. Ask your family to tap “Share” in the app.',
     text: 'There is no Lindling link in this text. Copy your family’s whole message, then tap “Paste”.',
     image:
-      'No Lindling code was found in this picture. Choose the picture that your family sent, or ask for the link.',
+      'No Lindling code was found in this picture. Choose the picture that your family sent, or ask for the file.',
   },
 };
