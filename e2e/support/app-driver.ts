@@ -3,6 +3,8 @@ import { createTranslator } from '@/lib/i18n/translator';
 import { isCatalogQuery } from '../../test/support/fund-queries';
 import { buildStorageEntries } from '../../test/support/stored-records';
 
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 /** Operates the browser preview by translation keys, so that one script serves both languages. */
 export function createAppDriver(page, { locale, fontScale = 1 }) {
   const t = createTranslator(locale.startsWith('de') ? 'de' : 'en');
@@ -11,13 +13,26 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
       .getByRole(role, { name: new RegExp(`^${namePrefix.replace(/[.?()]/g, '\\$&')}(?![a-z])`) })
       .last();
 
+  let lastCenter;
+
+  /** A second click at one position waits, or the app would take it for half of a double tap. */
+  async function clickControl(locator) {
+    await locator.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await locator.boundingBox();
+    const center = { x: x + width / 2, y: y + height / 2 };
+    if (lastCenter && Math.hypot(center.x - lastCenter.x, center.y - lastCenter.y) < 48)
+      await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    lastCenter = center;
+    await locator.click();
+  }
+
   const app = {
     page,
     t,
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
-    press: (key, values?) => getControl('button', t(key, values)).click(),
-    pressText: (text) => app.getText(text).click(),
-    choose: (key) => getControl('radio', t(key)).click(),
+    press: (key, values?) => clickControl(getControl('button', t(key, values))),
+    pressText: (text) => clickControl(app.getText(text)),
+    choose: (key) => clickControl(getControl('radio', t(key))),
     fill: (key, text) => getControl('textbox', t(key)).fill(text),
 
     /** `query` takes the dev entry's options. `entries` are raw storage entries. */
@@ -32,12 +47,12 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
     },
 
     async pickDate(key, date) {
-      await getControl('button', `${t(key)}:`).click();
+      await clickControl(getControl('button', `${t(key)}:`));
       await page.locator('input[type=date]').fill(date);
       await app.pressText(t('common.ok'));
     },
 
-    openFundSearch: () => page.getByTestId('fund-field').filter({ visible: true }).click(),
+    openFundSearch: () => clickControl(page.getByTestId('fund-field').filter({ visible: true })),
 
     /** Chooses the first match: a bundled one, or else one of the provider's. */
     async searchFund(query) {
@@ -46,13 +61,18 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
       const isBundled = isCatalogQuery(query);
       if (!isBundled) await app.press('lookup.searchAll');
       const list = page.getByTestId(isBundled ? 'catalog-matches' : 'search-results');
-      await list.getByRole('button').first().click();
+      await clickControl(list.getByRole('button').first());
       await list.waitFor({ state: 'detached' });
     },
 
     async enterPin(digits) {
       for (const digit of digits)
         await page.getByRole('button', { name: digit, exact: true }).click();
+    },
+
+    async scanCode(text) {
+      await page.getByLabel(t('scan.viewfinder')).waitFor();
+      await page.evaluate((detail) => dispatchEvent(new CustomEvent('scan', { detail })), text);
     },
 
     async chooseFile(key, file) {

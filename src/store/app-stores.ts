@@ -33,21 +33,20 @@ export async function loadAppStores(services: StoreServices): Promise<AppStores>
     sessionStore,
   });
 
-  const [isOnline] = await Promise.all([
-    services.network.checkIsOnline(),
+  const networkCheck = services.network.checkIsOnline().then(sessionStore.getState().setIsOnline);
+  await Promise.all([
     settingsStore.getState().loadSettings(),
     portfolioStore.getState().loadPortfolios(),
     marketStore.getState().loadSeries(),
   ]);
-  sessionStore.getState().setIsOnline(isOnline);
   const { unreadableRecords } = portfolioStore.getState();
   settingsStore.getState().pruneAcknowledgedKeys(unreadableRecords.map(({ key }) => key));
   lockStore.getState().restoreLockout();
   await marketStore.getState().removeUnusedSeries();
 
-  // Not awaited: the first paint never waits for the network.
   const refreshPrices = (): void => void refreshStore.getState().refreshPrices();
-  refreshPrices();
+  // Not awaited: the first paint waits neither for the network state nor for prices.
+  void networkCheck.then(refreshPrices);
   // A saved or imported plan may need a new series or an earlier start.
   portfolioStore.subscribe(refreshPrices);
 

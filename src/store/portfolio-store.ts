@@ -51,7 +51,7 @@ type PortfolioState = PortfolioRows & {
   restorePreviousVersion: (stored: Portfolio, previous: Portfolio) => Promise<SaveResult>;
   setOrigin: (portfolio: Portfolio, origin: 'own' | 'imported') => Promise<SaveResult>;
   recordShare: (portfolio: Portfolio) => Promise<SaveResult>;
-  recordBackup: (portfolios: Portfolio[]) => Promise<unknown>;
+  recordBackup: () => Promise<unknown>;
   /** Resolves to false when the removal fails. */
   deletePortfolio: (portfolioId: string) => Promise<boolean>;
 };
@@ -173,10 +173,10 @@ export function createPortfolioStore(
           lastShare: { date: session.getState().today, revision: getRevision(portfolio) },
         }),
 
-      recordBackup: (portfolios) =>
+      recordBackup: () =>
         Promise.all(
-          portfolios
-            .filter(isOnlyCopy)
+          get()
+            .portfolios.filter(isOnlyCopy)
             .map((portfolio) => updateBookkeeping(portfolio, { isBackedUp: true })),
         ),
 

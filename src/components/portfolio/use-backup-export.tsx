@@ -1,16 +1,18 @@
 import { useState, type ReactNode } from 'react';
 
 import { serializeBackup } from '@/domain/formats/backup';
+import { isOnlyCopy } from '@/domain/portfolio/share-status';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 import { usePortfolios, useStores, useToday } from '@/store/hooks/store-hooks';
 
+import { SendConfirmationSheet, useSendConfirmation } from './send-confirmation';
 import { ErrorMessage } from '../ui/error-message';
 
 type BackupExport = {
   canExport: boolean;
   exportBackup: () => Promise<void>;
-  /** The error message, if there is one. */
+  /** Any error message, and the question whether the file was saved. */
   feedback: ReactNode;
 };
 
@@ -22,23 +24,31 @@ export function useBackupExport(): BackupExport {
   const today = useToday();
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  const confirmation = useSendConfirmation(() => void portfolioStore.getState().recordBackup());
+
   async function exportBackup(): Promise<void> {
     await portfolioStore.getState().retryFailedReads();
-    const { portfolios, unreadableRecords, recordBackup } = portfolioStore.getState();
+    const { portfolios, unreadableRecords } = portfolioStore.getState();
     const backup = serializeBackup({ createdOn: today, portfolios });
     if (!backup.ok) return setErrorMessage(t('backup.notCreated'));
     setErrorMessage(unreadableRecords.length > 0 ? t('backup.incomplete') : undefined);
-    await shareSheet
-      .shareFile({
+    try {
+      const result = await shareSheet.shareFile({
         fileName: `lindling-backup-${today}.json`,
         mimeType: 'application/json',
         bytes: backup.value,
-      })
-      .then(
-        () => recordBackup(portfolios),
-        () => setErrorMessage(t('share.failed')),
-      );
+      });
+      if (portfolios.some(isOnlyCopy)) confirmation.handleResult(result);
+    } catch {
+      setErrorMessage(t('share.failed'));
+    }
   }
 
-  return { canExport, exportBackup, feedback: <ErrorMessage message={errorMessage} /> };
+  const feedback = (
+    <>
+      <ErrorMessage message={errorMessage} />
+      <SendConfirmationSheet title={t('backup.confirmSave')} confirmation={confirmation} />
+    </>
+  );
+  return { canExport, exportBackup, feedback };
 }

@@ -2,12 +2,15 @@ import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { sizes } from '@/theme/metrics';
+
+import { useStrayTapCheck } from './use-stray-tap-check';
 
 /** While a promise that it returns is pending, further presses are ignored. */
 export type PressHandler = () => void | Promise<unknown>;
@@ -19,9 +22,10 @@ type TouchableProps = Omit<PressableProps, 'onPress' | 'style'> & {
 
 export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
   const isPending = useRef(false);
+  const isStrayTap = useStrayTapCheck();
 
-  function handlePress(): void {
-    if (isPending.current) return;
+  function handlePress(event?: GestureResponderEvent): void {
+    if (isPending.current || isStrayTap(event)) return;
     const promise = onPress();
     if (!promise) return;
     isPending.current = true;

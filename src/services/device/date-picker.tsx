@@ -10,7 +10,7 @@ import type { DatePickerProps, DatePickerService } from '../app-services';
 
 const DATE_BOUNDS = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
 
-function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): ReactNode {
+function AndroidDateDialog({ value, onChange, onClose, onError }: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...DATE_BOUNDS,
@@ -21,6 +21,7 @@ function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): React
         onClose();
       },
       onDismiss: onClose,
+      onError,
     }),
   );
   useEffect(() => {

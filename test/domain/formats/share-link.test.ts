@@ -97,3 +97,7 @@ it.each([
 it('recognizes a newer version whatever its shape', () => {
   expect(decodeJson('{"v":3,"x":[]}')).toEqual({ ok: false, error: 'newer_version' });
 });
+
+it('stays readable when the clock was reset to 1970', () => {
+  expect(readText(buildShareLink(portfolio, '1970-01-01')).ok).toBe(true);
+});

@@ -97,9 +97,9 @@ it('opens the preview from a whole message on the clipboard', async () => {
 it('names the limit for an oversized paste', async () => {
   await openScan();
 
-  await typeText('Paste link', 'x'.repeat(70_000));
+  await typeText('Paste link', 'x'.repeat(1_100_000));
 
-  expect(screen.getByText(/longer than 64 KB/)).toBeOnTheScreen();
+  expect(screen.getByText(/longer than 1 MB/)).toBeOnTheScreen();
 });
 
 it('opens the preview from a picture', async () => {
