@@ -32,7 +32,7 @@ test('imports a read-only copy from a screenshot of the QR code', async ({
   await expectAccessibleLayout(grandparent.page);
   await grandparent.fill('scan.pasteLink', link);
   await expectAccessibleLayout(grandparent.page);
-  await grandparent.press('importAction.import');
+  await grandparent.press('importAction.unknown');
 
   await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
   await expect(grandparent.page.getByRole('button', { name: 'Edit' })).toHaveCount(0);
@@ -46,7 +46,7 @@ test('imports from the file that the parent sent', async ({ app: parent, launchD
   const grandparent = await launchDevice();
   await grandparent.open('/scan');
   await grandparent.chooseFile('scan.chooseFile', await (await download).path());
-  await grandparent.press('importAction.import');
+  await grandparent.press('importAction.unknown');
 
   await expect(grandparent.page.getByLabel(PAID_IN_LABEL)).toBeVisible();
 });

@@ -10,7 +10,11 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
   const t = createTranslator(locale.startsWith('de') ? 'de' : 'en');
   const getControl = (role, namePrefix) =>
     page
-      .getByRole(role, { name: new RegExp(`^${namePrefix.replace(/[.?()]/g, '\\$&')}(?![a-z])`) })
+      .getByRole(role, {
+        name: new RegExp(
+          `^${namePrefix.replaceAll('\u00AD', '').replace(/[.?()]/g, '\\$&')}(?![a-z])`,
+        ),
+      })
       .last();
 
   let lastCenter;

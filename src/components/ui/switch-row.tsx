@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 
@@ -18,6 +19,7 @@ type SwitchRowProps = {
 /** The whole row is the switch: the system control alone is too small a target for an unsteady hand. */
 export function SwitchRow({ title, detail, isOn, onToggle, leading }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  const { isStacked } = useLayout();
   const indicator = (
     <View
       style={[
@@ -37,7 +39,12 @@ export function SwitchRow({ title, detail, isOn, onToggle, leading }: SwitchRowP
       accessibilityHint={detail}
       onPress={onToggle}
     >
-      <ListRow title={title} details={[detail]} leading={leading} trailing={indicator} />
+      <ListRow
+        title={title}
+        details={[detail]}
+        leading={!isStacked && leading}
+        trailing={indicator}
+      />
     </Touchable>
   );
 }

@@ -18,8 +18,6 @@ export function buildShareFileName(portfolioName: string, sharedAt: IsoDate): st
 export function parseShareFile(bytes: Uint8Array): Result<string, ShareFileError> {
   const backup = parseBackup(bytes);
   if (backup.ok || backup.error !== 'not_a_backup') return { ok: false, error: 'backup' };
-  // A link is ASCII, so without the zero bytes its UTF-16 encoding equals its UTF-8 encoding.
-  const text = new TextDecoder().decode(bytes.filter((byte) => byte !== 0));
-  const extraction = extractEncodedPayload(text);
+  const extraction = extractEncodedPayload(new TextDecoder().decode(bytes));
   return extraction.ok ? extraction : { ok: false, error: 'no_link' };
 }

@@ -30,7 +30,7 @@ export const MAX_EDIT_COUNT = 1_000_000;
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Holds the JSON of a portfolio at every limit above, with the longest value in every field. */
-export const MAX_PORTFOLIO_BYTES = BYTES_PER_MEGABYTE;
+const MAX_PORTFOLIO_BYTES = BYTES_PER_MEGABYTE;
 /** Compression saves more than base64 adds, which leaves room for the message around a link. */
 export const MAX_PASTED_TEXT_LENGTH = MAX_PORTFOLIO_BYTES;
 export const MAX_INFLATED_PAYLOAD_BYTES = MAX_PORTFOLIO_BYTES;

@@ -25,8 +25,6 @@ it.each([
   ['CRLF line ends', Buffer.from(link.replace(/.{1,76}/g, '$&\r\n'))],
   ['surrounding text', Buffer.from(`Hello Mum,\n${link}\nLove, Anna`)],
   ['surrounding text in Latin-1', Buffer.from(`Grüße\n${link}\nTschüß`, 'latin1')],
-  ['UTF-16LE text', Buffer.from(`\uFEFF${link}`, 'utf16le')],
-  ['UTF-16BE text', Buffer.from(`\uFEFF${link}`, 'utf16le').swap16()],
 ])('reads a file with %s', (_name, bytes) => {
   expect(decodePayload(parseShareFile(bytes).value).value).toEqual(
     sendThroughLink(buildPortfolio()),

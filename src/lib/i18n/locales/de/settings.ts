@@ -98,7 +98,7 @@ export const settingsTexts: typeof englishTexts = {
     title: 'Kümmern Sie sich auch um dieses Depot?',
     message:
       '„%{name}“ wurde an dieses Gerät geschickt. Als Elternteil machen Sie es zu Ihrem eigenen: Dann können Sie es ändern und teilen.',
-    confirm: 'Ja, zu meinem machen',
+    confirm: 'Ja, mitverwalten',
     forward: 'Nein, nur weitergeben',
     release: 'Hier nur noch ansehen',
     releaseMessage:

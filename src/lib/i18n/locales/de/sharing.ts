@@ -24,7 +24,7 @@ export const sharingTexts: typeof englishTexts = {
       'Ihre Familie hat Ihnen das Ersparte für %{names} geschickt. Sie können es hier jederzeit ansehen. Geld lässt sich damit nicht bewegen.',
     conflictTitle: 'An zwei Stellen geändert',
     conflictOwn:
-      'Diesem Stand fehlen Änderungen von diesem Gerät, dafür hat er andere. „Zusammenführen“ behält beides.',
+      'Diesem Stand fehlen Änderungen von diesem Gerät, dafür hat er andere. „Zusammen\u00ADführen“ behält beides.',
     conflictReceived:
       'Diesem Stand fehlen Änderungen, die Sie schon haben. Bitten Sie Ihre Familie, ihre Stände zusammenzuführen und neu zu senden.',
     storedDate: 'Der Stand auf diesem Gerät ist vom %{date}.',

@@ -13,7 +13,7 @@ export const viewerTexts: typeof englishTexts = {
     latestPaymentDetail: 'Für %{names}, laut Sparplan',
     nextPayment: 'Als Nächstes: %{amount} am %{date}',
     monthlyTotal: 'Zusammen %{amount} im Monat',
-    birthdaySoon: '%{name} wird bald %{age}',
+    birthdaySoon: '%{name} wird bald\u00A0%{age}',
     birthdayToday: '%{name} wird heute %{age}',
     birthdayDetail: 'Ein Blatt zum %{date} drucken',
     pendingPayment: 'Zählt mit, sobald der Kurs feststeht',
