@@ -91,8 +91,11 @@ export function getShareRoute(portfolioId: string): Href {
   return { pathname: '/edit/[portfolioId]/share', params: { portfolioId } };
 }
 
-export function getImportRoute(encodedPayload: string): Href {
-  return { pathname: '/import/[encodedPayload]', params: { encodedPayload } };
+export function getImportRoute(encodedPayload: string, hasTruncatedLink = false): Href {
+  return {
+    pathname: '/import/[encodedPayload]',
+    params: { encodedPayload, ...(hasTruncatedLink && { truncated: '1' }) },
+  };
 }
 
 export function getPreviousVersionRoute(portfolioId: string): Href {

@@ -163,8 +163,14 @@ export function createPortfolioStore(
 
       loadPreviousVersion: (portfolioId) => readPreviousVersion(storage, portfolioId),
 
-      restorePreviousVersion: (stored, previous) =>
-        replacePortfolio(stored, { ...previous, origin: stored.origin, editorId: null }),
+      restorePreviousVersion: (stored, previous) => {
+        const restored = { ...previous, origin: stored.origin, editorId: null };
+        // For an owner it is an edit, which the family lacks and no plain update may undo.
+        return replacePortfolio(
+          stored,
+          stored.origin === 'own' ? createNextRevision(restored) : restored,
+        );
+      },
 
       setOrigin: (portfolio, origin) => updateBookkeeping(portfolio, { origin }),
 

@@ -14,6 +14,8 @@ const MIN_PADDED_WIDTH = 340;
 /** Up to this font scale, a tablet keeps two columns in portrait. iOS's nearest step is 1.35. */
 const MAX_PORTRAIT_TABLET_SCALE = 1.36;
 const MIN_PINNED_FOOTER_HEIGHT = 500;
+/** The same limit for the window height divided by the font scale. */
+const MIN_SCALED_PINNED_FOOTER_HEIGHT = 300;
 
 /** Set by the split view. Null means that the screen has the whole window. */
 export const PaneWidthContext = createContext<number | null>(null);
@@ -60,6 +62,8 @@ export function useLayout(): Layout {
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
     hasRoomForTiles: contentWidth / fontScale >= MIN_TILED_ROW_WIDTH,
     isNarrow: contentWidth < MIN_PADDED_WIDTH,
-    isShort: window.height < MIN_PINNED_FOOTER_HEIGHT,
+    isShort:
+      window.height <
+      Math.max(MIN_PINNED_FOOTER_HEIGHT, MIN_SCALED_PINNED_FOOTER_HEIGHT * fontScale),
   };
 }

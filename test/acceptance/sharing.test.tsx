@@ -137,7 +137,9 @@ describe('a deep link', () => {
       await launchApp(device, {
         url: path.slice(0, index) + insertedText + path.slice(index + removedCount),
       });
-      expect(screen.getByText(/could not be read|does not exist|What is new/)).toBeOnTheScreen();
+      expect(
+        screen.getByText(/could not be read|does not exist|Changed in two places/),
+      ).toBeOnTheScreen();
     }
 
     expect(readStoredPortfolios(device)).toEqual([buildPortfolio()]);

@@ -50,6 +50,14 @@ export function extractEncodedPayload(text: string): Result<string, ExtractionEr
   return { ok: true, value: selectEncodedPayload(encodedPayloads) ?? firstPayload };
 }
 
+/** True when `text` has several links, and one of them cannot be read. */
+export function hasUnreadableLink(text: string): boolean {
+  const encodedPayloads = listEncodedPayloads(text).slice(0, MAX_LINK_COUNT);
+  return (
+    encodedPayloads.length > 1 && encodedPayloads.some((payload) => !decodePayload(payload).ok)
+  );
+}
+
 /** Splits at each prefix first, so that a payload cannot absorb the scheme of the next link. */
 function listEncodedPayloads(text: string): string[] {
   const [, ...segments] = text.replace(INSERTED_CHARACTERS, '').split(LINK_PREFIX_PATTERN);

@@ -1,5 +1,6 @@
 import { listDifferences, type Difference } from './differences';
 import { assignLocalIds, type Comparison } from './import-rules';
+import { LOOSE_CRITERIA } from './matching';
 import { listDifferingParts } from './plan-parts';
 import { findPlan, type Grandchild, type Portfolio } from './portfolio';
 import { removeGrandchild, removePlan, upsertGrandchild, upsertPlan } from './portfolio-edits';
@@ -127,7 +128,11 @@ export function prepareCombination(comparison: Comparison, createId: () => strin
   const { stored } = comparison;
   // No incoming id equals a stored one, so an entry can be kept in both versions.
   const incoming = assignLocalIds(comparison.incoming, createId);
-  return { stored, incoming, items: listDifferences(stored, incoming).flatMap(listItems) };
+  return {
+    stored,
+    incoming,
+    items: listDifferences(stored, incoming, LOOSE_CRITERIA).flatMap(listItems),
+  };
 }
 
 /** The result needs a revision of its own before it is stored. */

@@ -1,7 +1,8 @@
-import { listDifferences, pairGrandchildren, type Difference } from './differences';
+import { isOverwrite, listDifferences, type Difference } from './differences';
+import { pairGrandchildren } from './matching';
 import { hasSameEntries, type Portfolio } from './portfolio';
 import { isCurrentVersionShared } from './share-status';
-import { getRevision, isNewerVersion, mergeVectors } from './version-vector';
+import { DEFAULT_EDITOR_ID, getRevision, isNewerVersion, mergeVectors } from './version-vector';
 import { compareDates } from '../util/iso-date';
 
 /** What importing one portfolio from a share link or a backup would do. */
@@ -12,10 +13,23 @@ export type ImportPreview = { incoming: Portfolio; differences: Difference[] } &
 
 export type Comparison = ImportPreview & { stored: Portfolio };
 
+/** Version 1 counted all editors together, so its higher count need not include an owner's edits. */
+function hasUnseenVersion1Edits(
+  incoming: Portfolio,
+  { origin, versionVector }: Portfolio,
+): boolean {
+  return (
+    origin === 'own' &&
+    (incoming.versionVector[DEFAULT_EDITOR_ID] ?? 0) > (versionVector[DEFAULT_EDITOR_ID] ?? 0)
+  );
+}
+
 export function comparePortfolios(incoming: Portfolio, stored: Portfolio): Comparison {
   const comparison = { incoming, stored, differences: listDifferences(stored, incoming) };
   if (hasSameEntries(stored, incoming)) return { ...comparison, relation: 'same' };
-  if (isNewerVersion(incoming.versionVector, stored.versionVector))
+  const isUncertain =
+    hasUnseenVersion1Edits(incoming, stored) && comparison.differences.some(isOverwrite);
+  if (isNewerVersion(incoming.versionVector, stored.versionVector) && !isUncertain)
     return { ...comparison, relation: 'newer' };
   // The same entries in another order are no conflict.
   if (comparison.differences.length === 0) return { ...comparison, relation: 'same' };
@@ -36,7 +50,7 @@ export function discardsEdits({ relation }: ImportPreview): boolean {
 }
 
 export function canCombine(preview: ImportPreview): boolean {
-  return preview.relation === 'conflict' && preview.stored.origin === 'own';
+  return discardsEdits(preview) && preview.stored?.origin === 'own';
 }
 
 /** Only a backup carries the origin 'own'. */

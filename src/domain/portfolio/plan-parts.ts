@@ -1,5 +1,6 @@
-import type { Pause, Plan, RecurringPlan } from '../plan/plan';
-import { addChange, addPause, arePausesOverlapping, removeChange } from '../plan/plan-edits';
+import type { Pause, Plan, PlanChange, RecurringPlan } from '../plan/plan';
+import { addChange, addPause, arePausesOverlapping } from '../plan/plan-edits';
+import { groupItems } from '../util/collections';
 import { hasSameContent } from '../util/content';
 import { listDifferingPairs, type Pair } from '../util/pairing';
 
@@ -23,34 +24,88 @@ function createHistoryPart(
   };
 }
 
-/** The next pause replaces every pause that it overlaps. */
-function replacePause(plan: RecurringPlan, { previous, next }: Pair<Pause>): RecurringPlan {
-  const pauses = plan.pauses.filter(
-    (pause) => pause !== previous && !(next && arePausesOverlapping(pause, next)),
+/** The symbol and the ISIN are one term. */
+function getTermName([field]: [string, unknown]): string {
+  return field === 'isin' ? 'symbol' : field;
+}
+
+/** Returns one change for each term. */
+function splitChange({ effectiveMonth, ...terms }: PlanChange): PlanChange[] {
+  return [...groupItems(Object.entries(terms), getTermName).values()].map((fields) => ({
+    effectiveMonth,
+    ...Object.fromEntries(fields),
+  }));
+}
+
+function setsSameTerm(left: PlanChange, right: PlanChange): boolean {
+  const termNames = Object.entries(right).map(getTermName);
+  return (
+    left.effectiveMonth === right.effectiveMonth &&
+    Object.entries(left).every((field) => termNames.includes(getTermName(field)))
   );
-  return next ? addPause({ ...plan, pauses }, next) : { ...plan, pauses };
+}
+
+function replaceChange(plan: RecurringPlan, { previous, next }: Pair<PlanChange>): RecurringPlan {
+  const keptChanges = plan.changes
+    .flatMap(splitChange)
+    .filter((change) => !previous || !setsSameTerm(change, previous));
+  return [...keptChanges, ...(next ? [next] : [])].reduce(addChange, { ...plan, changes: [] });
+}
+
+function createPausePart(previousPauses: Pause[], nextPauses: Pause[]): PlanPart {
+  return createHistoryPart({ previous: previousPauses[0], next: nextPauses[0] }, (plan) =>
+    nextPauses.reduce(addPause, {
+      ...plan,
+      pauses: plan.pauses.filter((pause) => !previousPauses.includes(pause)),
+    }),
+  );
+}
+
+function classifyPauses(
+  pauses: Pause[],
+  otherPauses: Pause[],
+): { separate: Pause[]; overlapping: Pause[] } {
+  const differingPauses = pauses.filter(
+    (pause) => !otherPauses.some((other) => hasSameContent(pause, other)),
+  );
+  const groups = groupItems(differingPauses, (pause) =>
+    otherPauses.some((other) => arePausesOverlapping(pause, other)),
+  );
+  return { separate: groups.get(false) ?? [], overlapping: groups.get(true) ?? [] };
+}
+
+/** All pauses that overlap one of the other version are one part, so that no choice leaves an overlap. */
+function listPauseParts(previousPauses: Pause[], nextPauses: Pause[]): PlanPart[] {
+  const previous = classifyPauses(previousPauses, nextPauses);
+  const next = classifyPauses(nextPauses, previousPauses);
+  return [
+    ...previous.separate.map((pause) => createPausePart([pause], [])),
+    ...next.separate.map((pause) => createPausePart([], [pause])),
+    ...(next.overlapping.length > 0
+      ? [createPausePart(previous.overlapping, next.overlapping)]
+      : []),
+  ];
 }
 
 function listHistoryParts(previous: RecurringPlan, next: RecurringPlan): PlanPart[] {
-  const changeParts = listDifferingPairs(previous.changes, next.changes, [
-    (left, right) => left.effectiveMonth === right.effectiveMonth,
-  ]).map((pair) =>
-    createHistoryPart(pair, (plan) => {
-      const remainder = pair.previous ? removeChange(plan, pair.previous.effectiveMonth) : plan;
-      return pair.next ? addChange(remainder, pair.next) : remainder;
-    }),
-  );
-  const pauseParts = listDifferingPairs(previous.pauses, next.pauses, [arePausesOverlapping]).map(
-    (pair) => createHistoryPart(pair, (plan) => replacePause(plan, pair)),
-  );
-  const endPart = createHistoryPart(
-    { previous: previous.endDate ?? undefined, next: next.endDate ?? undefined },
-    (plan) => ({ ...plan, endDate: next.endDate }),
-  );
-  return [...changeParts, ...pauseParts, ...(previous.endDate === next.endDate ? [] : [endPart])];
+  const changeParts = listDifferingPairs(
+    previous.changes.flatMap(splitChange),
+    next.changes.flatMap(splitChange),
+    [setsSameTerm],
+  ).map((pair) => createHistoryPart(pair, (plan) => replaceChange(plan, pair)));
+  // Both versions have this part: a plan without an end date may have been resumed.
+  const endPart = createHistoryPart({ previous, next }, (plan) => ({
+    ...plan,
+    endDate: next.endDate,
+  }));
+  return [
+    ...changeParts,
+    ...listPauseParts(previous.pauses, next.pauses),
+    ...(previous.endDate === next.endDate ? [] : [endPart]),
+  ];
 }
 
-/** The parts are the first terms, each change, each pause and the end date. */
+/** The parts are the first terms, each changed term, each pause and the end date. */
 export function listDifferingParts(previous: Plan, next: Plan): PlanPart[] {
   const applyFirstTerms = (plan: Plan): Plan => ({ ...next, ...getHistory(plan), id: plan.id });
   const firstTermsPart = { previous, next, isFirstTerms: true, apply: applyFirstTerms };

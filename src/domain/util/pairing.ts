@@ -2,7 +2,7 @@ import { hasSameContent } from './content';
 /** Both entries are set for a match. */
 export type Pair<Item> = { previous?: Item; next?: Item };
 
-type IsMatch<Item> = (previous: Item, next: Item) => boolean;
+export type IsMatch<Item> = (previous: Item, next: Item) => boolean;
 
 /**
  * Pairs the items of two lists. Each of `criteria` pairs what the ones before it left over.

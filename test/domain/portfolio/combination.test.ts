@@ -12,6 +12,7 @@ import { comparePortfolios } from '@/domain/portfolio/import-rules';
 
 import { assertProperty, portfolioArbitrary } from '../../support/arbitraries';
 import {
+  buildFundSwitch,
   buildGrandchild,
   buildOneOffPlan,
   buildPlan,
@@ -58,7 +59,7 @@ describe('the default choices', () => {
   });
 
   it('keep the transactions of both versions', () => {
-    const later = { date: '2026-06-01', amountCents: 500 };
+    const later = { date: '2026-08-01', amountCents: 500 };
 
     const [emma] = combineVersions(
       { transactions: [buildWithdrawal()] },
@@ -126,8 +127,50 @@ it('equals the incoming version when every choice is incoming', () =>
       .slice(0, stored.grandchildren.length)
       .map((grandchild, index) => ({ ...grandchild, name: stored.grandchildren[index].name }));
     const incoming = { ...stored, grandchildren };
+    // A change without a term has no effect, and Combine drops it.
+    fc.pre(!/\{"effectiveMonth":"[\d-]+"\}/.test(JSON.stringify([stored, incoming])));
 
     const combined = { ...stored, grandchildren: combineVersions(stored, incoming, 'incoming') };
 
     expect(listDifferences(combined, incoming)).toEqual([]);
   }));
+
+it.each([
+  [
+    'one fund switch on two dates',
+    { transactions: [buildFundSwitch()] },
+    { transactions: [buildFundSwitch({ date: '2026-05-18', amountCents: 43_000 })] },
+  ],
+  [
+    'a plan with a corrected amount and start date',
+    {},
+    { plans: [buildPlan({ amountCents: 6000, startDate: '2026-04-01' })] },
+  ],
+  ['an end that one version lacks', {}, { plans: [buildPlan({ endDate: '2026-05-31' })] }],
+  [
+    'a pause that overlaps two others',
+    { plans: [buildPlan({ pauses: [PAUSE] })] },
+    {
+      plans: [
+        buildPlan({
+          pauses: ['2026-09', '2026-12'].map((month) => ({ firstMonth: month, lastMonth: month })),
+        }),
+      ],
+    },
+  ],
+])('asks one question about %s', (_name, storedFields, incomingFields) => {
+  expect(prepareVersions(storedFields, incomingFields).items.map(getDefaultChoice)).toEqual([
+    undefined,
+  ]);
+});
+
+it('keeps a raise and a fund change of the same month', () => {
+  const fundChange = { effectiveMonth: '2026-05', symbol: 'SPY', isin: null };
+
+  const [emma] = combineVersions(
+    { plans: [buildPlan({ changes: [RAISE] })] },
+    { plans: [buildPlan({ changes: [fundChange] })] },
+  );
+
+  expect(emma.plans[0].changes).toEqual([{ ...RAISE, ...fundChange }]);
+});

@@ -1,9 +1,10 @@
-import { listDifferences, pairGrandchildren } from '@/domain/portfolio/differences';
+import { listDifferences } from '@/domain/portfolio/differences';
 import {
   buildImportedPortfolio,
   isPinProtected,
   previewImport,
 } from '@/domain/portfolio/import-rules';
+import { pairGrandchildren } from '@/domain/portfolio/matching';
 
 import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
 
@@ -16,7 +17,13 @@ const withVector = (portfolio, versionVector) => ({ ...portfolio, versionVector 
 it.each([
   ['an unknown shareId', changed, [], 'unknown'],
   ['the same content at another version', withVector(received, { bbbbbb: 2 }), [own], 'same'],
-  ['more edits of the same editor', withVector(changed, { v1: 6 }), [own], 'newer'],
+  ['more edits of the same editor', withVector(changed, { v1: 6 }), [received], 'newer'],
+  [
+    'more version 1 edits that overwrite an own portfolio',
+    withVector(changed, { v1: 6 }),
+    [own],
+    'conflict',
+  ],
   ['the edits of one more editor', withVector(changed, { v1: 5, bbbbbb: 1 }), [received], 'newer'],
   ['fewer edits', withVector(changed, { v1: 4 }), [received], 'older'],
   ['an equal vector with other content', changed, [received], 'conflict'],
@@ -28,7 +35,7 @@ it.each([
 it.each([
   ['a first import', changed, [], false],
   ['an update of a received copy', withVector(changed, { v1: 6 }), [received], false],
-  ['an update of an own portfolio', withVector(changed, { v1: 6 }), [own], true],
+  ['an update of an own portfolio', withVector(changed, { v1: 5, bbbbbb: 1 }), [own], true],
   ['an older version', withVector(changed, { v1: 4 }), [received], true],
   ['a conflict', changed, [received], true],
 ])('decides whether %s needs the PIN', (_name, incoming, storedPortfolios, expected) => {

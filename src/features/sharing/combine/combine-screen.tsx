@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { CancelButton } from '@/components/navigation/header-buttons';
 import { describeSaveError } from '@/components/portfolio/save-error-text';
@@ -44,12 +45,13 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   const [choices, setChoices] = useState(
     () => new Map(items.map((item) => [item, getDefaultChoice(item)])),
   );
+  const scrollRef = useRef<ScrollView>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const undecidedCount = items.filter((item) => !choices.get(item)).length;
 
   async function submitChoices(): Promise<void> {
     setIsSubmitted(true);
-    if (undecidedCount > 0) return;
+    if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
     await confirmSave(async () => {
       const combined = combinePortfolios(combination, choices);
       const result = await portfolioStore.getState().saveCombination(combination.stored, combined);
@@ -59,7 +61,6 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   }
 
   function getErrorMessage(): string | undefined {
-    if (isSubmitted && undecidedCount > 0) return t('combine.undecided', { total: undecidedCount });
     if (error === 'invalid_portfolio') return t('combine.invalid');
     return error && describeSaveError(error, i18n);
   }
@@ -89,7 +90,10 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
     </>
   );
   return (
-    <Page header={<CancelButton onPress={onCancel} />} footer={footer}>
+    <Page header={<CancelButton onPress={onCancel} />} footer={footer} scrollRef={scrollRef}>
+      {isSubmitted && undecidedCount > 0 && (
+        <ErrorMessage message={t('combine.undecided', { total: undecidedCount })} />
+      )}
       <PageTitle>{t('combine.title')}</PageTitle>
       <Paragraph>{t('combine.intro')}</Paragraph>
       {PRESENCES.map((presence) => (

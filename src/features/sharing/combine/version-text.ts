@@ -19,7 +19,7 @@ function listPlanLines(plan: Plan, context: DifferenceContext): Lines {
           t('combine.day', { day: plan.dayOfMonth }),
           ...plan.changes.map((change) => describePlanChange(plan, change, context, context)),
           ...plan.pauses.map((pause) => describePause(pause, context)),
-          describeEnd(plan, context),
+          describeEnd(plan, context) ?? t('combine.noEnd'),
         ]
       : [];
   return [

@@ -8,10 +8,23 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { LinkReview } from './components/link-review';
 import { UnreadableCodeScreen } from './unreadable-code-screen';
 
-export function ImportScreen({ encodedPayload }: { encodedPayload: string }): ReactNode {
+type ImportScreenProps = {
+  encodedPayload: string;
+  /** True when the pasted text also had a link that could not be read. */
+  hasTruncatedLink?: boolean;
+};
+
+export function ImportScreen({ encodedPayload, hasTruncatedLink }: ImportScreenProps): ReactNode {
   const { t } = useI18n();
   const result = useMemo(() => decodePayload(encodedPayload), [encodedPayload]);
-  if (result.ok) return <LinkReview key={encodedPayload} incoming={result.value} />;
+  if (result.ok)
+    return (
+      <LinkReview
+        key={encodedPayload}
+        incoming={result.value}
+        hasTruncatedLink={hasTruncatedLink}
+      />
+    );
   if (result.error === 'unreadable') return <UnreadableCodeScreen />;
   return (
     <StatusPage

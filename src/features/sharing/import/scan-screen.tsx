@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { BackButton } from '@/components/navigation/header-buttons';
 import { Divider } from '@/components/ui/card';
@@ -17,11 +18,15 @@ import { useCameraStatus } from './hooks/use-camera-status';
 export function ScanScreen(): ReactNode {
   const { t } = useI18n();
   const camera = useCameraStatus();
+  const scrollRef = useRef<ScrollView>(null);
   // The check takes a few milliseconds. Showing the rest before it would make the layout jump.
   if (camera.status === 'checking') return <Page header={<BackButton />}>{null}</Page>;
   return (
-    <Page header={<BackButton />}>
-      <CameraSection camera={camera} />
+    <Page header={<BackButton />} scrollRef={scrollRef}>
+      <CameraSection
+        camera={camera}
+        onUnreadableCode={() => scrollRef.current?.scrollTo({ y: 0 })}
+      />
       <Row gap="md">
         <Column isFlexible>
           <Divider />

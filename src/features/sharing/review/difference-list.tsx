@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { isRemoval, type Difference } from '@/domain/portfolio/differences';
+import { isOverwrite, isRemoval, type Difference } from '@/domain/portfolio/differences';
 import type { ImportPreview } from '@/domain/portfolio/import-rules';
 import { groupItems } from '@/domain/util/collections';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -11,16 +11,17 @@ import { describeDifference } from './difference-text';
 import { PagedList } from './paged-list';
 import { useDifferenceContext } from './use-difference-context';
 
-/** Lists the removals first. */
+/** Lists the losses first. */
 export function DifferenceList({ preview }: { preview: ImportPreview }): ReactNode {
   const { t } = useI18n();
   const context = useDifferenceContext(preview);
   const isUpdate = preview.relation === 'newer';
-  const groups = groupItems(preview.differences, isRemoval);
+  const isLoss = isUpdate ? isRemoval : isOverwrite;
+  const groups = groupItems(preview.differences, isLoss);
 
   function renderRow(difference: Difference, index: number): ReactNode {
     const { icon, title, details } = describeDifference(difference, context);
-    const tone = isRemoval(difference) ? 'warning' : 'accent';
+    const tone = isLoss(difference) ? 'warning' : 'accent';
     return (
       <ListRow
         key={index}

@@ -62,7 +62,10 @@ function describePlanPair(
   const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
   const securityName = getShortSecurityName(context, symbol);
   if (previous && next) {
-    const details = [...listPlanDifferences(previous, next, context, context), securityName];
+    const details = [
+      ...listPlanDifferences(previous, next, context, context),
+      previous.symbol === next.symbol && securityName,
+    ];
     return { icon: 'pencil-outline', title: t(`planChanged.${plan.kind}`, { name }), details };
   }
   const details = [

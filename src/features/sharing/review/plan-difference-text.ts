@@ -85,6 +85,8 @@ export function listPlanDifferences(
     hasChanged('symbol')
       ? t('planTerm.fund', { name: getShortSecurityName(names, next.symbol) })
       : hasChanged('isin') && t('change.isin'),
+    hasChanged('symbol') &&
+      t('change.before', { previous: getShortSecurityName(names, previous.symbol) }),
     ...(previous.kind === 'monthly' && next.kind === 'monthly'
       ? listScheduleLines(previous, next, names, context)
       : []),

@@ -19,7 +19,12 @@ export function CameraSection({
     case 'checking':
       return null;
     case 'granted':
-      return <CodeViewfinder onUnavailable={camera.reportUnavailable} />;
+      return (
+        <CodeViewfinder
+          onUnreadableCode={onUnreadableCode}
+          onUnavailable={camera.reportUnavailable}
+        />
+      );
     case 'undetermined':
       return (
         <StatusPanel icon="qrcode-scan" title={t('scan.title')} message={t('scan.whyCamera')}>

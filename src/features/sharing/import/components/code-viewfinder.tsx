@@ -37,12 +37,24 @@ function SingleResultCamera({ acceptText, onUnavailable }: SingleResultCameraPro
   return <Viewfinder onScan={handleScan} onUnavailable={onUnavailable} />;
 }
 
+type CodeViewfinderProps = Pick<ViewfinderProps, 'onUnavailable'> & {
+  onUnreadableCode: () => void;
+};
+
 export function CodeViewfinder({
   onUnavailable,
-}: Pick<ViewfinderProps, 'onUnavailable'>): ReactNode {
+  onUnreadableCode,
+}: CodeViewfinderProps): ReactNode {
   const { t } = useI18n();
   const isFocused = useIsFocused();
   const { openLink, errorMessage } = useLinkOpener('camera');
+
+  function acceptText(text: string): boolean {
+    const isAccepted = openLink(text);
+    if (!isAccepted) onUnreadableCode();
+    return isAccepted;
+  }
+
   return (
     <>
       <Column gap="xs">
@@ -51,7 +63,7 @@ export function CodeViewfinder({
       </Column>
       <UnreadableNotice message={errorMessage} />
       <View accessible role="img" aria-label={t('scan.viewfinder')} style={styles.frame}>
-        {isFocused && <SingleResultCamera acceptText={openLink} onUnavailable={onUnavailable} />}
+        {isFocused && <SingleResultCamera acceptText={acceptText} onUnavailable={onUnavailable} />}
         <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
           <Path
             d={CORNER_MARKS}

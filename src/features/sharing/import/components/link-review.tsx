@@ -2,9 +2,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { CancelButton } from '@/components/navigation/header-buttons';
 import { describeSaveError } from '@/components/portfolio/save-error-text';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { Spacer } from '@/components/ui/flex';
+import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
 import { canCombine, discardsEdits, isPinProtected } from '@/domain/portfolio/import-rules';
@@ -20,8 +21,10 @@ import { useConfirmedSave } from '../../review/use-confirmed-save';
 import { useImportPreviews } from '../../review/use-import-previews';
 import { useOpenSaved } from '../../review/use-open-saved';
 
+type LinkReviewProps = { incoming: Portfolio; hasTruncatedLink?: boolean };
+
 /** Shows what a link would change, and stores nothing until the user confirms. */
-export function LinkReview({ incoming }: { incoming: Portfolio }): ReactNode {
+export function LinkReview({ incoming, hasTruncatedLink }: LinkReviewProps): ReactNode {
   const i18n = useI18n();
   const { t, formatNames } = i18n;
   const { portfolioStore } = useStores();
@@ -30,7 +33,7 @@ export function LinkReview({ incoming }: { incoming: Portfolio }): ReactNode {
     useMemo(() => [incoming], [incoming]),
     isSaving,
   )[0]!;
-  const { relation, stored } = preview;
+  const { relation } = preview;
   const openSaved = useOpenSaved();
   const [isCombining, setIsCombining] = useState(false);
   const names = incoming.grandchildren.map(({ name }) => name);
@@ -42,35 +45,28 @@ export function LinkReview({ incoming }: { incoming: Portfolio }): ReactNode {
     );
   }
 
-  const keepButton = stored && (
-    <Button
-      label={t('importAction.keep')}
-      icon="check"
-      variant={canCombine(preview) ? 'outlined' : 'primary'}
-      onPress={() => void openSaved({ ok: true, value: stored })}
-    />
-  );
-
-  /** The action that loses nothing stays in view. Replace stands below the list of what it loses. */
-  function renderMainButton(): ReactNode {
-    if (relation !== 'older' && relation !== 'conflict')
-      return (
-        <Button
-          label={t(`importAction.${relation}`)}
-          icon="check"
-          variant="primary"
-          onPress={runImport}
-        />
-      );
-    if (!canCombine(preview)) return keepButton;
-    return (
-      <Button
-        label={t('importAction.combine')}
-        icon="call-merge"
-        variant="primary"
-        onPress={() => setIsCombining(true)}
-      />
-    );
+  // The first of these is the main action. Replace stands below the list of what it loses.
+  function listActions(): ButtonProps[] {
+    if (preview.relation !== 'older' && preview.relation !== 'conflict')
+      return [{ label: t(`importAction.${preview.relation}`), icon: 'check', onPress: runImport }];
+    const keep: ButtonProps = {
+      label: t('importAction.keep'),
+      icon: 'check',
+      onPress: () => void openSaved({ ok: true, value: preview.stored }),
+    };
+    const combine: ButtonProps = {
+      label: t('importAction.combine'),
+      icon: 'call-merge',
+      onPress: () => setIsCombining(true),
+    };
+    const replace: ButtonProps = {
+      label: t('importAction.replace'),
+      icon: 'swap-horizontal',
+      variant: 'danger',
+      onPress: runImport,
+    };
+    if (!canCombine(preview)) return [keep, replace];
+    return relation === 'conflict' ? [combine, keep, replace] : [keep, combine, replace];
   }
 
   if (pinPrompt) return pinPrompt;
@@ -83,14 +79,19 @@ export function LinkReview({ incoming }: { incoming: Portfolio }): ReactNode {
       />
     );
 
+  const [mainAction, ...otherActions] = listActions();
   const footer = (
     <>
       <ErrorMessage message={error && describeSaveError(error, i18n)} />
-      {renderMainButton()}
+      <Button {...mainAction!} variant="primary" />
     </>
   );
   return (
     <Page header={<CancelButton />} footer={footer}>
+      {hasTruncatedLink && (relation === 'same' || relation === 'older') && (
+        <Notice tone="warning" message={t('import.truncatedLink')} />
+      )}
+      <RelationNotice preview={preview} />
       <FamilyCard
         portfolio={incoming}
         showsTrees={relation === 'unknown' || relation === 'newer'}
@@ -98,22 +99,15 @@ export function LinkReview({ incoming }: { incoming: Portfolio }): ReactNode {
       {relation === 'unknown' && names.length > 0 && (
         <Paragraph isCentered>{t('import.greeting', { names: formatNames(names) })}</Paragraph>
       )}
-      <RelationNotice preview={preview} />
       <DifferenceList preview={preview} />
+      <Spacer />
+      {otherActions.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
       {discardsEdits(preview) && (
-        <>
-          <Spacer />
-          {canCombine(preview) && keepButton}
-          <Button
-            label={t('importAction.replace')}
-            icon="swap-horizontal"
-            variant="danger"
-            onPress={runImport}
-          />
-          <Paragraph variant="label" isCentered>
-            {t('import.undoHint')}
-          </Paragraph>
-        </>
+        <Paragraph variant="label" isCentered>
+          {t('import.undoHint')}
+        </Paragraph>
       )}
     </Page>
   );

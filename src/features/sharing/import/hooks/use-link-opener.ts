@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { extractEncodedPayload, type ExtractionError } from '@/domain/formats/share-link';
+import {
+  extractEncodedPayload,
+  hasUnreadableLink,
+  type ExtractionError,
+} from '@/domain/formats/share-link';
 import { BYTES_PER_MEGABYTE, MAX_PASTED_TEXT_LENGTH } from '@/domain/util/limits';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getImportRoute } from '@/lib/routes';
@@ -29,7 +33,7 @@ export function useLinkOpener(source: 'camera' | 'text' | 'image'): LinkOpener {
   function openLink(text: string): boolean {
     const extraction = extractEncodedPayload(text);
     setErrorMessage(extraction.ok ? undefined : errorMessages[extraction.error]);
-    if (extraction.ok) openRoute(getImportRoute(extraction.value));
+    if (extraction.ok) openRoute(getImportRoute(extraction.value, hasUnreadableLink(text)));
     return extraction.ok;
   }
 

@@ -13,7 +13,7 @@ export const sharingTexts: typeof englishTexts = {
     upToDateTitle: 'Schon auf dem neuesten Stand',
     upToDateMessage: 'Dieses Gerät hat bereits dieselben Sparpläne.',
     olderTitle: 'Das ist ein älterer Stand',
-    olderMessage: 'Dieses Gerät hat schon einen neueren. Sie müssen nichts tun.',
+    olderMessage: 'Dieses Gerät hat schon einen neueren.',
     unreadableTitle: 'Dieser Code konnte nicht gelesen werden',
     unreadableMessage:
       'Vielleicht fehlt ein Teil davon. Es wurde nichts verändert. Bitten Sie Ihre Familie, ihn noch einmal zu senden.',
@@ -33,7 +33,9 @@ export const sharingTexts: typeof englishTexts = {
       'Bisher war es hier nur zum Ansehen. Danach lässt es sich auf diesem Gerät bearbeiten.',
     whatWouldBeLost: 'Das ginge verloren',
     whatWasRemoved: 'Das wurde entfernt',
-    undoHint: 'In den Einstellungen lässt sich das rückgängig machen.',
+    undoHint: 'Bis zum nächsten neuen Stand lässt sich das in den Einstellungen rückgängig machen.',
+    truncatedLink:
+      'Im Text stand auch ein abgeschnittener Link. Er könnte neuer sein: Kopieren Sie die ganze Nachricht, oder bitten Sie um die Datei.',
   },
   importAction: {
     unknown: 'Übernehmen',
@@ -125,6 +127,7 @@ export const sharingTexts: typeof englishTexts = {
       'Diese Auswahl passt nicht zusammen: Ein Sparplan würde vor seinem Beginn enden, oder seine Gebühr wäre so hoch wie sein Betrag. Ändern Sie eine Angabe.',
     day: 'Am %{day}. des Monats',
     noNote: 'Kein Anlass',
+    noEnd: 'Der Sparplan läuft weiter',
   },
   combineChoice: {
     stored: 'Wie auf diesem Gerät',

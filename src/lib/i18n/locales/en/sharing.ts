@@ -11,7 +11,7 @@ export const sharingTexts = {
     upToDateTitle: 'Already up to date',
     upToDateMessage: 'This device has the same savings plans.',
     olderTitle: 'This is an older version',
-    olderMessage: 'This device already has a later one. You do not need to do anything.',
+    olderMessage: 'This device already has a later one.',
     unreadableTitle: 'This code could not be read',
     unreadableMessage:
       'Part of it may be missing. Nothing was changed. Ask your family to send it again.',
@@ -31,7 +31,9 @@ export const sharingTexts = {
       'So far this device has only shown it. After restoring, it can be edited here.',
     whatWouldBeLost: 'What would be lost',
     whatWasRemoved: 'What was removed',
-    undoHint: 'You can undo this in Settings.',
+    undoHint: 'Until the next update, you can undo this in Settings.',
+    truncatedLink:
+      'The text also had a link that was cut off. It may be a newer one: copy the whole message, or ask for the file.',
   },
   importAction: {
     unknown: 'Import',
@@ -118,6 +120,7 @@ export const sharingTexts = {
       'These choices do not fit together: a plan would end before its start, or its fee would use up its amount. Change one of them.',
     day: 'On day %{day} of the month',
     noNote: 'No occasion',
+    noEnd: 'The plan goes on',
   },
   combineChoice: {
     stored: 'As on this device',
