@@ -8,11 +8,12 @@ import { useServices } from '@/services/services-context';
 import { CodeViewfinder } from './code-viewfinder';
 import type { useCameraStatus } from '../hooks/use-camera-status';
 
-export function CameraSection({
-  camera,
-}: {
+type CameraSectionProps = {
   camera: ReturnType<typeof useCameraStatus>;
-}): ReactNode {
+  onUnreadableCode: () => void;
+};
+
+export function CameraSection({ camera, onUnreadableCode }: CameraSectionProps): ReactNode {
   const { t } = useI18n();
   const { scanner } = useServices();
   switch (camera.status) {
