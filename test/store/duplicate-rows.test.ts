@@ -28,12 +28,42 @@ it('keeps the older version as the previous one', async () => {
   expect((await state.loadPreviousVersion(state.portfolios[0].id)).value.name).toBe('Stored');
 });
 
+it('lists the remaining portfolio as having a previous version', async () => {
+  const { state } = await restoreDuringFailedRead(buildPortfolio({ name: 'Older', revision: 3 }));
+
+  expect(state.idsWithPreviousVersion).toEqual(['family']);
+});
+
+it.each(['portfolio:family', 'previous:family'])(
+  'keeps both rows when the write of %s fails',
+  async (failingKey) => {
+    const portfolios = [stored, buildPortfolio({ id: 'older', revision: 3 })];
+    const device = createDevice({ portfolios });
+    device.storage.setItem.mockImplementation(async (key, value) => {
+      if (key === failingKey) throw new Error(`write of key=${key} failed`);
+      device.storage.entries.set(key, value);
+    });
+
+    await loadStores(device);
+
+    expect(readStoredPortfolios(device)).toEqual(portfolios);
+  },
+);
+
 it('keeps the ownership of the older row', async () => {
   const { state } = await restoreDuringFailedRead(
     buildPortfolio({ origin: 'imported', revision: 8 }),
   );
 
   expect(state.portfolios).toMatchObject([{ origin: 'own' }]);
+});
+
+it('keeps the rows of both conflicting versions', async () => {
+  const { device } = await restoreDuringFailedRead(
+    buildPortfolio({ name: 'Restored', versionVector: { aaaaaa: 1 } }),
+  );
+
+  expect(readStoredPortfolios(device)).toMatchObject([{ name: 'Stored' }, { name: 'Restored' }]);
 });
 
 it('keeps conflicting versions as two portfolios that a backup accepts', async () => {

@@ -25,6 +25,15 @@ describe('the lockout', () => {
     expect(lockStore.getState().lockoutSeconds).toBe(60);
   });
 
+  it('counts from zero after the right PIN', async () => {
+    const device = createDevice({ isLockOn: true });
+    await (await enterWrongPins(device, 4)).getState().verifyPin(TEST_PIN);
+
+    const lockStore = await enterWrongPins(device, 4);
+
+    expect(lockStore.getState().lockoutSeconds).toBe(0);
+  });
+
   it.each([
     ['20 seconds later', 20_000, 40],
     ['with the clock set back a day', -86_400_000, 60],

@@ -2,6 +2,7 @@ import { upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
 import {
   buildFundSwitch,
+  buildGrandchild,
   buildOneOffPlan,
   buildPlan,
   buildPortfolio,
@@ -91,6 +92,21 @@ describe('requests', () => {
       expectedFrom,
       '2026-06-10',
     );
+  });
+
+  it('cover the earliest plan of all grandchildren', async () => {
+    const grandchildren = [
+      buildGrandchild('Emma', [buildPlan()]),
+      buildGrandchild('Noah', [buildPlan({ id: 'earliest', startDate: '2005-02-01' })]),
+      buildGrandchild('Mia', [buildOneOffPlan()]),
+    ];
+    const device = createDevice({ portfolios: [buildPortfolio({ grandchildren })] });
+
+    await loadStores(device);
+
+    expect(device.priceSource.fetchPriceHistory.mock.calls).toEqual([
+      ['VWCE.DE', '2005-01-18', '2026-06-10'],
+    ]);
   });
 
   it.each([

@@ -200,6 +200,37 @@ it('refuses a 51st portfolio', async () => {
   expect(result).toEqual({ ok: false, error: 'portfolio_limit' });
 });
 
+it('writes nothing for an edit that the schema rejects', async () => {
+  const device = createFamilyDevice();
+  const { portfolioStore } = await loadStores(device);
+
+  const result = await portfolioStore
+    .getState()
+    .editPortfolio(portfolio, (current) => ({ ...current, name: '' }));
+
+  expect(result).toEqual({ ok: false, error: 'invalid_portfolio' });
+  expect(readStoredPortfolios(device)).toEqual([portfolio]);
+});
+
+describe('a deletion', () => {
+  it('resolves to false when the row cannot be removed', async () => {
+    const device = createFamilyDevice();
+    const { portfolioStore } = await loadStores(device);
+    device.storage.removeItem.mockRejectedValue(new Error('disk I/O error'));
+
+    expect(await portfolioStore.getState().deletePortfolio('family')).toBe(false);
+  });
+
+  it('removes the previous version too', async () => {
+    const device = createFamilyDevice({ 'previous:family': serializeRecord(portfolio, 2) });
+    const { portfolioStore } = await loadStores(device);
+
+    await portfolioStore.getState().deletePortfolio('family');
+
+    expect([...device.storage.entries.keys()]).toEqual([SERIES_KEY]);
+  });
+});
+
 it('writes nothing for an edit that changes nothing', async () => {
   const device = createFamilyDevice();
   const { portfolioStore } = await loadStores(device);

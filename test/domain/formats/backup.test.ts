@@ -36,6 +36,14 @@ it.each([
   expect(parseBackup(Buffer.from(fileText))).toEqual({ ok: false, error: expectedError });
 });
 
+it('marks the portfolios that it reads as backed up', () => {
+  const portfolios = [buildPortfolio({ isBackedUp: false })];
+
+  const { value } = parseBackup(Buffer.from(JSON.stringify({ ...json, portfolios })));
+
+  expect(value.portfolios).toMatchObject([{ isBackedUp: true }]);
+});
+
 it('rejects another text encoding instead of corrupting names', () => {
   expect(parseBackup(Buffer.from(text, 'latin1')).ok).toBe(false);
 });

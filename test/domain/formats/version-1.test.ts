@@ -92,6 +92,12 @@ describe('the revision', () => {
     });
   });
 
+  it('adds no editor to a received copy without edits', () => {
+    const lastShare = { date: '2026-06-01', revision: 5 };
+
+    expect(migrateVector({ origin: 'imported', revision: 5, lastShare })).toEqual({ v1: 5 });
+  });
+
   it('is clamped in stored data, which stays editable', () => {
     expect(migrateVector({ origin: 'own', revision: Number.MAX_SAFE_INTEGER })).toEqual({
       v1: 1_000_000,

@@ -184,3 +184,30 @@ it('keeps a planned pause when an ended plan is resumed before it', () => {
 
   expect(resumePlan({ ...plan, endDate: '2026-06-10' }, '2026-06', '2026-06-10')).toEqual(plan);
 });
+
+it('keeps a future end date when a paused plan is resumed', () => {
+  const plan = buildPlan({
+    endDate: '2027-03-31',
+    pauses: [{ firstMonth: '2026-05', lastMonth: null }],
+  });
+
+  expect(resumePlan(plan, '2026-07', '2026-06-10').endDate).toBe('2027-03-31');
+});
+
+it('keeps the purchase on the end date when an ended plan is resumed', () => {
+  const plan = resumePlan(buildPlan({ endDate: '2026-04-15' }), '2026-07', '2026-06-10');
+
+  expect(listPurchases([plan], '2026-07-31')).toEqual({
+    '2026-03-15': 100,
+    '2026-04-15': 100,
+    '2026-07-15': 100,
+  });
+});
+
+it('merges two changes of one month', () => {
+  const plan = buildPlan({ changes: [{ effectiveMonth: '2026-05', amountCents: 7500 }] });
+
+  expect(addChange(plan, { effectiveMonth: '2026-05', dayOfMonth: 1 }).changes).toEqual([
+    { effectiveMonth: '2026-05', amountCents: 7500, dayOfMonth: 1 },
+  ]);
+});

@@ -65,6 +65,12 @@ describe('the next purchase', () => {
     expect(findNextPurchase(plan, '2026-06-10').date).toBe('2031-03-15');
   });
 
+  it('does not exist on the date of a one-off', () => {
+    expect(
+      findNextPurchase(buildOneOffPlan({ startDate: '2026-06-10' }), '2026-06-10'),
+    ).toBeUndefined();
+  });
+
   it('does not exist after the end', () => {
     expect(findNextPurchase(buildPlan({ endDate: '2026-06-14' }), '2026-06-10')).toBeUndefined();
   });

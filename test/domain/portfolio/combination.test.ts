@@ -29,13 +29,18 @@ function prepareVersions(storedFields, incomingFields) {
   );
 }
 
-/** Applies `choice` to every item, or else the defaults. Returns the grandchildren. */
-function combineVersions(storedFields, incomingFields, choice) {
+/** Applies `choice` to every item, or else the defaults. */
+function buildCombinedPortfolio(storedFields, incomingFields, choice) {
   const combination = prepareVersions(storedFields, incomingFields);
   const choices = new Map(
     combination.items.map((item) => [item, choice ?? getDefaultChoice(item)]),
   );
-  return combinePortfolios(combination, choices).grandchildren;
+  return combinePortfolios(combination, choices);
+}
+
+/** Returns the grandchildren of buildCombinedPortfolio. */
+function combineVersions(storedFields, incomingFields, choice) {
+  return buildCombinedPortfolio(storedFields, incomingFields, choice).grandchildren;
 }
 
 describe('the default choices', () => {
@@ -74,6 +79,15 @@ describe('the default choices', () => {
     expect(combineVersions({}, { grandchildren: [incoming] })).toEqual([incoming]);
   });
 
+  it('keep the security names of both versions', () => {
+    const { securityNames } = buildCombinedPortfolio(
+      {},
+      { plans: [buildOneOffPlan({ symbol: 'SPY' })] },
+    );
+
+    expect(securityNames).toEqual({ 'VWCE.DE': 'World ETF', SPY: 'US ETF' });
+  });
+
   it('do not decide between two amounts', () => {
     const { items } = prepareVersions({}, { plans: [buildPlan({ amountCents: 5000 })] });
 
@@ -81,18 +95,36 @@ describe('the default choices', () => {
   });
 });
 
-it.each([
+describe.each([
   ['stored', [10_000]],
   ['incoming', [5000]],
   ['both', [10_000, 5000]],
-])('follows the choice %s for two gifts on one date', (choice, expectedAmounts) => {
-  const [emma] = combineVersions(
-    { plans: [buildOneOffPlan()] },
-    { plans: [buildOneOffPlan({ amountCents: 5000 })] },
-    choice,
-  );
+])('the choice %s', (choice, expectedAmounts) => {
+  it('applies to two gifts on one date', () => {
+    const [emma] = combineVersions(
+      { plans: [buildOneOffPlan()] },
+      { plans: [buildOneOffPlan({ amountCents: 5000 })] },
+      choice,
+    );
 
-  expect(emma.plans.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
+    expect(emma.plans.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
+  });
+
+  it('applies to two withdrawals on one date', () => {
+    const [emma] = combineVersions(
+      { transactions: [buildWithdrawal()] },
+      { transactions: [buildWithdrawal({ amountCents: 5000 })] },
+      choice,
+    );
+
+    expect(emma.transactions.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
+  });
+});
+
+it('takes the incoming name and currency when they are chosen', () => {
+  const fields = { name: 'Oma', currency: 'CHF' };
+
+  expect(buildCombinedPortfolio({}, fields, 'incoming')).toMatchObject(fields);
 });
 
 it('keeps twins that look like a rename', () => {
@@ -118,6 +150,24 @@ it('replaces a pause by the incoming one that overlaps it', () => {
   );
 
   expect(emma.plans).toEqual([buildPlan({ pauses })]);
+});
+
+it('replaces every pause that the chosen incoming one overlaps', () => {
+  const pauses = [
+    { firstMonth: '2026-08', lastMonth: '2026-08' },
+    { firstMonth: '2026-11', lastMonth: '2026-12' },
+  ];
+  const combination = prepareVersions(
+    { plans: [buildPlan({ pauses })] },
+    { plans: [buildPlan({ pauses: [PAUSE] })] },
+  );
+  const choices = new Map(
+    combination.items.map((item) => [item, getDefaultChoice(item) ?? 'incoming']),
+  );
+
+  const [emma] = combinePortfolios(combination, choices).grandchildren;
+
+  expect(emma.plans[0].pauses).toEqual([PAUSE]);
 });
 
 it('equals the incoming version when every choice is incoming', () =>

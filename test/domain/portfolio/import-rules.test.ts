@@ -1,11 +1,16 @@
-import { listDifferences, pairGrandchildren } from '@/domain/portfolio/differences';
+import { isRemoval, listDifferences, pairGrandchildren } from '@/domain/portfolio/differences';
 import {
   buildImportedPortfolio,
   isPinProtected,
   previewImport,
 } from '@/domain/portfolio/import-rules';
 
-import { buildGrandchild, buildPlan, buildPortfolio } from '../../support/builders';
+import {
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildPortfolio,
+} from '../../support/builders';
 
 const own = buildPortfolio({ revision: 5 });
 const received = { ...own, origin: 'imported' };
@@ -23,6 +28,13 @@ it.each([
   ['a higher sum that lacks an edit', withVector(changed, { v1: 4, bbbbbb: 9 }), [own], 'conflict'],
 ])('classifies %s', (_name, incoming, storedPortfolios, expectedRelation) => {
   expect(previewImport(incoming, storedPortfolios).relation).toBe(expectedRelation);
+});
+
+it('classifies the same entries in another order as the same', () => {
+  const stored = buildPortfolio({ plans: [buildPlan(), buildOneOffPlan()] });
+  const incoming = buildPortfolio({ plans: [buildOneOffPlan(), buildPlan()] });
+
+  expect(previewImport(incoming, [stored]).relation).toBe('same');
 });
 
 it.each([
@@ -45,6 +57,18 @@ describe('the stored result', () => {
 
   it('keeps the id of the portfolio that it updates', () => {
     expect(importInto({ ...changed, id: 'other' }, [received]).id).toBe('family');
+  });
+
+  it('keeps the id of a grandchild that it updates', () => {
+    const grandchildren = [buildGrandchild('Emma', [], { id: 'other' })];
+
+    expect(importInto({ ...received, grandchildren }, [received]).grandchildren[0].id).toBe('emma');
+  });
+
+  it('does not mark unshared edits as shared when their backup is restored', () => {
+    const stored = { ...own, lastShare: { date: '2026-01-09', revision: 3 } };
+
+    expect(importInto(stored, [stored]).lastShare).toEqual({ date: '2026-01-09', revision: 3 });
   });
 
   it('merges the vectors of the same content', () => {
@@ -125,3 +149,21 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['14 days later as a correction', '2026-03-24', 1],
+  ['15 days later as another gift', '2026-03-25', 2],
+])('counts an equal gift %s', (_name, startDate, expectedDifferenceCount) => {
+  const stored = buildPortfolio({ plans: [buildOneOffPlan({ startDate: '2026-03-10' })] });
+  const incoming = buildPortfolio({ plans: [buildOneOffPlan({ startDate })] });
+
+  expect(listDifferences(stored, incoming)).toHaveLength(expectedDifferenceCount);
+});
+
+it('counts a plan that loses a pause and gains an end date as a removal', () => {
+  const pauses = [{ firstMonth: '2026-04', lastMonth: '2026-04' }];
+  const stored = buildPortfolio({ plans: [buildPlan({ pauses })] });
+  const incoming = buildPortfolio({ plans: [buildPlan({ endDate: '2026-12-31' })] });
+
+  expect(listDifferences(stored, incoming).map(isRemoval)).toEqual([true]);
+});

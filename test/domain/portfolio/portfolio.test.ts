@@ -35,6 +35,19 @@ describe('the schema', () => {
       { plans: [buildOneOffPlan({ fee: { kind: 'flat', amountCents: 10_000 } })] },
     ],
     [
+      'an amount that is lowered to the fee of an earlier change',
+      {
+        plans: [
+          buildPlan({
+            changes: [
+              { effectiveMonth: '2026-04', fee: { kind: 'flat', amountCents: 500 } },
+              { effectiveMonth: '2026-05', amountCents: 500 },
+            ],
+          }),
+        ],
+      },
+    ],
+    [
       'overlapping pauses',
       {
         plans: [

@@ -53,6 +53,13 @@ describe('with reinvestment', () => {
     ]);
   });
 
+  it('buys units in the currency of the security, without a conversion', () => {
+    const { holdings } = valuePlan(plan, { currency: 'USD', rates: { '2026-03-16': 0.5 } });
+
+    // $200 / $50 = 4 units, plus 4 × $2 / $40, plus 4.2 × $4 / $42.
+    expect(holdings).toMatchObject([{ units: 4.6 }]);
+  });
+
   it('does not count the distributions as paid in', () => {
     expect(valuePlan(plan).paidInCents).toBe(10_000);
   });

@@ -29,6 +29,19 @@ it("counts its amount as paid in for the target's holding", () => {
   expect(valueSwitches([buildFundSwitch()]).holdings).toMatchObject([{ paidInCents: 42_500 }]);
 });
 
+it('counts its amount as withdrawn for the holding of a source that is bought again', () => {
+  const { holdings } = computeLedgerFigures({
+    plans: [buildOneOffPlan(), buildOneOffPlan({ id: 'later', startDate: '2026-06-09' })],
+    transactions: [buildFundSwitch()],
+    securities: [source, target],
+  });
+
+  expect(holdings.find(({ symbol }) => symbol === 'VWCE.DE')).toMatchObject({
+    withdrawnCents: 42_500,
+    gainCents: 32_500,
+  });
+});
+
 it("executes at the target's next close", () => {
   expect(valueSwitches([buildFundSwitch({ date: '2026-05-16' })]).unitsBySymbol).toEqual({
     'IQQH.DE': 25,

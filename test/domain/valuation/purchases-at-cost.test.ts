@@ -39,6 +39,23 @@ describe('purchases without prices before a statement', () => {
   });
 });
 
+it.each([
+  [5000, 25_000],
+  [15_000, 15_000],
+  [40_000, 0],
+])(
+  'charts €100 in units and €200 at cost, less %i withdrawn cents, at %i cents',
+  (amountCents, expectedCents) => {
+    const { valuesByDate } = computeLedgerFigures({
+      plans,
+      transactions: [buildWithdrawal({ amountCents }), buildStatement({ date: '2026-06-09' })],
+      securities: [{ closes: { '2026-05-15': 100, '2026-06-09': 100 } }],
+    });
+
+    expect(valuesByDate['2026-05-15']).toBe(expectedCents);
+  },
+);
+
 describe('purchases of a security that the provider has dropped', () => {
   it('count as paid in before a closing withdrawal', () => {
     const transactions = [buildWithdrawal({ amountCents: 35_000, closesPosition: true })];
@@ -48,6 +65,15 @@ describe('purchases of a security that the provider has dropped', () => {
       gainCents: 5000,
       unpricedAmounts: [],
     });
+  });
+
+  it('count as paid in between two closing withdrawals', () => {
+    const transactions = [
+      buildWithdrawal({ id: 'first', date: '2026-03-20', closesPosition: true }),
+      buildWithdrawal({ closesPosition: true }),
+    ];
+
+    expect(computeLedgerFigures({ plans, transactions, securities: [] }).paidInCents).toBe(30_000);
   });
 
   it('are unpriced after a closing withdrawal', () => {

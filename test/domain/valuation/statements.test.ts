@@ -37,9 +37,20 @@ it('adds later purchases to the stated units', () => {
   expect(unitsBySymbol).toEqual({ 'VWCE.DE': 4 });
 });
 
+it('supersedes the estimate of an earlier purchase in a gap', () => {
+  const { holdings } = computeLedgerFigures({
+    plans: [buildOneOffPlan({ startDate: '2026-04-01' })],
+    transactions: [buildStatement()],
+    securities,
+  });
+
+  expect(holdings).toMatchObject([{ units: 4, estimatedCents: 0 }]);
+});
+
 describe('a restated close', () => {
   it.each([
     ['a 10:1 split', 10, 40],
+    ['a 10:1 split, ignoring a correction of 2%', 10.2, 40],
     ['a 1:4 reverse split', 400, 1],
     ['a 5:4 split', 80, 5],
   ])('scales the units of a statement before %s', (_, close, expectedUnits) => {
@@ -73,6 +84,16 @@ describe('a statement whose close the series lacks', () => {
     expect(computeUnits({ closes: { '2026-01-15': 70, '2026-06-09': 130 } })).toBe(4);
   });
 
+  it('keeps its units when a split is announced for its own date', () => {
+    const splits = [{ date: '2026-05-15', ratio: 10 }];
+
+    expect(computeUnits({ closes: { '2026-06-09': 130 }, splits })).toBe(4);
+  });
+
+  it('scales its units when the previous close is restated by a whole ratio', () => {
+    expect(computeUnits({ closes: { '2026-05-14': 10 } })).toBe(40);
+  });
+
   it('scales its units by the splits announced after its date', () => {
     const splits = [
       { date: '2026-02-02', ratio: 2 },
@@ -103,6 +124,15 @@ describe('an opening balance', () => {
     });
   });
 
+  it('is neither counted nor unpriced before its date', () => {
+    const figures = computeLedgerFigures({
+      transactions: [{ ...transactions[0], date: '2026-06-11' }],
+      securities,
+    });
+
+    expect(figures).toMatchObject({ paidInCents: 0, unpricedAmounts: [] });
+  });
+
   it('is unpriced while its security has no prices', () => {
     expect(computeLedgerFigures({ transactions, securities: [] })).toMatchObject({
       paidInCents: 0,
@@ -121,4 +151,16 @@ it('includes a withdrawal of the same weekend, although that executes on Monday'
   });
 
   expect(unitsBySymbol['VWCE.DE']).toBe(1.5);
+});
+
+it('leaves the date of a withdrawal from another security unchanged', () => {
+  const date = '2026-06-06';
+
+  const { positions } = computeLedgerFigures({
+    plans: [buildOneOffPlan()],
+    transactions: [buildWithdrawal({ date }), buildStatement({ date, symbol: 'IQQH.DE' })],
+    securities: [{ closes }, { symbol: 'IQQH.DE', closes }],
+  });
+
+  expect(positions[0].entries.at(-1)).toMatchObject({ kind: 'withdrawal', date: '2026-06-09' });
 });

@@ -1,6 +1,12 @@
 import { computeValuation } from '@/domain/valuation/valuation';
 
-import { buildOneOffPlan, buildPlan, buildValuationInput } from '../../support/builders';
+import {
+  buildGrandchild,
+  buildOneOffPlan,
+  buildPlan,
+  buildValuationInput,
+  buildWithdrawal,
+} from '../../support/builders';
 
 const gift = buildOneOffPlan({ startDate: '2026-03-16' });
 
@@ -30,6 +36,33 @@ it('merges the plans of one security into one holding', () => {
   });
 
   expect(holdings).toMatchObject([{ symbol: 'VWCE.DE', units: 4, valueCents: 20_000 }]);
+});
+
+it('lists the holdings in descending order of value', () => {
+  const closes = { '2026-03-16': 50 };
+  const plans = [
+    { ...gift, symbol: 'A', amountCents: 2000 },
+    { ...gift, symbol: 'B', amountCents: 3000 },
+    { ...gift, symbol: 'C', amountCents: 1000 },
+  ];
+
+  const { holdings } = valuePlans(plans, ...plans.map(({ symbol }) => ({ symbol, closes })));
+
+  expect(holdings.map(({ symbol }) => symbol)).toEqual(['B', 'A', 'C']);
+});
+
+it('keeps a holding that only one of two grandchildren has sold', () => {
+  const transactions = [buildWithdrawal({ closesPosition: true })];
+
+  const { holdings } = computeValuation({
+    ...buildValuationInput([], { closes: { '2026-03-16': 50 } }),
+    grandchildren: [
+      buildGrandchild('Emma', [gift], { transactions }),
+      buildGrandchild('Noah', [gift]),
+    ],
+  });
+
+  expect(holdings).toMatchObject([{ units: 2, valueCents: 10_000 }]);
 });
 
 it('ignores closes after today', () => {

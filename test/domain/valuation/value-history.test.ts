@@ -35,7 +35,29 @@ it('carries a close forward over a holiday of one exchange', () => {
   expect(history[1]).toMatchObject({ date: '2026-03-17', valueCents: 21_000 });
 });
 
+it("values the last point at today's exchange rate", () => {
+  const history = computeHistory([buildOneOffPlan()], {
+    currency: 'USD',
+    closes: { '2026-03-16': 250 },
+    rates: { '2026-03-16': 0.8, '2026-06-10': 0.9 },
+  });
+
+  expect(history).toMatchObject([{ date: '2026-03-16', valueCents: 11_250 }]);
+});
+
 describe('a range', () => {
+  it.each([
+    ['6M', '2025-11-15'],
+    ['1Y', '2025-05-15'],
+    ['All', '2024-03-15'],
+  ])('%s that ends on 15 May 2026 starts on %s', (range, expectedDate) => {
+    const history = computeHistory([buildOneOffPlan({ startDate: '2024-03-15' })], {
+      closes: { '2024-03-15': 20, ...closes },
+    });
+
+    expect(summarizeRange(history, range).points[0].date).toBe(expectedDate);
+  });
+
   it('starts with the figures that held on its first day', () => {
     const { points } = summarizeRange(
       computeHistory([buildPlan()], { closes: { ...closes, '2026-06-10': 110 } }),

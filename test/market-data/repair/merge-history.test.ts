@@ -1,4 +1,4 @@
-import { mergePriceHistory } from '@/market-data/repair/merge-history';
+import { mergeFxHistory, mergePriceHistory } from '@/market-data/repair/merge-history';
 
 import { buildPriceHistory } from '../../support/builders';
 import { listCloses } from '../../support/price-series';
@@ -26,4 +26,23 @@ it.each([
   ['2026-02-03', '2026-01-19'],
 ])('sets staleSince after a response of %s to %s', (responseDate, expectedDate) => {
   expect(mergePriceHistory(null, cached, responseDate).staleSince).toBe(expectedDate);
+});
+
+it('keeps a cached split that the response lacks', () => {
+  const splits = [{ date: '2020-08-31', ratio: 4 }];
+
+  expect(mergePriceHistory({ ...cached, splits }, cached, '2026-01-20').splits).toEqual(splits);
+});
+
+it('keeps a cached exchange rate that the response lacks', () => {
+  const cachedPoint = { date: '2026-01-16', rate: 0.9 };
+  const responsePoint = { date: '2026-01-19', rate: 0.91 };
+
+  const { points } = mergeFxHistory(
+    { points: [cachedPoint], staleSince: null },
+    [responsePoint],
+    '2026-01-20',
+  );
+
+  expect(points).toEqual([cachedPoint, responsePoint]);
 });

@@ -43,6 +43,7 @@ it('does not restore cached repetitions once the series moves again', () => {
 
 it.each([
   ['keeps a missing distribution, rescaled like the closes', {}, [0.2]],
+  ['keeps an equal distribution of the previous month', { 31: 0.2 }, [0.2, 0.2]],
   ['prefers a corrected amount', { 1: 0.3 }, [0.3]],
   ['counts a distribution with a corrected ex-date once', { 8: 0.2 }, [0.2]],
 ])('%s', (_name, responseDistributions, expectedAmounts) => {

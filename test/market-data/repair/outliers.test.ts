@@ -11,9 +11,17 @@ describe('removeOutliers', () => {
     ['keeps the close between two outliers', [95, 128, 96, 129, 97], [95, 96, 97]],
     ['keeps a one-day move below the factor 1.25', [100, 124, 100], [100, 124, 100]],
     ['keeps a lasting fall', [100, 60, 61], [100, 60, 61]],
+    ['drops an outlier beside one gap', [100, ...gap, 60, 100], [100, 100]],
     ['keeps a close between two gaps', [100, ...gap, 60, ...gap, 100], [100, 60, 100]],
   ])('%s', (_name, closes, expectedCloses) => {
     expect(listCloses(removeOutliers(buildSeries(closes), FUND))).toEqual(expectedCloses);
+  });
+
+  it.each([
+    ['keeps a move of 50%', 'leveraged_fund', [100, 150, 100], [100, 150, 100]],
+    ['drops a move of 10%', 'currency', [1, 1.1, 1], [1, 1]],
+  ])('%s for the instrument %s', (_name, instrument, closes, expectedCloses) => {
+    expect(listCloses(removeOutliers(buildSeries(closes), { instrument }))).toEqual(expectedCloses);
   });
 });
 
