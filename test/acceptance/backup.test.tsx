@@ -36,11 +36,18 @@ function listStoredNames(device) {
   return readStoredPortfolios(device).map(({ name }) => name);
 }
 
-it('restores an editable portfolio on an empty device', async () => {
-  const bytes = await saveBackup(createDevice({ portfolios: [portfolio] }));
-  const newPhone = await launchApp();
+it('offers a restore on an empty device', async () => {
+  await launchApp();
   await press('Scan a code');
+
   await press('Restore a backup');
+
+  expect(screen.getByText('Choose the file')).toBeOnTheScreen();
+});
+
+it('restores an editable portfolio from the file that another device saved', async () => {
+  const bytes = await saveBackup(createDevice({ portfolios: [portfolio] }));
+  const newPhone = await launchApp(createDevice(), { url: '/restore' });
   await chooseFile(newPhone, bytes);
 
   await press('Restore');
@@ -115,6 +122,14 @@ describe('a portfolio that was never sent or backed up', () => {
     await press('Save a backup');
 
     expect(readStoredPortfolios(device)).toMatchObject([{ isBackedUp: true }]);
+  });
+
+  it('loses the notice after a backup', async () => {
+    await launchWithOnlyCopy();
+
+    await press('Save a backup');
+
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
     expect(screen.queryByText('Only on this device')).toBeNull();
   });
 });
@@ -136,14 +151,27 @@ it('holds the portfolios and no PIN', async () => {
   });
 });
 
-it('restores only after the PIN when the lock is on', async () => {
-  const device = await openBackup(createDevice({ isLockOn: true }), [portfolio]);
-  await press('Restore');
-  expect(readStoredPortfolios(device)).toEqual([]);
+describe('a restore with the lock on', () => {
+  async function startLockedRestore() {
+    const device = await openBackup(createDevice({ isLockOn: true }), [portfolio]);
+    await press('Restore');
+    return device;
+  }
 
-  await enterPin(TEST_PIN);
+  it('stores nothing before the PIN', async () => {
+    const device = await startLockedRestore();
 
-  expect(readStoredPortfolios(device)).toHaveLength(1);
+    expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+    expect(readStoredPortfolios(device)).toEqual([]);
+  });
+
+  it('stores the portfolio after the PIN', async () => {
+    const device = await startLockedRestore();
+
+    await enterPin(TEST_PIN);
+
+    expect(listStoredNames(device)).toEqual(['Grandma & Grandpa']);
+  });
 });
 
 it('explains a file that is no backup', async () => {

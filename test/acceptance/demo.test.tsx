@@ -20,10 +20,17 @@ it('leaves no portfolio behind after the exit', async () => {
   expect(screen.queryByText('Grandma & Grandpa')).toBeNull();
 });
 
-it('writes nothing and requests nothing', async () => {
+it('opens without a write', async () => {
   const device = await startDemo();
 
+  expect(screen.getByText('Lina')).toBeOnTheScreen();
   expect(device.storage.setItem).not.toHaveBeenCalled();
+});
+
+it('opens without a request', async () => {
+  const device = await startDemo();
+
+  expect(screen.getByText('Lina')).toBeOnTheScreen();
   expect(device.priceSource.requests).toEqual([]);
 });
 

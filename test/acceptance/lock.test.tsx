@@ -30,14 +30,21 @@ function readStoredPin(device) {
 }
 
 describe('the PIN prompt', () => {
-  it('waits 60 seconds after five wrong tries, then opens the editor for the right PIN', async () => {
+  it('rejects the right PIN after five wrong tries', async () => {
+    await launchLocked();
+    await enterPin(WRONG_PIN.repeat(5));
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByText(/Wait 60 seconds/)).toBeOnTheScreen();
+  });
+
+  it('opens the editor for the right PIN once the lockout has ended', async () => {
     await launchLocked('/');
     await press('Edit');
     await enterPin(WRONG_PIN.repeat(5));
-    await enterPin(TEST_PIN);
-    expect(screen.getByText(/Wait 60 seconds/)).toBeOnTheScreen();
-
     await advanceTime(60_000);
+
     await enterPin(TEST_PIN);
 
     expect(screen.getByText('Edit portfolio')).toBeOnTheScreen();
@@ -86,10 +93,18 @@ describe('while locked', () => {
     expect(screen.queryByText('New portfolio')).toBeNull();
   });
 
-  it('a link replaces an own portfolio only after the PIN', async () => {
+  it('a link replaces no own portfolio before the PIN', async () => {
+    const device = await launchLocked(buildImportPath(buildPortfolio({ name: 'Oma' })));
+
+    await press('Replace');
+
+    expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
+    expect(readStoredPortfolios(device)).toEqual([buildPortfolio()]);
+  });
+
+  it('a link replaces an own portfolio after the PIN', async () => {
     const device = await launchLocked(buildImportPath(buildPortfolio({ name: 'Oma' })));
     await press('Replace');
-    expect(readStoredPortfolios(device)).toEqual([buildPortfolio()]);
 
     await enterPin(TEST_PIN);
 
@@ -128,6 +143,7 @@ describe('edit mode', () => {
 
     await returnFromBackgroundAfter(5);
 
+    expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
     expect(screen.queryByText('Delete', { includeHiddenElements: true })).toBeNull();
   });
 
@@ -142,17 +158,27 @@ describe('edit mode', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('75');
   });
 
-  it('is needed for a received portfolio even when the lock is off', async () => {
-    await launchApp(createDevice({ portfolios: [buildPortfolio({ origin: 'imported' })] }), {
-      url: '/edit/family',
+  describe('for a received portfolio with the lock off', () => {
+    const openReceivedEditor = () =>
+      launchApp(createDevice({ portfolios: [buildPortfolio({ origin: 'imported' })] }), {
+        url: '/edit/family',
+      });
+
+    it('is needed', async () => {
+      await openReceivedEditor();
+
+      expect(screen.getByText('For viewing only')).toBeOnTheScreen();
     });
-    expect(screen.getByText('For viewing only')).toBeOnTheScreen();
 
-    await press('Settings');
-    await press('Edit mode');
-    await press('Back');
+    it('offers the ownership', async () => {
+      await openReceivedEditor();
 
-    expect(screen.getByText('Yes, make it mine')).toBeOnTheScreen();
+      await press('Settings');
+      await press('Edit mode');
+      await press('Back');
+
+      expect(screen.getByText('Yes, make it mine')).toBeOnTheScreen();
+    });
   });
 
   it('starts from Settings after the PIN', async () => {

@@ -177,6 +177,7 @@ describe('several portfolios', () => {
   it('use one column on a tablet at 200% font size', async () => {
     await launchApp(createDevice({ portfolios, fontScale: 2 }), { width: 1180 });
 
+    expect(screen.getByText('Nana Rose')).toBeOnTheScreen();
     expect(screen.queryByText('Current value')).toBeNull();
   });
 });

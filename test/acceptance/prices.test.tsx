@@ -24,6 +24,7 @@ describe('the daily refresh', () => {
 
     await launchApp(device);
 
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
     expect(device.priceSource.requests).toEqual([]);
   });
 
@@ -91,12 +92,13 @@ describe('a refusing provider', () => {
     expect(screen.getByText('The latest prices could not be loaded.')).toBeOnTheScreen();
   });
 
-  it('is asked again by "Try again"', async () => {
+  it('leaves no offline badge after a successful "Try again"', async () => {
     const device = await launchWithFailedRefresh();
     device.priceSource.beforeResponse = resolveRequest;
 
     await press('Try again');
 
+    expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
     expect(screen.queryByText('Offline')).toBeNull();
   });
 });

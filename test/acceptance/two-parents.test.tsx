@@ -109,9 +109,15 @@ describe('Combine', () => {
     ]);
   });
 
-  it('needs the PIN', async () => {
+  it('stores nothing before the PIN', async () => {
     const device = await combineWithDefaults({ isLockOn: true });
+
+    expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
     expect(readStoredPlans(device)).toHaveLength(1);
+  });
+
+  it('stores the combination after the PIN', async () => {
+    const device = await combineWithDefaults({ isLockOn: true });
 
     await enterPin(TEST_PIN);
 
@@ -136,20 +142,30 @@ describe('Combine', () => {
     expect(readStoredPortfolios(device)[0].grandchildren).toMatchObject([{ name: 'Emma' }]);
   });
 
-  it('asks which of two amounts is right', async () => {
+  describe('with two amounts for one plan', () => {
     const corrected = buildPortfolio({
       versionVector: { aaaaaa: 2 },
       plans: [buildPlan({ amountCents: 5000 })],
     });
-    const device = await openLink(corrected, withNoah);
-    await press('Combine');
-    await press('Combine');
-    expect(screen.getByText(/Choose which is right first/)).toBeOnTheScreen();
 
-    await press('€50 a month');
-    await press('Combine');
+    it('requires a choice', async () => {
+      await openLink(corrected, withNoah);
+      await press('Combine');
 
-    expect(readStoredPlans(device)).toMatchObject([{ amountCents: 5000 }]);
+      await press('Combine');
+
+      expect(screen.getByText(/Choose which is right first/)).toBeOnTheScreen();
+    });
+
+    it('stores the chosen amount', async () => {
+      const device = await openLink(corrected, withNoah);
+      await press('Combine');
+
+      await press('€50 a month');
+      await press('Combine');
+
+      expect(readStoredPlans(device)).toMatchObject([{ amountCents: 5000 }]);
+    });
   });
 });
 
@@ -203,10 +219,21 @@ it.each([
 );
 
 describe('an old link', () => {
-  it('replaces only after the PIN', async () => {
+  async function startLockedReplacement() {
     const device = await openLink(shared, { ...withGift, origin: 'imported' }, { isLockOn: true });
     await press('Replace');
+    return device;
+  }
+
+  it('replaces nothing before the PIN', async () => {
+    const device = await startLockedReplacement();
+
+    expect(screen.getByText('Enter the PIN')).toBeOnTheScreen();
     expect(readStoredPlans(device)).toHaveLength(2);
+  });
+
+  it('replaces the portfolio after the PIN', async () => {
+    const device = await startLockedReplacement();
 
     await enterPin(TEST_PIN);
 

@@ -17,7 +17,7 @@ const usdGift = buildOneOffPlan({ symbol: 'SPY', startDate: '2026-03-16' });
 it('values a USD security in EUR, with units from the rate of the purchase date', async () => {
   await launchApp(createDeviceWith(), { url: '/edit/family/plans/new?grandchildId=emma' });
   await searchFund('SPY');
- await press('They go to an account');
+  await press('They go to an account');
   await press('One-off');
   await typeText('Amount', '100');
   await pickDate('Date', '2026-03-16');
@@ -27,6 +27,19 @@ it('values a USD security in EUR, with units from the rate of the purchase date'
 
   expect(screen.getByText('0.5000 units')).toBeOnTheScreen();
   expect(screen.getByText('€135.00')).toBeOnTheScreen();
+});
+
+it('values the same plans again after a change of currency', async () => {
+  await launchApp(createDeviceWith(usdGift));
+  await press('Edit');
+  await press('Currency: Euro (€)');
+  await press('US dollar ($)');
+
+  await press('Change currency');
+  await press('Done');
+
+  // $100 / $250 = 0.4 units, at a close of $300.
+  expect(screen.getByLabelText('Current value: US$120.00')).toBeOnTheScreen();
 });
 
 it('uses the Monday close when the execution date is a Saturday', async () => {

@@ -63,6 +63,7 @@ describe('typing', () => {
 
     await typeFundQuery(query);
 
+    expect(screen.getByDisplayValue(query)).toBeOnTheScreen();
     expect(device.priceSource.requests).toEqual([]);
   });
 
@@ -271,6 +272,7 @@ describe('the provider’s search', () => {
 
     await advanceTime(RESPONSE_DELAY_MS);
 
+    expect(screen.getByDisplayValue('VW')).toBeOnTheScreen();
     expect(screen.queryByText('US ETF')).toBeNull();
   });
 });
@@ -296,12 +298,21 @@ it('offers the other listings of the chosen security', async () => {
   expect(getFundField()).toHaveTextContent(/VWRA.L · USD/);
 });
 
-it('shows the error of an empty field only after a failed submission', async () => {
+describe('the error of an empty field', () => {
   const message = createTranslator('en')('planError.fund_missing');
-  await openNewPlan();
-  expect(screen.queryByText(message)).toBeNull();
 
-  await press('Save plan');
+  it('is hidden before a submission', async () => {
+    await openNewPlan();
 
-  expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(getFundField()).toBeOnTheScreen();
+    expect(screen.queryByText(message)).toBeNull();
+  });
+
+  it('is shown after a submission', async () => {
+    await openNewPlan();
+
+    await press('Save plan');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
 });

@@ -99,6 +99,7 @@ it('does not recompute the Overview while the parent types', async () => {
   await searchFund('VWCE.DE');
   await typeText('Amount', '75');
 
+  expect(screen.getByDisplayValue('75')).toBeOnTheScreen();
   expect(computeValueHistory).not.toHaveBeenCalled();
 });
 

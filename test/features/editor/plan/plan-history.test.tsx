@@ -275,11 +275,19 @@ describe('a pause', () => {
 describe('an ended plan', () => {
   const endedPlan = { amountCents: 50_000, startDate: '2025-01-01', endDate: '2026-06-30' };
 
-  it('stores the corrected amount that its preview shows', async () => {
+  it('previews what the corrected amount has paid in', async () => {
+    await openPlan(endedPlan);
+    await press('Started with €500');
+
+    await typeText('Amount', '50');
+
+    expect(screen.getByText('€900.00 paid in.')).toBeOnTheScreen();
+  });
+
+  it('stores the corrected amount', async () => {
     const device = await openPlan(endedPlan);
     await press('Started with €500');
     await typeText('Amount', '50');
-    expect(screen.getByText('€900.00 paid in.')).toBeOnTheScreen();
 
     await press('Save plan');
 

@@ -18,6 +18,7 @@ it('does not store an untouched new portfolio', async () => {
 
   await press('Back');
 
+  expect(screen.getByText('Set up for my parents')).toBeOnTheScreen();
   expect(readStoredPortfolios(device)).toEqual([]);
 });
 
@@ -59,15 +60,27 @@ describe('the name', () => {
   });
 });
 
-it('asks before changing the currency of a portfolio with plans', async () => {
-  const device = await openEditor();
-  await press('Currency: Euro (€)');
-  await press('Pound sterling (£)');
-  expect(screen.getByText(/€100 becomes £100/)).toBeOnTheScreen();
+describe('a new currency for a portfolio with plans', () => {
+  async function selectPoundSterling() {
+    const device = await openEditor();
+    await press('Currency: Euro (€)');
+    await press('Pound sterling (£)');
+    return device;
+  }
 
-  await press('Change currency');
+  it('warns that the amounts are not converted', async () => {
+    await selectPoundSterling();
 
-  expect(readStoredPortfolios(device)).toMatchObject([{ currency: 'GBP' }]);
+    expect(screen.getByText(/€100 becomes £100/)).toBeOnTheScreen();
+  });
+
+  it('is stored after a confirmation', async () => {
+    const device = await selectPoundSterling();
+
+    await press('Change currency');
+
+    expect(readStoredPortfolios(device)).toMatchObject([{ currency: 'GBP' }]);
+  });
 });
 
 describe('a grandchild', () => {
@@ -139,6 +152,16 @@ it('deletes the portfolio after a confirmation, even with a name being typed', a
 
   expect(readStoredPortfolios(device)).toEqual([]);
   expect(screen.getByText('Set up for my parents')).toBeOnTheScreen();
+});
+
+it('reports a deletion that fails', async () => {
+  const device = await openEditor();
+  device.storage.removeItem.mockRejectedValue(new Error('disk I/O error'));
+  await press('Delete portfolio');
+
+  await press('Delete');
+
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
 });
 
 it.each([390, 1180])(

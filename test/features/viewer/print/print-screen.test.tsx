@@ -119,9 +119,10 @@ describe('the HTML', () => {
   });
 
   it('references no external resource', async () => {
-    expect(await printHtml(await openPrintScreen())).not.toMatch(
-      /https?:|url\(|src=|href=|@import/,
-    );
+    const html = await printHtml(await openPrintScreen());
+
+    expect(html).toContain('Emma');
+    expect(html).not.toMatch(/https?:|url\(|src=|href=|@import/);
   });
 });
 
@@ -145,6 +146,7 @@ describe('a failure', () => {
 
     await press('Print');
 
+    expect(screen.getByText('A page to print')).toBeOnTheScreen();
     expect(screen.queryByText(/could not be printed/)).toBeNull();
   });
 });
@@ -155,6 +157,7 @@ describe('leaving the screen', () => {
 
     await pressSystemBack();
 
+    expect(screen.getByText('Print a page for Emma')).toBeOnTheScreen();
     expect(screen.queryByText('A page to print')).toBeNull();
   });
 
