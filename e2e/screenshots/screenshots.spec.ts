@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { editorScenes } from './editor-scenes';
 import { fundSearchScenes } from './fund-search-scenes';
 import { printScenes } from './print-scenes';
+import { sendingScenes } from './sending-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
 import { transactionScenes } from './transaction-scenes';
@@ -35,6 +36,7 @@ for (const [name, showScene] of Object.entries({
   ...editorScenes,
   ...fundSearchScenes,
   ...transactionScenes,
+  ...sendingScenes,
   ...sharingScenes,
   ...versionScenes,
   ...settingsScenes,

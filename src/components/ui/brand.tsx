@@ -20,8 +20,9 @@ export const LOGO_SVG = `<svg viewBox="0 0 100 100">
     fill="${fixedColors.logoSmallLeaf}"/>
 </svg>`;
 
-export function Logo(): ReactNode {
-  const logoSize = useLayout().isNarrow ? 32 : 44;
+export function Logo({ size }: { size?: number }): ReactNode {
+  const { isNarrow } = useLayout();
+  const logoSize = size ?? (isNarrow ? 32 : 44);
   return <SvgXml aria-hidden xml={LOGO_SVG} width={logoSize} height={logoSize} />;
 }
 

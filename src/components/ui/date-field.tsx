@@ -5,6 +5,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 
 import { Button } from './button';
+import { ErrorMessage } from './error-message';
 import type { FieldProps } from './field';
 import { PickerField } from './picker-field';
 
@@ -26,12 +27,13 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const { t, formatDate } = useI18n();
   const { Picker, presentation } = useServices().datePicker;
-  const [isOpen, setIsOpen] = useState(false);
+  const [status, setStatus] = useState<'closed' | 'open' | 'failed'>('closed');
+  const isOpen = status === 'open';
 
   // An inline picker reports changes only, so the date that it opened at is confirmed here.
   function confirmDate(): void {
     onChange(value);
-    setIsOpen(false);
+    setStatus('closed');
   }
 
   return (
@@ -42,11 +44,18 @@ export function DateField({
       icon="calendar"
       valueText={placeholder ?? formatDate(value)}
       isPlaceholder={placeholder !== undefined}
-      onOpen={() => setIsOpen(true)}
+      onOpen={() => setStatus('open')}
     >
       {isOpen && (
-        <Picker label={label} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+        <Picker
+          label={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setStatus('closed')}
+          onError={() => setStatus('failed')}
+        />
       )}
+      {status === 'failed' && <ErrorMessage message={t('common.calendarFailed')} />}
       {isOpen && presentation === 'inline' && (
         <Button label={t('common.ok')} icon="check" variant="tonal" onPress={confirmDate} />
       )}

@@ -18,6 +18,7 @@ import { Button } from './button';
 import { Column } from './flex';
 import { PageTitle } from './heading';
 import { SheetModal } from './sheet-modal';
+import { useStrayTapCheck } from './use-stray-tap-check';
 
 type SheetProps = {
   title: string;
@@ -36,6 +37,7 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width > sizes.maxSheetWidth;
   const { isShort } = useLayout();
+  const isStrayTap = useStrayTapCheck();
   const buttons = (
     <Column gap="sm">
       {actions}
@@ -56,7 +58,9 @@ export function Sheet({ title, onClose, closeLabel, actions, children }: SheetPr
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => {
+            if (!isStrayTap(event)) onClose();
+          }}
           style={StyleSheet.absoluteFill}
         />
         <View

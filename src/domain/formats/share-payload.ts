@@ -5,17 +5,17 @@ import { packFields, unpackFields } from './payload-fields';
 import { readVersion1Payload } from './version-1-payload';
 import { getSharedFields, type Portfolio } from '../portfolio/portfolio';
 import { getRevision } from '../portfolio/version-vector';
-import { isoDateSchema, type IsoDate } from '../util/iso-date';
+import { getLaterDate, isoDateSchema, type IsoDate } from '../util/iso-date';
+import { MIN_DATE } from '../util/limits';
 import type { Result } from '../util/result';
 
 export type PayloadError = 'unreadable' | 'newer_version';
 
 const headerSchema = z.looseObject({ v: z.int().min(1) });
 
-export function buildSharePayload(
-  portfolio: Portfolio,
-  sharedAt: IsoDate,
-): Record<string, unknown> {
+export function buildSharePayload(portfolio: Portfolio, today: IsoDate): Record<string, unknown> {
+  // A clock that was reset to 1970 must not make the link unreadable.
+  const sharedAt = getLaterDate(today, MIN_DATE);
   return { v: PORTFOLIO_VERSION, ...packFields({ ...getSharedFields(portfolio), sharedAt }) };
 }
 

@@ -14,6 +14,7 @@ export const commonTexts: typeof englishTexts = {
     year: 'Jahr',
     and: '%{first} und %{last}',
     showMore: 'Mehr anzeigen',
+    calendarFailed: 'Der Kalender ließ sich nicht öffnen. Tippen Sie noch einmal auf das Datum.',
   },
   welcome: {
     title: 'Sehen, wie das Ersparte wächst',

@@ -2,6 +2,7 @@ import { commonTexts } from './common';
 import { editorTexts } from './editor';
 import { fundSearchTexts } from './fund-search';
 import { printTexts } from './print';
+import { sendingTexts } from './sending';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
 import { transactionTexts } from './transactions';
@@ -12,6 +13,7 @@ export const de = {
   ...editorTexts,
   ...fundSearchTexts,
   ...printTexts,
+  ...sendingTexts,
   ...settingsTexts,
   ...sharingTexts,
   ...transactionTexts,

@@ -12,6 +12,7 @@ export const commonTexts = {
     year: 'Year',
     and: '%{first} and %{last}',
     showMore: 'Show more',
+    calendarFailed: 'The calendar did not open. Tap the date again.',
   },
   welcome: {
     title: 'Watch their savings\u00A0grow',

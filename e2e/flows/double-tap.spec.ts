@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+import { family } from '../support/portfolios';
+
+const TAP_INTERVAL_S = 0.2;
+
+/** The events carry their own times, so that a slow machine does not stretch the interval. */
+async function tapTwice({ page }, locator, revealedLocator) {
+  const session = await page.context().newCDPSession(page);
+  const { x, y } = await locator.boundingBox();
+  const startTime = Date.now() / 1000;
+
+  async function tapAt(timestamp) {
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await session.send('Input.dispatchMouseEvent', {
+        type,
+        x: x + 30,
+        y: y + 20,
+        button: 'left',
+        clickCount: 1,
+        timestamp,
+      });
+  }
+
+  await tapAt(startTime);
+  await revealedLocator.waitFor();
+  await tapAt(startTime + TAP_INTERVAL_S);
+}
+
+test('a double tap on Back goes back one screen', async ({ app }) => {
+  await app.open('/edit/family', { portfolios: [family] });
+  await app.pressText('Emma');
+
+  await tapTwice(
+    app,
+    app.page.getByRole('button', { name: 'Back' }),
+    app.getText('Edit portfolio'),
+  );
+
+  await app.pressText('Noah');
+  await expect(app.page).toHaveURL(/edit\/family\/grandchildren\/noah/);
+});
