@@ -12,3 +12,8 @@ export function useHasPainted(): boolean {
   }, []);
   return hasPainted;
 }
+
+/** Returns only the first `firstPaintCount` of `items` for the first frame. */
+export function useItemsAfterPaint<Item>(items: Item[], firstPaintCount: number): Item[] {
+  return useHasPainted() ? items : items.slice(0, firstPaintCount);
+}

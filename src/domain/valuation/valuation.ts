@@ -2,7 +2,7 @@ import { roundUnits } from './ledger';
 import type { MarketData } from './market-data';
 import { computePositions, type Position } from './positions';
 import type { PriceAge } from './price-freshness';
-import { createQuoteSelector } from './quotes';
+import { createQuoteSelector, type GetQuotes } from './quotes';
 import type { Grandchild } from '../portfolio/portfolio';
 import { groupItems, sumBy } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
@@ -105,13 +105,11 @@ export function summarizePositions(positions: Position[]): Valuation {
   };
 }
 
-export function computeValuation({
-  grandchildren,
-  currency,
-  marketData,
-  today,
-}: ValuationInput): Valuation {
-  const getQuotes = createQuoteSelector(marketData, currency, today);
+/** Valuations of the same market data, currency and date can share `getQuotes` and its cache. */
+export function computeValuation(
+  { grandchildren, currency, marketData, today }: ValuationInput,
+  getQuotes: GetQuotes = createQuoteSelector(marketData, currency, today),
+): Valuation {
   return summarizePositions(
     grandchildren.flatMap((grandchild) => computePositions(grandchild, getQuotes, today)),
   );

@@ -13,7 +13,7 @@ import { isCurrentVersionShared } from '@/domain/portfolio/share-status';
 import { getRevision } from '@/domain/portfolio/version-vector';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getShareRoute } from '@/lib/routes';
-import { useHasPainted } from '@/lib/use-has-painted';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/hooks/store-hooks';
 
@@ -35,7 +35,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
   const isStored = getRevision(portfolio) > 0;
   const hasGrandchildren = grandchildren.length > 0;
   // The other cards start below the first screenful, so a large family does not delay the tap.
-  const renderedGrandchildren = useHasPainted() ? grandchildren : grandchildren.slice(0, 2);
+  const renderedGrandchildren = useItemsAfterPaint(grandchildren, 2);
 
   async function deletePortfolio(): Promise<boolean> {
     const isDeleted = await portfolioStore.getState().deletePortfolio(id);

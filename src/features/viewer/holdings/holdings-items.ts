@@ -35,10 +35,7 @@ export function listHoldingsItems(valuation: Valuation): HoldingsItem[] {
     ...unpricedAmounts.map((unpricedAmount): RowContent => ({ type: 'unpriced', unpricedAmount })),
     ...(gainCents === 0 ? [] : [{ type: 'closed', gainCents } as const]),
   ]);
-  const recentPurchases = listRecentPurchases(valuation, RECENT_PURCHASE_COUNT).slice(
-    0,
-    RECENT_PURCHASE_COUNT,
-  );
+  const recentPurchases = listRecentPurchases(valuation, RECENT_PURCHASE_COUNT);
   if (recentPurchases.length === 0) return securityItems;
   return [
     ...securityItems,

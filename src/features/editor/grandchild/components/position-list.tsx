@@ -11,6 +11,7 @@ import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Position } from '@/domain/valuation/positions';
 import { isOutdated } from '@/domain/valuation/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useToday } from '@/store/hooks/store-hooks';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 
@@ -58,11 +59,12 @@ export function PositionList(props: GrandchildProps): ReactNode {
   const positions = useValuation(props.portfolio, props.grandchild).positions.filter(
     ({ units, unpricedCents }) => units > 0 || unpricedCents > 0,
   );
+  const renderedPositions = useItemsAfterPaint(positions, 4);
   if (positions.length === 0) return null;
   return (
     <>
       <SectionHeading>{t('grandchildEditor.holds')}</SectionHeading>
-      {positions.map((position) => (
+      {renderedPositions.map((position) => (
         <PositionCard key={position.symbol} {...props} position={position} />
       ))}
     </>

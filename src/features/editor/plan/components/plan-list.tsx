@@ -6,6 +6,7 @@ import { GroupedList, ListActions } from '@/components/ui/card';
 import { listPlans, listSymbols } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getNewPlanRoute } from '@/lib/routes';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 
 import { EditorPlanRow } from './editor-plan-row';
@@ -17,11 +18,12 @@ export function PlanList({
 }: GrandchildProps & { firstRow?: ReactNode }): ReactNode {
   const { t } = useI18n();
   const { openRoute } = useNavigator();
+  const plans = useItemsAfterPaint(grandchild.plans, 4);
   const hasSeveralFunds = listSymbols([grandchild]).length > 1;
   return (
     <GroupedList>
       {firstRow}
-      {grandchild.plans.map((plan) => (
+      {plans.map((plan) => (
         <EditorPlanRow
           key={plan.id}
           portfolio={portfolio}

@@ -16,12 +16,13 @@ export function KnownGrandchildren({ portfolio }: { portfolio: Portfolio }): Rea
   const { crypto } = useServices();
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
   const allGrandchildren = usePortfolios().flatMap(({ grandchildren }) => grandchildren);
+  if (listPlans(portfolio.grandchildren).length > 0) return null;
   const candidates = allGrandchildren.filter(
     (grandchild) =>
       findGrandchildByName(allGrandchildren, grandchild.name) === grandchild &&
       !findGrandchildByName(portfolio.grandchildren, grandchild.name),
   );
-  if (candidates.length === 0 || listPlans(portfolio.grandchildren).length > 0) return null;
+  if (candidates.length === 0) return null;
 
   function addGrandchild(name: string): void {
     const { birthDate } = findGrandchildByName(candidates, name)!;

@@ -17,7 +17,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getGrandchildRoute } from '@/lib/routes';
-import { useHasPainted } from '@/lib/use-has-painted';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { useLayout } from '@/theme/layout';
@@ -119,10 +119,7 @@ function useListLayout(portfolio: Portfolio): { cardWidth?: number; hasNameLines
 
 export function GrandchildList({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { cardWidth, hasNameLines } = useListLayout(portfolio);
-  const grandchildren = portfolio.grandchildren.slice(
-    0,
-    useHasPainted() ? undefined : FIRST_PAINT_COUNT,
-  );
+  const grandchildren = useItemsAfterPaint(portfolio.grandchildren, FIRST_PAINT_COUNT);
   if (grandchildren.length === 0) return null;
   return cardWidth ? (
     <WrappingRow gap="md" align="stretch" style={styles.cards}>
