@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { listSecurityUsages } from '@/domain/portfolio/security-usages';
+import { listSecurityUsages, type SecurityUsage } from '@/domain/portfolio/security-usages';
 import { getPriceAge, type PriceAge } from '@/domain/valuation/price-freshness';
 import { selectQuotes } from '@/domain/valuation/quotes';
 
@@ -29,11 +29,17 @@ function hasRequestFailed(series: Series | undefined): boolean {
   return series.errorCode !== 'no_history' || series.data?.staleSince === null;
 }
 
+/** Returns one usage for each security that is still held, and each currency that it is valued in. */
+function listOpenUsages(portfolios: Portfolio[]): SecurityUsage[] {
+  const usages = listSecurityUsages(portfolios).filter(({ closedOn }) => closedOn === null);
+  return [...new Map(usages.map((usage) => [usage.currency + usage.symbol, usage])).values()];
+}
+
 export function usePriceStatus(portfolios: Portfolio[]): PriceStatus {
   const { marketStore, refreshStore } = useStores();
   const isOnline = useSession((session) => session.isOnline);
   const isDemo = useIsDemo();
-  const usages = listSecurityUsages(portfolios).filter(({ closedOn }) => closedOn === null);
+  const usages = listOpenUsages(portfolios);
   const hasFailure = useStore(marketStore, ({ cache }) =>
     listRequirements(usages, cache).some((id) => hasRequestFailed(cache[getSeriesKey(id)])),
   );
@@ -55,10 +61,8 @@ export function usePriceStatus(portfolios: Portfolio[]): PriceStatus {
 export function usePriceAges(portfolios: Portfolio[]): PriceAge[] {
   const marketData = useMarketData();
   const today = useToday();
-  return listSecurityUsages(portfolios)
-    .filter(({ closedOn }) => closedOn === null)
-    .flatMap(
-      ({ symbol, currency }) =>
-        getPriceAge(selectQuotes(marketData, symbol, currency, today), today) ?? [],
-    );
+  return listOpenUsages(portfolios).flatMap(
+    ({ symbol, currency }) =>
+      getPriceAge(selectQuotes(marketData, symbol, currency, today), today) ?? [],
+  );
 }

@@ -8,6 +8,7 @@ import { PageFrame, useColumnPadding } from '@/components/ui/page';
 import { ThemedText } from '@/components/ui/themed-text';
 import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { usePriceStatus } from '@/store/hooks/use-price-status';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { spacing } from '@/theme/metrics';
@@ -23,7 +24,8 @@ export function HoldingsScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
   const { t, formatMonth } = useI18n();
   const valuation = useValuation(portfolio);
   const priceStatus = usePriceStatus([portfolio]);
-  const items = useMemo(() => listHoldingsItems(valuation), [valuation]);
+  const allItems = useMemo(() => listHoldingsItems(valuation), [valuation]);
+  const items = useItemsAfterPaint(allItems, 4);
   const padding = useColumnPadding();
 
   function renderItem({ item }: { item: HoldingsItem }): ReactElement {

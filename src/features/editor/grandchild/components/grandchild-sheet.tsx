@@ -6,10 +6,7 @@ import { OptionalDateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetModal } from '@/components/ui/sheet-modal';
 import { TextField } from '@/components/ui/text-field';
-import {
-  type Grandchild,
-  type Portfolio,
-} from '@/domain/portfolio/portfolio';
+import { type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
 import { removeGrandchild, upsertGrandchild } from '@/domain/portfolio/portfolio-edits';
 import { MAX_GRANDCHILD_NAME_LENGTH } from '@/domain/util/limits';
 import { useServices } from '@/services/services-context';

@@ -6,11 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/switch-row';
-import {
-  canCombine,
-  grantsOwnership,
-  type ImportPreview,
-} from '@/domain/portfolio/import-rules';
+import { canCombine, grantsOwnership, type ImportPreview } from '@/domain/portfolio/import-rules';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { DifferenceList } from '../../review/difference-list';
