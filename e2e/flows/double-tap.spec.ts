@@ -1,9 +1,14 @@
-import { expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
-import { test } from '../support/fixtures';
+import { createAppDriver } from '../support/app-driver';
 import { family } from '../support/portfolios';
 
 const TAP_INTERVAL_S = 0.2;
+
+// The shared fixture's fake clock would replace the events' times.
+const test = baseTest.extend({
+  app: ({ page, locale }, provide) => provide(createAppDriver(page, { locale })),
+});
 
 /** The events carry their own times, so that a slow machine does not stretch the interval. */
 async function tapTwice({ page }, locator, revealedLocator) {
@@ -40,4 +45,13 @@ test('a double tap on Back goes back one screen', async ({ app }) => {
 
   await app.pressText('Noah');
   await expect(app.page).toHaveURL(/edit\/family\/grandchildren\/noah/);
+});
+
+test('a double tap on a switch toggles it once', async ({ app }) => {
+  await app.open('/settings');
+  const editMode = app.page.getByRole('switch', { name: 'Edit mode' });
+
+  await tapTwice(app, editMode, app.getText(app.t('settings.editModeOnDetail')));
+
+  await expect(editMode).toBeChecked();
 });

@@ -60,7 +60,9 @@ export type PortfolioStore = StoreApi<PortfolioState>;
 
 function sortByName(portfolios: Portfolio[]): Portfolio[] {
   return [...portfolios].sort(
-    (left, right) => left.name.localeCompare(right.name) || left.id.localeCompare(right.id),
+    (left, right) =>
+      left.name.localeCompare(right.name, undefined, { numeric: true }) ||
+      left.id.localeCompare(right.id),
   );
 }
 

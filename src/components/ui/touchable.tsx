@@ -22,7 +22,7 @@ type TouchableProps = Omit<PressableProps, 'onPress' | 'style'> & {
 
 export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
   const isPending = useRef(false);
-  const isStrayTap = useStrayTapCheck();
+  const isStrayTap = useStrayTapCheck(props['aria-checked'] !== undefined);
 
   function handlePress(event?: GestureResponderEvent): void {
     if (isPending.current || isStrayTap(event)) return;

@@ -8,14 +8,19 @@ let lastTap: { controlId: string; timeStamp: number; pageX: number; pageY: numbe
 
 /**
  * Returns the check that a control runs on each press. A stray tap is the second one of a double
- * tap, on a control that the first has revealed. A screen reader's press has no position.
+ * tap, on a control that the first has revealed or, if `isToggle`, on the same one. A screen
+ * reader's press has no position.
  */
-export function useStrayTapCheck(): (event?: GestureResponderEvent) => boolean {
+export function useStrayTapCheck(isToggle = false): (event?: GestureResponderEvent) => boolean {
   const controlId = useId();
-  return (event) => checkTap(controlId, event);
+  return (event) => checkTap(controlId, isToggle, event);
 }
 
-function checkTap(controlId: string, event: GestureResponderEvent | undefined): boolean {
+function checkTap(
+  controlId: string,
+  isToggle: boolean,
+  event: GestureResponderEvent | undefined,
+): boolean {
   if (!event?.nativeEvent?.pageY) return false;
   const {
     timeStamp,
@@ -23,7 +28,7 @@ function checkTap(controlId: string, event: GestureResponderEvent | undefined): 
   } = event;
   const isStray =
     lastTap !== undefined &&
-    lastTap.controlId !== controlId &&
+    (isToggle || lastTap.controlId !== controlId) &&
     Math.abs(timeStamp - lastTap.timeStamp) < DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_RADIUS;
   if (!isStray) lastTap = { controlId, timeStamp, pageX, pageY };

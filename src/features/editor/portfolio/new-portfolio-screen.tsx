@@ -3,8 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { getDefaultCurrency } from '@/domain/portfolio/currency';
 import { createPortfolio } from '@/domain/portfolio/portfolio-edits';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useNavigator } from '@/lib/use-navigator';
 import { useServices } from '@/services/services-context';
 import { usePortfolio, usePortfolios } from '@/store/hooks/store-hooks';
+import { useLayout } from '@/theme/layout';
 
 import { PortfolioEditorScreen } from './portfolio-editor-screen';
 
@@ -18,6 +20,8 @@ function findUnusedName(baseName: string, usedNames: string[]): string {
 export function NewPortfolioScreen(): ReactNode {
   const { t, regionCurrency } = useI18n();
   const { crypto } = useServices();
+  const { isTablet } = useLayout();
+  const { resetToPortfolio } = useNavigator();
   const usedNames = usePortfolios().map(({ name }) => name);
   const [unsavedPortfolio] = useState(() =>
     createPortfolio({
@@ -28,7 +32,11 @@ export function NewPortfolioScreen(): ReactNode {
       updatedAt: new Date().toISOString(),
     }),
   );
-  return (
-    <PortfolioEditorScreen portfolio={usePortfolio(unsavedPortfolio.id) ?? unsavedPortfolio} />
-  );
+  const storedPortfolio = usePortfolio(unsavedPortfolio.id);
+  // Beside the list of a tablet, going back would show another portfolio.
+  const onDone =
+    storedPortfolio && isTablet && usedNames.length > 1
+      ? () => resetToPortfolio(storedPortfolio.id)
+      : undefined;
+  return <PortfolioEditorScreen portfolio={storedPortfolio ?? unsavedPortfolio} onDone={onDone} />;
 }

@@ -8,7 +8,7 @@ import { Spacer } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { listSymbols, type Portfolio } from '@/domain/portfolio/portfolio';
 import { isCurrentVersionShared } from '@/domain/portfolio/share-status';
 import { getRevision } from '@/domain/portfolio/version-vector';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -25,8 +25,17 @@ import { PortfolioNameField } from './components/portfolio-name-field';
 import { ViewOnlyButton } from './components/view-only-button';
 import { GrandchildSheet } from '../grandchild/components/grandchild-sheet';
 
+type PortfolioEditorScreenProps = {
+  portfolio: Portfolio;
+  /** Defaults to going back. */
+  onDone?: () => void;
+};
+
 /** Every change is stored at once, so the screen has no save button. */
-export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+export function PortfolioEditorScreen({
+  portfolio,
+  onDone,
+}: PortfolioEditorScreenProps): ReactNode {
   const { t } = useI18n();
   const { goBack, openRoute, resetToStart } = useNavigator();
   const { portfolioStore } = useStores();
@@ -48,13 +57,13 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       <HeaderButton
         label={t(isStored ? 'common.done' : 'common.back')}
         icon={isStored ? 'check' : 'arrow-left'}
-        onPress={goBack}
+        onPress={onDone ?? goBack}
       />
       {hasGrandchildren && (
         <HeaderButton
           label={t('share.title')}
           icon="qrcode"
-          variant="primary"
+          variant={listSymbols(grandchildren).length > 0 ? 'primary' : 'quiet'}
           onPress={() => openRoute(getShareRoute(id))}
         />
       )}
@@ -66,7 +75,7 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
       <PageTitle>{t(isStored ? 'editor.editTitle' : 'editor.newTitle')}</PageTitle>
       <PortfolioNameField portfolio={portfolio} />
       <CurrencyField portfolio={portfolio} />
-      <SharingReminder portfolio={portfolio} />
+      {portfolio.lastShare && <SharingReminder portfolio={portfolio} />}
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
       {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
       {renderedGrandchildren.map((grandchild) => (
@@ -81,6 +90,8 @@ export function PortfolioEditorScreen({ portfolio }: { portfolio: Portfolio }): 
         currentCount={grandchildren.length}
         onPress={() => setIsAddingGrandchild(true)}
       />
+      {/* During the set-up it stands below the plans, so that a new one is in view. */}
+      {!portfolio.lastShare && <SharingReminder portfolio={portfolio} />}
       {isAddingGrandchild && (
         <GrandchildSheet portfolio={portfolio} onClose={() => setIsAddingGrandchild(false)} />
       )}

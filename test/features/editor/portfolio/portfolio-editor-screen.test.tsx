@@ -178,3 +178,16 @@ it.each([390, 1180])(
     expect(screen.getByLabelText('Current value: €510.00')).toBeOnTheScreen();
   },
 );
+
+it('opens a new portfolio beside the list of a tablet', async () => {
+  await launchApp(createDevice({ portfolios: [buildPortfolio()] }), {
+    url: '/edit/new',
+    width: 1180,
+  });
+  await typeText('Name', 'Zita');
+  await blurField('Name');
+
+  await press('Done');
+
+  expect(screen.getByRole('heading', { name: 'Zita' })).toBeOnTheScreen();
+});

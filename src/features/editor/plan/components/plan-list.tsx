@@ -19,6 +19,7 @@ export function PlanList({
   const { t } = useI18n();
   const { openRoute } = useNavigator();
   const plans = useItemsAfterPaint(grandchild.plans, 4);
+  const planCount = listPlans(portfolio.grandchildren).length;
   const hasSeveralFunds = listSymbols([grandchild]).length > 1;
   return (
     <GroupedList>
@@ -36,10 +37,10 @@ export function PlanList({
           label={t('editor.addPlan')}
           spokenLabel={t('editor.addPlanFor', { name: grandchild.name })}
           icon="plus"
-          variant="tonal"
+          variant={planCount > 0 ? 'tonal' : 'primary'}
           isCompact
           limit="plan_limit"
-          currentCount={listPlans(portfolio.grandchildren).length}
+          currentCount={planCount}
           onPress={() => openRoute(getNewPlanRoute(portfolio.id, { grandchildId: grandchild.id }))}
         />
       </ListActions>

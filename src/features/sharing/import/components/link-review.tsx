@@ -8,6 +8,7 @@ import { Spacer } from '@/components/ui/flex';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
+import { isRemoval } from '@/domain/portfolio/differences';
 import { canCombine, discardsEdits, isPinProtected } from '@/domain/portfolio/import-rules';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -94,7 +95,9 @@ export function LinkReview({ incoming, hasTruncatedLink }: LinkReviewProps): Rea
       <RelationNotice preview={preview} />
       <FamilyCard
         portfolio={incoming}
-        showsTrees={relation === 'unknown' || relation === 'newer'}
+        showsTrees={
+          relation === 'unknown' || (relation === 'newer' && !preview.differences.some(isRemoval))
+        }
       />
       {relation === 'unknown' && names.length > 0 && (
         <Paragraph isCentered>{t('import.greeting', { names: formatNames(names) })}</Paragraph>

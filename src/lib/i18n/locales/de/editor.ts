@@ -23,7 +23,7 @@ export const editorTexts: typeof englishTexts = {
     changeNamed: '%{name} ändern',
     addPlan: 'Sparplan oder Geschenk',
     addPlanFor: 'Sparplan oder Geschenk für %{name} anlegen',
-    deleteNamed: '„%{name}“ löschen?',
+    deleteNamed: '„%{name}“ aus Lindling entfernen?',
     deleteGrandchild: 'Aus der Liste löschen',
     deleteGrandchildMessage: {
       zero: 'Unter diesem Namen gibt es keine Sparpläne.',

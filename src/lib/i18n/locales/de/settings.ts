@@ -86,10 +86,10 @@ export const settingsTexts: typeof englishTexts = {
     privacy: 'Was dieses Gerät verlässt',
     priceRequests: 'Kursabfragen',
     priceRequestsDetail:
-      'Yahoo Finance erhält den Text der Fondssuche, sobald Sie auf „Suchen“ tippen, die Kürzel oder ISINs der gewählten Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge aus Ihren Sparplänen erhält es nie.',
+      'Yahoo Finance erhält den Text der Fondssuche, sobald Sie auf „Suchen“ tippen, die Kürzel oder ISINs der gewählten oder erhaltenen Fonds, Währungspaare, den Zeitraum und den Namen der App. Wie jede Website sieht es die Internetadresse dieses Geräts. Namen und Beträge aus Ihren Sparplänen erhält es nie.',
     sharing: 'Was Sie selbst senden',
     sharingDetail:
-      'Datei, Code, Link und Sicherungs\u00ADkopie enthalten Namen, Geburtsdaten, Fonds, Beträge und Termine und sind nicht verschlüsselt. Wie ein gedrucktes Blatt gehen sie nur dorthin, wohin Sie sie senden.',
+      'Datei, Code, Link und Sicherungs\u00ADkopie enthalten Namen, Geburtsdaten, Fonds, Beträge, Termine, Anlässe und zufällige Kennungen für den Stand und sind nicht verschlüsselt. Wie ein gedrucktes Blatt gehen sie nur dorthin, wohin Sie sie senden.',
     nothingElse: 'Sonst nichts',
     nothingElseDetail:
       'Lindling braucht keine Anmeldung und hat keinen Server, keine Werbung und kein Tracking. Die Daten sind nicht Teil der Cloud-Sicherung Ihres Geräts. Teilen Sie Ihre Depots deshalb, oder speichern Sie in den Einstellungen eine Sicherungs\u00ADkopie.',

@@ -81,10 +81,10 @@ export const settingsTexts = {
     privacy: 'What leaves this device',
     priceRequests: 'Price requests',
     priceRequestsDetail:
-      'Yahoo Finance receives the text in the fund search when you press Search, the tickers or ISINs of the funds that you choose, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives the names or amounts in your plans.',
+      'Yahoo Finance receives the text in the fund search when you press Search, the tickers or ISINs of the funds that you choose or receive, currency pairs, the period and the app’s name. Like any website, it sees this device’s internet address. It never receives the names or amounts in your plans.',
     sharing: 'What you send yourself',
     sharingDetail:
-      'A file, code, link or backup holds names, birth dates, funds, amounts and dates, and is not encrypted. Like a printed page, it goes only where you send it.',
+      'A file, code, link or backup holds names, birth dates, funds, amounts, dates, occasions and random identifiers for its version, and is not encrypted. Like a printed page, it goes only where you send it.',
     nothingElse: 'Nothing else',
     nothingElseDetail:
       'Lindling has no account, server, advertising or tracking. Its data is not part of your device’s cloud backup, so share your portfolios or save a backup in Settings.',
