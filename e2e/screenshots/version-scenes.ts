@@ -18,9 +18,8 @@ const otherParentsVersion = {
   ],
 };
 
-function openConflict(stored) {
-  return (app) =>
-    app.open(buildImportPath(otherParentsVersion, '2027-01-09'), { portfolios: [stored] });
+function openConflict(stored, incoming = otherParentsVersion) {
+  return (app) => app.open(buildImportPath(incoming, '2027-01-09'), { portfolios: [stored] });
 }
 
 function restoreOver(stored) {
@@ -51,6 +50,15 @@ export const versionScenes = {
   'import-conflict-received': openConflict({ ...updatedFamily, origin: 'imported' }),
   combine: async (app) => {
     await openConflict(updatedFamily)(app);
+    await app.press('importAction.combine');
+  },
+  'combine-moved-plan': async (app) => {
+    const grandchildren = [
+      emma,
+      { ...noah, plans: [...noah.plans, ...lina.plans] },
+      { ...lina, plans: [] },
+    ];
+    await openConflict(updatedFamily, { ...otherParentsVersion, grandchildren })(app);
     await app.press('importAction.combine');
   },
   'restore-conflict': restoreOver(otherParentsVersion),

@@ -1,9 +1,16 @@
 import { listDifferences, type Difference } from './differences';
 import { assignLocalIds, type Comparison } from './import-rules';
 import { LOOSE_CRITERIA } from './matching';
+import { listMoves, type Move } from './moved-entries';
 import { listDifferingParts } from './plan-parts';
 import { findPlan, type Grandchild, type Portfolio } from './portfolio';
-import { removeGrandchild, removePlan, upsertGrandchild, upsertPlan } from './portfolio-edits';
+import {
+  removeGrandchild,
+  removePlan,
+  updateGrandchild,
+  upsertGrandchild,
+  upsertPlan,
+} from './portfolio-edits';
 import { mergeVectors } from './version-vector';
 import { upsertById } from '../util/collections';
 import type { Pair } from '../util/pairing';
@@ -22,6 +29,8 @@ export type CombineItem = {
   takeIncoming: Edit;
   /** Set where the two versions may be separate entries that only look alike. */
   keepBoth?: Edit;
+  /** Set where the versions have the entry under different grandchildren. */
+  move?: Move;
 };
 
 type Combination = { stored: Portfolio; incoming: Portfolio; items: CombineItem[] };
@@ -36,16 +45,21 @@ export function getDefaultChoice({ presence }: CombineItem): CombineChoice | und
   return presence === 'both' ? undefined : presence;
 }
 
-function updateGrandchild(
+function createGrandchildEdit(
   id: string,
   getFields: (grandchild: Grandchild) => Partial<Grandchild>,
 ): Edit {
-  return (portfolio) => ({
-    ...portfolio,
-    grandchildren: portfolio.grandchildren.map((grandchild) =>
-      grandchild.id === id ? { ...grandchild, ...getFields(grandchild) } : grandchild,
-    ),
-  });
+  return (portfolio) =>
+    updateGrandchild(portfolio, id, (grandchild) => ({ ...grandchild, ...getFields(grandchild) }));
+}
+
+/** `entryId` is the id of a plan or a transaction. */
+function removeEntry(portfolio: Portfolio, entryId: string): Portfolio {
+  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+    ...grandchild,
+    transactions: grandchild.transactions.filter(({ id }) => id !== entryId),
+  }));
+  return removePlan({ ...portfolio, grandchildren }, entryId);
 }
 
 function listGrandchildItems(difference: DifferenceOf<'grandchild'>): CombineItem[] {
@@ -62,7 +76,7 @@ function listGrandchildItems(difference: DifferenceOf<'grandchild'>): CombineIte
     .map((field) => ({
       difference: { ...difference, next: { ...previous, [field]: next[field] } },
       presence: getPresence({ previous: previous[field], next: next[field] }),
-      takeIncoming: updateGrandchild(previous.id, () => ({ [field]: next[field] })),
+      takeIncoming: createGrandchildEdit(previous.id, () => ({ [field]: next[field] })),
       keepBoth: field === 'name' && !isSameName(previous.name, next.name) ? keepBoth : undefined,
     }));
 }
@@ -71,7 +85,7 @@ function listPlanItems(difference: DifferenceOf<'plan'>, grandchildId: string): 
   const { previous, next } = difference;
   if (!previous || !next) {
     const takeIncoming: Edit = (portfolio) =>
-      next ? upsertPlan(portfolio, grandchildId, next) : removePlan(portfolio, previous!.id);
+      next ? upsertPlan(portfolio, grandchildId, next) : removeEntry(portfolio, previous!.id);
     return [{ difference, presence: getPresence(difference), takeIncoming }];
   }
   const keepBoth: Edit = (portfolio) =>
@@ -93,7 +107,7 @@ function createTransactionItem(
   return {
     difference,
     presence: getPresence(difference),
-    takeIncoming: updateGrandchild(grandchildId, ({ transactions }) => ({
+    takeIncoming: createGrandchildEdit(grandchildId, ({ transactions }) => ({
       transactions: next
         ? upsertById(transactions, { ...next, id: (previous ?? next).id })
         : transactions.filter((transaction) => transaction !== previous),
@@ -101,7 +115,7 @@ function createTransactionItem(
     keepBoth:
       previous &&
       next &&
-      updateGrandchild(grandchildId, ({ transactions }) => ({
+      createGrandchildEdit(grandchildId, ({ transactions }) => ({
         transactions: [...transactions, next],
       })),
   };
@@ -124,15 +138,30 @@ function listItems(difference: Difference): CombineItem[] {
     : [createTransactionItem(difference, storedGrandchildId)];
 }
 
+/** Its edits only add the incoming entry. combinePortfolios removes the one that was not chosen. */
+function createMoveItem(move: Move): CombineItem {
+  const { removal, addition } = move;
+  const addIncoming: Edit = listItems(addition)[0]?.takeIncoming ?? ((portfolio) => portfolio);
+  return {
+    difference: { ...addition, previous: removal.previous } as Difference,
+    presence: 'both',
+    takeIncoming: addIncoming,
+    keepBoth: addIncoming,
+    move,
+  };
+}
+
 export function prepareCombination(comparison: Comparison, createId: () => string): Combination {
   const { stored } = comparison;
   // No incoming id equals a stored one, so an entry can be kept in both versions.
   const incoming = assignLocalIds(comparison.incoming, createId);
-  return {
-    stored,
-    incoming,
-    items: listDifferences(stored, incoming, LOOSE_CRITERIA).flatMap(listItems),
-  };
+  const differences = listDifferences(stored, incoming, LOOSE_CRITERIA);
+  const moves = listMoves(differences);
+  const movedDifferences = new Set<Difference>(moves.flatMap((move) => Object.values(move)));
+  const items = differences
+    .filter((difference) => !movedDifferences.has(difference))
+    .flatMap(listItems);
+  return { stored, incoming, items: [...items, ...moves.map(createMoveItem)] };
 }
 
 /** The result needs a revision of its own before it is stored. */
@@ -149,8 +178,14 @@ export function combinePortfolios(
       .reverse()
       .flatMap(({ keepBoth }) => keepBoth ?? []),
   ];
+  // A moved entry can come with its grandchild's item, so it is removed after all edits.
+  const rejectedIds = [
+    ...listChosenItems('stored').flatMap(({ move }) => move?.addition.next?.id ?? []),
+    ...listChosenItems('incoming').flatMap(({ move }) => move?.removal.previous?.id ?? []),
+  ];
+  const edited = edits.reduce((portfolio, edit) => edit(portfolio), stored);
   return {
-    ...edits.reduce((portfolio, edit) => edit(portfolio), stored),
+    ...rejectedIds.reduce(removeEntry, edited),
     securityNames: { ...incoming.securityNames, ...stored.securityNames },
     versionVector: mergeVectors(stored.versionVector, incoming.versionVector),
     lastShare: stored.lastShare ?? incoming.lastShare,

@@ -29,6 +29,17 @@ export function upsertGrandchild(
   return { ...portfolio, grandchildren: upsertById(portfolio.grandchildren, grandchild) };
 }
 
+export function updateGrandchild(
+  portfolio: Portfolio,
+  grandchildId: string,
+  update: (grandchild: Grandchild) => Grandchild,
+): Portfolio {
+  const grandchildren = portfolio.grandchildren.map((entry) =>
+    entry.id === grandchildId ? update(entry) : entry,
+  );
+  return { ...portfolio, grandchildren };
+}
+
 export function removeGrandchild(portfolio: Portfolio, grandchildId: string): Portfolio {
   const grandchildren = portfolio.grandchildren.filter(({ id }) => id !== grandchildId);
   return { ...portfolio, grandchildren };

@@ -1,4 +1,5 @@
 import type { Grandchild, Portfolio } from './portfolio';
+import { updateGrandchild } from './portfolio-edits';
 import type { Transaction } from './transaction';
 import {
   getTermsInMonth,
@@ -11,17 +12,6 @@ import { addChange, removeChange } from '../plan/plan-edits';
 import { getFirstOpenMonth, hasEnded } from '../plan/schedule';
 import { upsertById } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
-
-function updateGrandchild(
-  portfolio: Portfolio,
-  grandchildId: string,
-  update: (grandchild: Grandchild) => Grandchild,
-): Portfolio {
-  const grandchildren = portfolio.grandchildren.map((entry) =>
-    entry.id === grandchildId ? update(entry) : entry,
-  );
-  return { ...portfolio, grandchildren };
-}
 
 function detachPlan(plan: Plan, transaction: Transaction): Plan {
   if (plan.kind === 'oneoff' || !listPlanSymbols(plan).includes(transaction.symbol)) return plan;

@@ -1,14 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import * as fc from 'fast-check';
 
-import {
-  combinePortfolios,
-  getDefaultChoice,
-  prepareCombination,
-} from '@/domain/portfolio/combination';
+import { combinePortfolios, getDefaultChoice } from '@/domain/portfolio/combination';
 import { listDifferences } from '@/domain/portfolio/differences';
-import { comparePortfolios } from '@/domain/portfolio/import-rules';
 
 import { assertProperty, portfolioArbitrary } from '../../support/arbitraries';
 import {
@@ -16,33 +9,16 @@ import {
   buildGrandchild,
   buildOneOffPlan,
   buildPlan,
-  buildPortfolio,
   buildWithdrawal,
 } from '../../support/builders';
+import {
+  buildCombinedPortfolio,
+  combineVersions,
+  prepareVersions,
+} from '../../support/combined-versions';
 
 const RAISE = { effectiveMonth: '2026-05', amountCents: 15_000 };
 const PAUSE = { firstMonth: '2026-08', lastMonth: null };
-
-function prepareVersions(storedFields, incomingFields) {
-  return prepareCombination(
-    comparePortfolios(buildPortfolio(incomingFields), buildPortfolio(storedFields)),
-    randomUUID,
-  );
-}
-
-/** Applies `choice` to every item, or else the defaults. */
-function buildCombinedPortfolio(storedFields, incomingFields, choice) {
-  const combination = prepareVersions(storedFields, incomingFields);
-  const choices = new Map(
-    combination.items.map((item) => [item, choice ?? getDefaultChoice(item)]),
-  );
-  return combinePortfolios(combination, choices);
-}
-
-/** Returns the grandchildren of buildCombinedPortfolio. */
-function combineVersions(storedFields, incomingFields, choice) {
-  return buildCombinedPortfolio(storedFields, incomingFields, choice).grandchildren;
-}
 
 describe('the default choices', () => {
   it('keep a grandchild of each version', () => {
@@ -105,7 +81,7 @@ describe.each([
     const [emma] = combineVersions(
       { plans: [buildOneOffPlan()] },
       { plans: [buildOneOffPlan({ amountCents: 5000 })] },
-      choice,
+      () => choice,
     );
 
     expect(emma.plans.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
@@ -115,7 +91,7 @@ describe.each([
     const [emma] = combineVersions(
       { transactions: [buildWithdrawal()] },
       { transactions: [buildWithdrawal({ amountCents: 5000 })] },
-      choice,
+      () => choice,
     );
 
     expect(emma.transactions.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
@@ -125,14 +101,14 @@ describe.each([
 it('takes the incoming name and currency when they are chosen', () => {
   const fields = { name: 'Oma', currency: 'CHF' };
 
-  expect(buildCombinedPortfolio({}, fields, 'incoming')).toMatchObject(fields);
+  expect(buildCombinedPortfolio({}, fields, () => 'incoming')).toMatchObject(fields);
 });
 
 it('keeps twins that look like a rename', () => {
   const grandchildren = combineVersions(
     {},
     { grandchildren: [buildGrandchild('Mia', [buildPlan({ amountCents: 5000 })])] },
-    'both',
+    () => 'both',
   );
 
   expect(grandchildren).toMatchObject([
@@ -147,7 +123,7 @@ it('replaces a pause by the incoming one that overlaps it', () => {
   const [emma] = combineVersions(
     { plans: [buildPlan({ pauses: [PAUSE] })] },
     { plans: [buildPlan({ pauses })] },
-    'incoming',
+    () => 'incoming',
   );
 
   expect(emma.plans).toEqual([buildPlan({ pauses })]);
@@ -180,7 +156,10 @@ it('equals the incoming version when every choice is incoming', () =>
     // A change without a term has no effect, and Combine drops it.
     fc.pre(!/\{"effectiveMonth":"[\d-]+"\}/.test(JSON.stringify([stored, incoming])));
 
-    const combined = { ...stored, grandchildren: combineVersions(stored, incoming, 'incoming') };
+    const combined = {
+      ...stored,
+      grandchildren: combineVersions(stored, incoming, () => 'incoming'),
+    };
 
     expect(listDifferences(combined, incoming)).toEqual([]);
   }));

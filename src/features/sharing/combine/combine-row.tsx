@@ -6,11 +6,10 @@ import { Column } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { CombineChoice, CombineItem } from '@/domain/portfolio/combination';
-import type { Difference } from '@/domain/portfolio/differences';
 import { spacing } from '@/theme/metrics';
 
-import { describeSubject, describeVersions } from './version-text';
-import { describeDifference, type DifferenceContext } from '../review/difference-text';
+import { describeChoice, describeSubject, listEntryLines } from './version-text';
+import type { DifferenceContext } from '../review/difference-text';
 
 type CombineRowProps = {
   item: CombineItem;
@@ -21,8 +20,7 @@ type CombineRowProps = {
 
 function VersionChoice({ item, choice, context, onChange }: CombineRowProps): ReactNode {
   const { t } = context.i18n;
-  const title = describeSubject(item.difference, context);
-  const { subtitle, stored, incoming } = describeVersions(item.difference, context);
+  const { title, subtitle, stored, incoming } = describeChoice(item, context);
   const options: ChoiceListProps<CombineChoice>['options'] = [
     { value: 'stored', label: t('combineChoice.stored'), details: stored },
     { value: 'incoming', label: t('combineChoice.incoming'), details: incoming },
@@ -50,21 +48,15 @@ export function CombineRow(props: CombineRowProps): ReactNode {
     onChange,
   } = props;
   if (presence === 'both') return <VersionChoice {...props} />;
-  // An entry of this device is described as an addition to the other version, not as a removal.
-  const reversed = {
-    ...difference,
-    previous: difference.next,
-    next: difference.previous,
-  } as Difference;
-  const { details } = describeDifference(presence === 'stored' ? reversed : difference, context);
+  const details = listEntryLines(difference, presence, context);
   const isKept = choice === presence;
   const otherSide = presence === 'stored' ? 'incoming' : 'stored';
   return (
     <SwitchRow
       title={describeSubject(difference, context)}
-      detail={[...details, context.i18n.t(isKept ? 'combine.isKept' : 'combine.isDropped')]
-        .filter(Boolean)
-        .join('\n')}
+      detail={[...details, context.i18n.t(isKept ? 'combine.isKept' : 'combine.isDropped')].join(
+        '\n',
+      )}
       isOn={isKept}
       onToggle={() => onChange(isKept ? otherSide : presence)}
     />

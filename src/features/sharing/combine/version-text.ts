@@ -1,15 +1,22 @@
 import type { Plan } from '@/domain/plan/plan';
+import type { CombineItem } from '@/domain/portfolio/combination';
 import type { Difference } from '@/domain/portfolio/differences';
+import type { Move } from '@/domain/portfolio/moved-entries';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Pair } from '@/domain/util/pairing';
 import { describeFee, describePlanChange } from '@/lib/plan-history-text';
 import { describeAmount, describeEnd } from '@/lib/plan-text';
 
-import { describeInOneLine, type DifferenceContext } from '../review/difference-text';
+import {
+  describeDifference,
+  describeInOneLine,
+  type DifferenceContext,
+} from '../review/difference-text';
 import { describePause } from '../review/plan-difference-text';
 
 type Lines = (string | undefined)[];
 type VersionTexts = { subtitle?: string; stored: Lines; incoming: Lines };
+type ChoiceTexts = VersionTexts & { title: string };
 
 function listPlanLines(plan: Plan, context: DifferenceContext): Lines {
   const { t, formatDate } = context.i18n;
@@ -46,22 +53,18 @@ function keepDifferingLines<Entry>(
 }
 
 /** Describes what tells the two versions of an entry apart. `difference` must have both. */
-export function describeVersions(difference: Difference, context: DifferenceContext): VersionTexts {
+function describeVersions(difference: Difference, context: DifferenceContext): VersionTexts {
   const { t, formatDate } = context.i18n;
   switch (difference.subject) {
     case 'name':
-      return { ...keepDifferingLines(difference, (name) => [name]) };
+      return keepDifferingLines(difference, (name) => [name]);
     case 'currency':
-      return {
-        ...keepDifferingLines(difference, (currency) => [t(`currency.${currency}`)]),
-      };
+      return keepDifferingLines(difference, (currency) => [t(`currency.${currency}`)]);
     case 'grandchild':
-      return {
-        ...keepDifferingLines(difference, ({ name, birthDate }) => [
-          name,
-          birthDate ? t('editor.born', { date: formatDate(birthDate) }) : undefined,
-        ]),
-      };
+      return keepDifferingLines(difference, ({ name, birthDate }) => [
+        name,
+        birthDate ? t('editor.born', { date: formatDate(birthDate) }) : undefined,
+      ]);
     case 'plan': {
       const { symbol } = difference.previous!;
       return {
@@ -71,12 +74,25 @@ export function describeVersions(difference: Difference, context: DifferenceCont
       };
     }
     case 'transaction':
-      return {
-        ...keepDifferingLines(difference, (transaction) => [
-          describeInOneLine(transaction, context),
-        ]),
-      };
+      return keepDifferingLines(difference, (transaction) => [
+        describeInOneLine(transaction, context),
+      ]);
   }
+}
+
+/** Describes what only `version` has as an addition to the other version, never as a removal. */
+export function listEntryLines(
+  difference: Difference,
+  version: 'stored' | 'incoming',
+  context: DifferenceContext,
+): string[] {
+  const reversed = {
+    ...difference,
+    previous: difference.next,
+    next: difference.previous,
+  } as Difference;
+  const { details } = describeDifference(version === 'stored' ? reversed : difference, context);
+  return details.flatMap((line) => line || []);
 }
 
 /** "Plan for Emma" */
@@ -98,4 +114,38 @@ export function describeSubject(
     default:
       return t(`combineSubject.${difference.subject}`);
   }
+}
+
+/** Names the two grandchildren, and what the entry has in both versions. */
+function describeMove(
+  { removal, addition }: Move,
+  versions: VersionTexts,
+  context: DifferenceContext,
+): ChoiceTexts {
+  const { t } = context.i18n;
+  const names = { stored: removal.grandchildName, incoming: addition.grandchildName };
+  const storedLines = listEntryLines(removal, 'stored', context);
+  const commonLines = listEntryLines(addition, 'incoming', context).filter((line) =>
+    storedLines.includes(line),
+  );
+  return {
+    title: describeSubject(
+      { ...addition, grandchildName: t('combineChoice.eitherChild', names) },
+      context,
+    ),
+    subtitle: commonLines.join('\n'),
+    stored: [t('combineChoice.forChild', { name: names.stored }), ...versions.stored],
+    incoming: [t('combineChoice.forChild', { name: names.incoming }), ...versions.incoming],
+  };
+}
+
+/** `item` must have two versions. */
+export function describeChoice(
+  { difference, move }: CombineItem,
+  context: DifferenceContext,
+): ChoiceTexts {
+  const versions = describeVersions(difference, context);
+  return move
+    ? describeMove(move, versions, context)
+    : { title: describeSubject(difference, context), ...versions };
 }

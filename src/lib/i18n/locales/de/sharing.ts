@@ -135,6 +135,8 @@ export const sharingTexts: typeof englishTexts = {
     both: 'Beide behalten',
     twoEntries: 'Es sind zwei verschiedene Einträge',
     twoChildren: 'Es sind zwei Kinder',
+    eitherChild: '%{stored} oder %{incoming}',
+    forChild: 'Für %{name}',
   },
   combineSubject: {
     name: 'Name des Depots',

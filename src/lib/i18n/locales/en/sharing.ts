@@ -128,6 +128,8 @@ export const sharingTexts = {
     both: 'Keep both',
     twoEntries: 'They are two separate entries',
     twoChildren: 'They are two children',
+    eitherChild: '%{stored} or %{incoming}',
+    forChild: 'For %{name}',
   },
   combineSubject: {
     name: 'Name of the portfolio',

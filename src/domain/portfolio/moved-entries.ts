@@ -1,0 +1,42 @@
+import type { Difference } from './differences';
+import { STRICT_CRITERIA } from './matching';
+import { hasSameContent } from '../util/content';
+import { pairItems } from '../util/pairing';
+
+type EntryDifference = Extract<Difference, { subject: 'plan' | 'transaction' }>;
+
+/** An entry that one grandchild lost, and a matching one that another grandchild gained. */
+export type Move = { removal: EntryDifference; addition: EntryDifference };
+
+/** A removed grandchild is one difference, so their entries are listed here. */
+function listEntryDifferences(difference: Difference): EntryDifference[] {
+  if (difference.subject === 'plan' || difference.subject === 'transaction') return [difference];
+  if (difference.subject !== 'grandchild' || difference.next) return [];
+  const { id, name, plans, transactions } = difference.previous!;
+  const owner = { grandchildName: name, storedGrandchildId: id };
+  return [
+    ...plans.map((previous) => ({ subject: 'plan' as const, ...owner, previous })),
+    ...transactions.map((previous) => ({ subject: 'transaction' as const, ...owner, previous })),
+  ];
+}
+
+function isMatchingEntry(removal: EntryDifference, addition: EntryDifference): boolean {
+  if (removal.subject === 'plan' && addition.subject === 'plan')
+    return STRICT_CRITERIA.plans.some((isMatch) => isMatch(removal.previous!, addition.next!));
+  if (removal.subject === 'transaction' && addition.subject === 'transaction')
+    return STRICT_CRITERIA.transactions.some((isMatch) =>
+      isMatch(removal.previous!, addition.next!),
+    );
+  return false;
+}
+
+export function listMoves(differences: Difference[]): Move[] {
+  const entryDifferences = differences.flatMap(listEntryDifferences);
+  return pairItems(
+    entryDifferences.filter(({ next }) => !next),
+    entryDifferences.filter(({ previous }) => !previous),
+    [(removal, addition) => hasSameContent(removal.previous, addition.next), isMatchingEntry],
+  ).flatMap(({ previous, next }) =>
+    previous && next ? { removal: previous, addition: next } : [],
+  );
+}
