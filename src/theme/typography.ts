@@ -72,3 +72,8 @@ export function estimateTextWidth(text: string, variant: TextVariant): number {
     0,
   );
 }
+
+/** The system fonts are narrower than Inter, so for them it is an upper bound. */
+export function estimateWidthInEm(text: string): number {
+  return estimateTextWidth(text, 'body') / typography.body.fontSize;
+}

@@ -54,6 +54,15 @@ describe('the image', () => {
     );
   });
 
+  if (Platform.OS === 'ios') {
+    it('is laid out at the size of the PNG, at which iOS draws it', () => {
+      expect(screen.UNSAFE_getByProps({ viewBox: '0 0 1080 1596' }).props).toMatchObject({
+        width: 360,
+        height: 532,
+      });
+    });
+  }
+
   it('is shared as the decoded PNG', async () => {
     await press('Send picture');
 

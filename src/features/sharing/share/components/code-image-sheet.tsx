@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Svg } from 'react-native-svg';
 
 import { Button } from '@/components/ui/button';
@@ -7,9 +7,11 @@ import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
+import { REQUIRED_LAYOUT_SCALE, scaleImageSize } from '../render-code-image';
 import { CodeImage, type CodeImageContent } from './code-image';
 
 const PREVIEW_SCALE = 0.25;
+const LAYOUT_SCALE = REQUIRED_LAYOUT_SCALE ?? PREVIEW_SCALE;
 
 type CodeImageSheetProps = CodeImageContent & {
   onSend: (svg: Svg) => Promise<void>;
@@ -39,7 +41,11 @@ export function CodeImageSheet({ onSend, onClose, ...content }: CodeImageSheetPr
       }
     >
       <Card accessible role="img" aria-label={t('codeImage.label')} style={styles.preview}>
-        <CodeImage {...content} ref={svgRef} scale={PREVIEW_SCALE} />
+        <View style={styles.frame}>
+          <View style={styles.image}>
+            <CodeImage {...content} ref={svgRef} scale={LAYOUT_SCALE} />
+          </View>
+        </View>
       </Card>
     </Sheet>
   );
@@ -47,4 +53,6 @@ export function CodeImageSheet({ onSend, onClose, ...content }: CodeImageSheetPr
 
 const styles = StyleSheet.create({
   preview: { alignSelf: 'center', overflow: 'hidden', paddingHorizontal: 0, paddingVertical: 0 },
+  frame: { ...scaleImageSize(PREVIEW_SCALE), alignItems: 'center', justifyContent: 'center' },
+  image: { ...scaleImageSize(LAYOUT_SCALE), transform: [{ scale: PREVIEW_SCALE / LAYOUT_SCALE }] },
 });

@@ -4,10 +4,10 @@ import { G, Rect, Svg, Text } from 'react-native-svg';
 import { Logo } from '@/components/ui/brand';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { fixedColors, palettes } from '@/theme/colors';
-import { estimateTextWidth, fontFamilies, typography } from '@/theme/typography';
+import { estimateWidthInEm, fontFamilies } from '@/theme/typography';
 
 import { LinkCode } from './link-code';
-import { IMAGE_SIZE } from '../render-code-image';
+import { IMAGE_SIZE, scaleImageSize } from '../render-code-image';
 
 /** Six pixels for each of the 149 modules of a code with MAX_QR_CODE_BYTES. */
 const CODE_SIZE = 894;
@@ -33,14 +33,13 @@ function TextLine({
   weight = 'regular',
   color = colors.onSurface,
 }: TextLineProps): ReactNode {
-  const widthInEm = estimateTextWidth(text, 'body') / typography.body.fontSize;
   return (
     <Text
       x={centerX}
       y={baselineY}
       textAnchor="middle"
       fontFamily={`${fontFamilies[weight]}, sans-serif`}
-      fontSize={Math.min(maxFontSize, MAX_TEXT_WIDTH / widthInEm)}
+      fontSize={Math.min(maxFontSize, MAX_TEXT_WIDTH / estimateWidthInEm(text))}
       fill={color}
     >
       {text}
@@ -63,7 +62,7 @@ export function CodeImage({
   const { t } = useI18n();
   const { width, height } = IMAGE_SIZE;
   return (
-    <Svg ref={ref} width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+    <Svg ref={ref} {...scaleImageSize(scale)} viewBox={`0 0 ${width} ${height}`}>
       <Rect width={width} height={height} fill={fixedColors.qrBackground} />
       <G transform="translate(360 60)">
         <Logo size={100} />

@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/util/collections';
 import type { PaperSize } from '@/lib/i18n/localization';
-import { estimateTextWidth, typography } from '@/theme/typography';
+import { estimateWidthInEm } from '@/theme/typography';
 
 import type { PageContent, PageRow } from '../page-content';
 
@@ -57,27 +57,22 @@ function getDensity(rowCount: number): Density {
   return { ...compact, rowHeight: 324 / rowCount, rowTextSize: 11, descriptionLineCount: 1 };
 }
 
-/** Returns the width in em. The system fonts are narrower than Inter, so it is an upper bound. */
-function estimateWidth(text: string): number {
-  return estimateTextWidth(text, 'body') / typography.body.fontSize;
-}
-
 function estimateBoldWidth(text: string): number {
-  return estimateWidth(text) * BOLD_WIDTH_RATIO;
+  return estimateWidthInEm(text) * BOLD_WIDTH_RATIO;
 }
 
 /** Returns the width in em of all columns but the description. */
 function estimateNumberColumnsWidth(rows: PageRow[]): number {
   return (
     Math.max(0, ...rows.map((row) => estimateBoldWidth(row.years))) +
-    Math.max(MIN_PAID_IN_WIDTH, ...rows.map((row) => estimateWidth(row.paidIn))) +
+    Math.max(MIN_PAID_IN_WIDTH, ...rows.map((row) => estimateWidthInEm(row.paidIn))) +
     Math.max(0, ...rows.map((row) => estimateBoldWidth(row.value)))
   );
 }
 
 /** Returns the largest font size at which the last description of every row fits `totalWidth`. */
 function fitDescriptionSize(rows: PageRow[], totalWidth: number): number {
-  const sizes = rows.map((row) => totalWidth / estimateWidth(row.descriptions.at(-1)!));
+  const sizes = rows.map((row) => totalWidth / estimateWidthInEm(row.descriptions.at(-1)!));
   return Math.max(Math.min(...sizes), MIN_DESCRIPTION_SIZE);
 }
 
@@ -111,5 +106,5 @@ export function selectDescription(descriptions: string[], layout: PageLayout): s
   const { descriptionWidth, descriptionSize, descriptionLineCount: lineCount } = layout;
   const maxWidth =
     (descriptionWidth / descriptionSize) * lineCount - WRAP_ALLOWANCE * (lineCount - 1);
-  return descriptions.find((text) => estimateWidth(text) <= maxWidth) ?? descriptions.at(-1)!;
+  return descriptions.find((text) => estimateWidthInEm(text) <= maxWidth) ?? descriptions.at(-1)!;
 }
