@@ -30,10 +30,7 @@ export function writePortfolio(storage: KeyValueStorage, portfolio: Portfolio): 
   return saveRecord(storage, KEY_PREFIX + portfolio.id, FORMAT, portfolio);
 }
 
-export function writePreviousVersion(
-  storage: KeyValueStorage,
-  portfolio: Portfolio,
-): Promise<boolean> {
+function writePreviousVersion(storage: KeyValueStorage, portfolio: Portfolio): Promise<boolean> {
   return saveRecord(storage, PREVIOUS_KEY_PREFIX + portfolio.id, FORMAT, portfolio);
 }
 
@@ -42,6 +39,20 @@ export function readPreviousVersion(
   portfolioId: string,
 ): Promise<LoadedRecord<Portfolio>> {
   return loadRecord(storage, PREVIOUS_KEY_PREFIX + portfolioId, FORMAT);
+}
+
+/** Keeps `replaced` as the previous version. After a failure, both rows are as they were. */
+export async function replacePortfolioRow(
+  storage: KeyValueStorage,
+  replaced: Portfolio,
+  portfolio: Portfolio,
+): Promise<boolean> {
+  const olderVersion = await readPreviousVersion(storage, portfolio.id);
+  if (!(await writePreviousVersion(storage, replaced))) return false;
+  if (await writePortfolio(storage, portfolio)) return true;
+  if (olderVersion.ok) await writePreviousVersion(storage, olderVersion.value);
+  else await removeRecord(storage, PREVIOUS_KEY_PREFIX + portfolio.id);
+  return false;
 }
 
 /** Removes the previous version too. */

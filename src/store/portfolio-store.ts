@@ -21,8 +21,8 @@ import {
   loadPortfolioRows,
   readPreviousVersion,
   removePortfolioRows,
+  replacePortfolioRow,
   writePortfolio,
-  writePreviousVersion,
   type PortfolioRows,
 } from './portfolio-rows';
 import type { RecordError } from './records';
@@ -97,15 +97,17 @@ export function createPortfolioStore(
     ): Promise<SaveResult> {
       const error = findSaveError(portfolio);
       if (error) return { ok: false, error };
-      if (previousVersion) {
-        if (!(await writePreviousVersion(storage, previousVersion)))
-          return { ok: false, error: 'write_failed' };
-        set({
-          idsWithPreviousVersion: listUnique([...get().idsWithPreviousVersion, portfolio.id]),
-        });
-      }
-      if (!(await writePortfolio(storage, portfolio))) return { ok: false, error: 'write_failed' };
-      set({ portfolios: sortByName(upsertById(get().portfolios, portfolio)) });
+      const isWritten = await (previousVersion
+        ? replacePortfolioRow(storage, previousVersion, portfolio)
+        : writePortfolio(storage, portfolio));
+      if (!isWritten) return { ok: false, error: 'write_failed' };
+      const { portfolios, idsWithPreviousVersion } = get();
+      set({
+        portfolios: sortByName(upsertById(portfolios, portfolio)),
+        idsWithPreviousVersion: previousVersion
+          ? listUnique([...idsWithPreviousVersion, portfolio.id])
+          : idsWithPreviousVersion,
+      });
       return { ok: true, value: portfolio };
     }
 
