@@ -22,7 +22,7 @@ function FaultNotice({ fault, onPress }: FaultNoticeProps): ReactNode {
   );
 }
 
-/** Only a corrupt row can be acknowledged for good: the others may read again. */
+/** Only a corrupt row can be acknowledged permanently: the others may read again. */
 function PortfolioNotices(): ReactNode {
   const { portfolioStore, settingsStore } = useStores();
   const records = useStore(portfolioStore, (state) => state.unreadableRecords);

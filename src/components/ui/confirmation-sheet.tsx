@@ -16,6 +16,7 @@ type ConfirmationSheetProps = {
   errorMessage?: string;
   onConfirm: PressHandler;
   onClose: () => void;
+  children?: ReactNode;
 };
 
 export function ConfirmationSheet({
@@ -24,6 +25,7 @@ export function ConfirmationSheet({
   isDestructive,
   errorMessage,
   onConfirm,
+  children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactNode {
   const confirmButton = (
@@ -37,6 +39,7 @@ export function ConfirmationSheet({
   return (
     <Sheet {...sheetProps} actions={confirmButton}>
       <Paragraph>{message}</Paragraph>
+      {children}
       <ErrorMessage message={errorMessage} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { getYear } from '@/domain/util/iso-month';
 import { fromMonthIndex, type IsoMonth } from '@/domain/util/iso-month';
 import { MAX_DATE } from '@/domain/util/limits';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -22,10 +23,6 @@ type MonthFieldProps = FieldProps & {
   firstMonth: IsoMonth;
   onChange: (month: IsoMonth) => void;
 };
-
-function getYear(month: IsoMonth): number {
-  return Number(month.slice(0, 4));
-}
 
 function MonthGrid({ label, value, firstMonth, onChange }: MonthFieldProps): ReactNode {
   const { t, formatDate, formatMonth } = useI18n();

@@ -115,6 +115,12 @@ export function findNextPurchase(plan: Plan, date: IsoDate): ScheduledPurchase |
   return listUpcomingPurchases(plan, date)[0];
 }
 
+export function findFirstPurchaseDate(plan: Plan, symbol: string): IsoDate | undefined {
+  return listUpcomingPurchases(plan, DAY_BEFORE_MIN_DATE).find(
+    ({ terms }) => terms.symbol === symbol,
+  )?.date;
+}
+
 export function findNextPurchaseDate(plans: readonly Plan[], date: IsoDate): IsoDate | undefined {
   return plans.flatMap((plan) => findNextPurchase(plan, date)?.date ?? []).sort()[0];
 }
@@ -133,4 +139,8 @@ export function hasEnded({ endDate }: RecurringPlan, today: IsoDate): boolean {
 export function getCurrentTerms(plan: RecurringPlan, today: IsoDate): RecurringTerms {
   const date = findNextPurchase(plan, today)?.date ?? plan.endDate;
   return getTermsInMonth(plan, date ? getMonth(date) : getFirstOpenMonth(plan, today));
+}
+
+export function getCurrentSymbol(plan: Plan, today: IsoDate): string {
+  return plan.kind === 'monthly' ? getCurrentTerms(plan, today).symbol : plan.symbol;
 }

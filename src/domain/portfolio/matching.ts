@@ -2,7 +2,7 @@ import type { Grandchild } from './portfolio';
 import { isClosingTransaction, isOpeningBalance, type Transaction } from './transaction';
 import { listPlanSymbols, type Plan } from '../plan/plan';
 import { hasSameContent } from '../util/content';
-import { countDaysBetween, type IsoDate } from '../util/iso-date';
+import { isWithinDays } from '../util/iso-date';
 import { pairItems, type IsMatch, type Pair } from '../util/pairing';
 import { isSameName } from '../util/text';
 
@@ -10,10 +10,6 @@ import { isSameName } from '../util/text';
 const MAX_GIFT_CORRECTION_DAYS = 14;
 /** Two parents can date one sale or statement this far apart. */
 const MAX_TRANSACTION_DISTANCE_DAYS = 31;
-
-function isWithinDays(left: IsoDate, right: IsoDate, dayCount: number): boolean {
-  return Math.abs(countDaysBetween(left, right)) <= dayCount;
-}
 
 function isSamePlan(left: Plan, right: Plan): boolean {
   return (

@@ -1,4 +1,10 @@
-import { getSecurityName, listSymbols, type Grandchild, type Portfolio } from './portfolio';
+import {
+  findPlan,
+  getSecurityName,
+  listSymbols,
+  type Grandchild,
+  type Portfolio,
+} from './portfolio';
 import { incrementVector, toEditorId } from './version-vector';
 import type { Plan } from '../plan/plan';
 import { upsertById } from '../util/collections';
@@ -29,6 +35,7 @@ export function upsertGrandchild(
   return { ...portfolio, grandchildren: upsertById(portfolio.grandchildren, grandchild) };
 }
 
+/** The other grandchildren keep their identity, so that nothing is computed for them again. */
 export function updateGrandchild(
   portfolio: Portfolio,
   grandchildId: string,
@@ -45,24 +52,26 @@ export function removeGrandchild(portfolio: Portfolio, grandchildId: string): Po
   return { ...portfolio, grandchildren };
 }
 
-/** Stores `plan` under `grandchildId` and removes it from any other grandchild. */
-export function upsertPlan(portfolio: Portfolio, grandchildId: string, plan: Plan): Portfolio {
-  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
-    ...grandchild,
-    plans:
-      grandchild.id === grandchildId
-        ? upsertById(grandchild.plans, plan)
-        : grandchild.plans.filter(({ id }) => id !== plan.id),
-  }));
-  return { ...portfolio, grandchildren };
-}
-
 export function removePlan(portfolio: Portfolio, planId: string): Portfolio {
-  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+  const ownerId = findPlan(portfolio, planId)?.grandchild.id;
+  if (!ownerId) return portfolio;
+  return updateGrandchild(portfolio, ownerId, (grandchild) => ({
     ...grandchild,
     plans: grandchild.plans.filter(({ id }) => id !== planId),
   }));
-  return { ...portfolio, grandchildren };
+}
+
+/** Stores `plan` under `grandchildId` and removes it from any other grandchild. */
+export function upsertPlan(portfolio: Portfolio, grandchildId: string, plan: Plan): Portfolio {
+  const isMoved = findPlan(portfolio, plan.id)?.grandchild.id !== grandchildId;
+  return updateGrandchild(
+    isMoved ? removePlan(portfolio, plan.id) : portfolio,
+    grandchildId,
+    (grandchild) => ({
+      ...grandchild,
+      plans: upsertById(grandchild.plans, plan),
+    }),
+  );
 }
 
 export function setSecurityName(portfolio: Portfolio, symbol: string, name: string): Portfolio {

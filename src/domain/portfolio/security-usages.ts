@@ -1,11 +1,10 @@
 import { listSymbols, type Grandchild, type Portfolio } from './portfolio';
-import { isClosingTransaction, listTransactionSymbols } from './transaction';
+import { isClosingTransaction, listTransactionSymbols, sortTransactions } from './transaction';
 import { listPlanSymbols } from '../plan/plan';
 import { listUpcomingPurchases } from '../plan/schedule';
-import { sortByDate } from '../util/dated-points';
 import { getEarlierDate, type IsoDate } from '../util/iso-date';
 
-/** A security that is valued in `currency` from `startDate` until `closedOn`, or for good. */
+/** A security that is valued in `currency` from `startDate` until `closedOn`, or indefinitely. */
 export type SecurityUsage = {
   symbol: string;
   currency: string;
@@ -15,7 +14,7 @@ export type SecurityUsage = {
 
 function getUsage(grandchild: Grandchild, symbol: string, currency: string): SecurityUsage {
   const plans = grandchild.plans.filter((plan) => listPlanSymbols(plan).includes(symbol));
-  const transactions = sortByDate(
+  const transactions = sortTransactions(
     grandchild.transactions.filter((transaction) =>
       listTransactionSymbols(transaction).includes(symbol),
     ),

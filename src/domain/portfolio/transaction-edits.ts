@@ -11,7 +11,12 @@ import {
 import { addChange, removeChange } from '../plan/plan-edits';
 import { getFirstOpenMonth, hasEnded } from '../plan/schedule';
 import { upsertById } from '../util/collections';
-import type { IsoDate } from '../util/iso-date';
+import { getLaterDate, type IsoDate } from '../util/iso-date';
+import { getMonth, type IsoMonth } from '../util/iso-month';
+
+function getMoveMonth(plan: RecurringPlan, switchDate: IsoDate): IsoMonth {
+  return getLaterDate(getFirstOpenMonth(plan, switchDate), getMonth(plan.startDate));
+}
 
 function detachPlan(plan: Plan, transaction: Transaction): Plan {
   if (plan.kind === 'oneoff' || !listPlanSymbols(plan).includes(transaction.symbol)) return plan;
@@ -20,7 +25,7 @@ function detachPlan(plan: Plan, transaction: Transaction): Plan {
       ? { ...plan, endDate: null }
       : plan;
 
-  const month = getFirstOpenMonth(plan, transaction.date);
+  const month = getMoveMonth(plan, transaction.date);
   const change = plan.changes.find(({ effectiveMonth }) => effectiveMonth === month);
   if (transaction.kind === 'statement' || change?.symbol !== transaction.targetSymbol) return plan;
   const { symbol, isin, effectiveMonth, ...otherTerms } = change;
@@ -30,15 +35,19 @@ function detachPlan(plan: Plan, transaction: Transaction): Plan {
     : unmovedPlan;
 }
 
-/** Undoes the end or move of plans that was entered with the stored transaction `transactionId`. */
-export function detachPlans(grandchild: Grandchild, transactionId: string): Grandchild {
-  const stored = grandchild.transactions.find(({ id }) => id === transactionId);
-  return stored
-    ? { ...grandchild, plans: grandchild.plans.map((plan) => detachPlan(plan, stored)) }
-    : grandchild;
+/** Lists the plans that end or move on the date of `transaction`, each without that end or move. */
+export function listDetachedPlans(
+  { plans }: Grandchild,
+  transaction: Transaction | undefined,
+): Plan[] {
+  if (!transaction) return [];
+  return plans.map((plan) => detachPlan(plan, transaction)).filter((plan) => !plans.includes(plan));
 }
 
-/** `changedPlans` end or move with `transaction`, in place of those that did with its stored version. */
+export function replacePlans(grandchild: Grandchild, changedPlans: Plan[]): Grandchild {
+  return { ...grandchild, plans: changedPlans.reduce<Plan[]>(upsertById, grandchild.plans) };
+}
+
 export function upsertTransaction(
   portfolio: Portfolio,
   grandchildId: string,
@@ -46,8 +55,7 @@ export function upsertTransaction(
   changedPlans: Plan[] = [],
 ): Portfolio {
   return updateGrandchild(portfolio, grandchildId, (grandchild) => ({
-    ...grandchild,
-    plans: changedPlans.reduce<Plan[]>(upsertById, detachPlans(grandchild, transaction.id).plans),
+    ...replacePlans(grandchild, changedPlans),
     transactions: upsertById(grandchild.transactions, transaction),
   }));
 }
@@ -56,9 +64,10 @@ export function removeTransaction(
   portfolio: Portfolio,
   grandchildId: string,
   transactionId: string,
+  changedPlans: Plan[],
 ): Portfolio {
   return updateGrandchild(portfolio, grandchildId, (grandchild) => ({
-    ...detachPlans(grandchild, transactionId),
+    ...replacePlans(grandchild, changedPlans),
     transactions: grandchild.transactions.filter(({ id }) => id !== transactionId),
   }));
 }
@@ -75,11 +84,17 @@ export function listRunningPlans(
     .filter((plan) => getTermsInMonth(plan, getFirstOpenMonth(plan, date)).symbol === symbol);
 }
 
-/** Every purchase after `date` buys the new security. */
+/** Lists the plans and gifts in `symbol` that start after `date`. */
+export function listLaterPlans({ plans }: Grandchild, symbol: string, date: IsoDate): Plan[] {
+  return plans.filter((plan) => plan.symbol === symbol && plan.startDate > date);
+}
+
+/** Every purchase after `date` buys the new security. A one-off must be after `date`. */
 export function movePlan(
-  plan: RecurringPlan,
+  plan: Plan,
   { symbol, isin }: Pick<PurchaseTerms, 'symbol' | 'isin'>,
   date: IsoDate,
-): RecurringPlan {
-  return addChange(plan, { effectiveMonth: getFirstOpenMonth(plan, date), symbol, isin });
+): Plan {
+  if (plan.kind === 'oneoff') return { ...plan, symbol, isin };
+  return addChange(plan, { effectiveMonth: getMoveMonth(plan, date), symbol, isin });
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { noteSchema } from '../plan/plan';
 import { symbolSchema } from '../security/identifiers';
-import { isoDateSchema } from '../util/iso-date';
+import { compareDates, isoDateSchema } from '../util/iso-date';
 import { MAX_TRANSACTION_CENTS, MAX_UNITS } from '../util/limits';
 
 const commonFields = { id: z.string().min(1), date: isoDateSchema, symbol: symbolSchema };
@@ -65,4 +65,23 @@ export function isClosingTransaction(transaction: Transaction): boolean {
 
 export function isOpeningBalance(transaction: Transaction): boolean {
   return transaction.kind === 'statement' && transaction.additionalPaidInCents > 0;
+}
+
+/** In ascending order of date. Within a date, statements are last and the rest keeps its order. */
+export function sortTransactions(transactions: Transaction[]): Transaction[] {
+  return [...transactions].sort(
+    (left, right) =>
+      compareDates(left.date, right.date) ||
+      Number(left.kind === 'statement') - Number(right.kind === 'statement'),
+  );
+}
+
+/** Lists the other transactions with the same symbol and date. */
+export function listSameDayTransactions(
+  transactions: Transaction[],
+  { id, symbol, date }: Pick<Transaction, 'id' | 'symbol' | 'date'>,
+): Transaction[] {
+  return transactions.filter(
+    (other) => other.id !== id && other.symbol === symbol && other.date === date,
+  );
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from './iso-date';
+import { compareDates, countDaysBetween, type IsoDate } from './iso-date';
 
 /** No exchange closes for longer, so a longer distance between two points is missing data. */
 const MAX_POINT_DISTANCE_DAYS = 10;
@@ -33,16 +33,9 @@ export function isGap(previous: DatedPoint, next: DatedPoint): boolean {
   return countDaysBetween(previous.date, next.date) > MAX_POINT_DISTANCE_DAYS;
 }
 
-export function isWithinDays(left: DatedPoint, right: DatedPoint, dayCount: number): boolean {
-  return Math.abs(countDaysBetween(left.date, right.date)) <= dayCount;
-}
-
 /** Returns a copy in ascending order. Entries with the same date keep their order. */
 export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): Point[] {
-  return [...points].sort((left, right) => {
-    if (left.date === right.date) return 0;
-    return left.date < right.date ? -1 : 1;
-  });
+  return [...points].sort((left, right) => compareDates(left.date, right.date));
 }
 
 /** Returns the `points` whose date is not in `knownPoints`. Both ascend, and neither has a date twice. */

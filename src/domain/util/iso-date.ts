@@ -41,6 +41,10 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 }
 
+export function isWithinDays(left: IsoDate, right: IsoDate, dayCount: number): boolean {
+  return Math.abs(countDaysBetween(left, right)) <= dayCount;
+}
+
 export function compareDates(left: IsoDate, right: IsoDate): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;

@@ -14,13 +14,17 @@ export const isoMonthSchema = z
     'month must be YYYY-MM within the date limits',
   );
 
+export function getYear(monthOrDate: IsoMonth | IsoDate): number {
+  return Number(monthOrDate.slice(0, 4));
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
 /** Months are stepped as integers: date-fns takes longer than a frame for this without a JIT. */
 export function toMonthIndex(monthOrDate: IsoMonth | IsoDate): number {
-  return Number(monthOrDate.slice(0, 4)) * 12 + Number(monthOrDate.slice(5, 7)) - 1;
+  return getYear(monthOrDate) * 12 + Number(monthOrDate.slice(5, 7)) - 1;
 }
 
 export function fromMonthIndex(monthIndex: number): IsoMonth {

@@ -1,8 +1,11 @@
-import { getUnitValueCents, selectQuotes } from './quotes';
+import { isOutdated } from './price-freshness';
+import { getUnitValueCents, selectQuotes, type Quotes } from './quotes';
 import { computeValuation, type Valuation, type ValuationInput } from './valuation';
 import type { Grandchild } from '../portfolio/portfolio';
 import type { Transaction } from '../portfolio/transaction';
 import { upsertById } from '../util/collections';
+import type { IsoDate } from '../util/iso-date';
+import { memoize } from '../util/memoize';
 
 /** A stated amount within this fraction of the computed value needs no note. */
 const AMOUNT_TOLERANCE = 0.05;
@@ -30,7 +33,14 @@ function readSoldUnits(
   return { units, valueCents: isPriced ? Math.round(units * unitValueCents) : undefined };
 }
 
-/** Returns what a transaction finds in its position, by closing the position in its stead. */
+/** Repeats a current last close on `today`, so that the purchases that are pending execute at it. */
+function extendQuotes(quotes: Quotes, today: IsoDate): Quotes {
+  const lastPoint = quotes.points.at(-1);
+  if (!lastPoint || lastPoint.date === today || isOutdated(lastPoint.date, today)) return quotes;
+  return { ...quotes, points: [...quotes.points, { ...lastPoint, date: today }] };
+}
+
+/** Returns the position just before a transaction, by substituting a closing transaction for it. */
 export function computePositionBefore(
   { id, kind, date, symbol }: Pick<Transaction, 'id' | 'kind' | 'date' | 'symbol'>,
   grandchild: Grandchild,
@@ -43,7 +53,11 @@ export function computePositionBefore(
   const grandchildren = [
     { ...grandchild, transactions: upsertById(grandchild.transactions, closing) },
   ];
-  return readSoldUnits(closing, computeValuation({ ...market, grandchildren }), market);
+  const { marketData, currency, today } = market;
+  const getQuotes = memoize((quotedSymbol: string) =>
+    extendQuotes(selectQuotes(marketData, quotedSymbol, currency, today), today),
+  );
+  return readSoldUnits(closing, computeValuation({ ...market, grandchildren }, getQuotes), market);
 }
 
 export function isFarFromValue(amountCents: number, valueCents: number): boolean {

@@ -8,6 +8,8 @@ import type { IsoDate } from '../util/iso-date';
 /** A smaller difference between the stored and the current close is a correction, not a split. */
 const MIN_RESTATEMENT_FACTOR = 1.04;
 const ROUNDING_TOLERANCE = 1.0001;
+/** Allows for the market move between the stored close and that of the statement's date. */
+const ANNOUNCED_SPLIT_TOLERANCE = 1.2;
 /** A statement stores the latest close that the device had, which can be this many closes old. */
 const MAX_STORED_CLOSE_LAG = 60;
 
@@ -25,7 +27,8 @@ export function getStatementScale(
   const pointCount = countPointsUntil(points, date);
   const recentPoints = points.slice(Math.max(pointCount - MAX_STORED_CLOSE_LAG, 0), pointCount);
   const point = recentPoints.at(-1);
-  if (!point) return multiplyRatiosAfter(date, splits);
+  const announcedRatio = multiplyRatiosAfter(date, splits);
+  if (!point) return announcedRatio;
   if (recentPoints.some((recentPoint) => recentPoint.close === close)) return 1;
 
   const scale = close / point.close;
@@ -35,6 +38,9 @@ export function getStatementScale(
 
   // If the series lacks the close of `date`, `scale` includes a market move of unknown size.
   const lacksClose = date > points.at(-1)!.date || isGap(point, { date });
-  if (lacksClose) return multiplyRatiosAfter(date, splits);
+  const isAnnounced =
+    announcedRatio !== 1 &&
+    matchRatio(scale, [1, announcedRatio], ANNOUNCED_SPLIT_TOLERANCE) === announcedRatio;
+  if (lacksClose || isAnnounced) return announcedRatio;
   return factor < MIN_RESTATEMENT_FACTOR ? 1 : (matchUsualSplitRatio(scale) ?? scale);
 }

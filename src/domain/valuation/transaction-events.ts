@@ -1,22 +1,15 @@
 import { roundUnits, type PositionEvent } from './ledger';
 import { findTransactionExecution, getUnitValueCents, type GetQuotes } from './quotes';
 import { getStatementScale } from './statement-units';
-import { isClosingTransaction, type Transaction } from '../portfolio/transaction';
-import { compareDates, type IsoDate } from '../util/iso-date';
+import { isClosingTransaction, sortTransactions, type Transaction } from '../portfolio/transaction';
+import { getLaterDate, type IsoDate } from '../util/iso-date';
 
 export type EffectiveTransactions = {
-  /** In ascending order of date. Within a date, statements are last and the rest is in stored order. */
+  /** In the order of sortTransactions. */
   transactions: Transaction[];
   /** By symbol, the latest date at which a transaction states the units. No earlier price matters. */
   settledUntil: Map<string, IsoDate>;
 };
-
-function compareTransactions(left: Transaction, right: Transaction): number {
-  return (
-    compareDates(left.date, right.date) ||
-    Number(left.kind === 'statement') - Number(right.kind === 'statement')
-  );
-}
 
 /** Leaves out the transactions that are in the future, or that need a price which is missing. */
 export function selectEffectiveTransactions(
@@ -39,7 +32,7 @@ export function selectEffectiveTransactions(
   }
 
   // The latest comes first, because it can make the prices of earlier ones unnecessary.
-  for (const transaction of [...allTransactions].sort(compareTransactions).reverse()) {
+  for (const transaction of sortTransactions(allTransactions).reverse()) {
     const { kind, date, symbol } = transaction;
     if (date > today || !canTakeEffect(transaction)) continue;
     transactions.unshift(transaction);
@@ -72,7 +65,12 @@ export function buildTransactionEvent(
 
   const pricedSymbol = transaction.kind === 'fund_switch' ? transaction.targetSymbol : symbol;
   const execution = findTransactionExecution(getQuotes(pricedSymbol), transaction.date);
-  const date = execution?.priceDate ?? transaction.date;
+  // A switch follows the source's purchases of its date, even if only the target has a close then.
+  const sourceExecution = findTransactionExecution(getQuotes(transaction.symbol), transaction.date);
+  const date = getLaterDate(
+    execution?.priceDate ?? transaction.date,
+    sourceExecution?.priceDate ?? transaction.date,
+  );
   const order = { date, sourceId, amountCents: transaction.amountCents, execution };
   if (transaction.kind === 'withdrawal')
     return { ...order, kind: 'withdrawal', closesPosition: transaction.closesPosition };

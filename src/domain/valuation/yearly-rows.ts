@@ -7,6 +7,7 @@ import type { Grandchild } from '../portfolio/portfolio';
 import { groupItems, listUnique, sumBy } from '../util/collections';
 import { findPointOnOrBefore, type DatedPoint } from '../util/dated-points';
 import type { IsoDate } from '../util/iso-date';
+import { getYear } from '../util/iso-month';
 
 /** The calendar years from a birth to the 18th birthday. */
 const MAX_ROW_COUNT = 19;
@@ -29,10 +30,6 @@ export type YearlyRow = DatedValue & {
   occasions: (NotedAmount & { note: string })[];
   withdrawals: NotedAmount[];
 };
-
-function getYear(date: IsoDate): number {
-  return Number(date.slice(0, 4));
-}
 
 export function sumAmounts(items: { amountCents: number }[]): number {
   return sumBy(items, (item) => item.amountCents);

@@ -1,5 +1,6 @@
 import { getMoveFactor } from '@/domain/security/split-ratios';
-import { countPointsBefore, isWithinDays } from '@/domain/util/dated-points';
+import { countPointsBefore } from '@/domain/util/dated-points';
+import { isWithinDays } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
 import { keepEntries, roundPrice, type PriceSeries, type RepairContext } from './price-series';
@@ -12,7 +13,7 @@ const MAX_UNCONFIRMED_YIELD = 0.15;
 export function isDuplicate(left: Distribution, right: Distribution, dayCount: number): boolean {
   return (
     getMoveFactor(left.amountPerUnit, right.amountPerUnit) <= MAX_DUPLICATE_AMOUNT_FACTOR &&
-    isWithinDays(left, right, dayCount)
+    isWithinDays(left.date, right.date, dayCount)
   );
 }
 

@@ -1,6 +1,7 @@
 import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '@/domain/security/split-ratios';
 import { sumBy } from '@/domain/util/collections';
-import { countPointsUntil, isWithinDays } from '@/domain/util/dated-points';
+import { countPointsUntil } from '@/domain/util/dated-points';
+import { isWithinDays } from '@/domain/util/iso-date';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint, Split } from '@/domain/valuation/market-data';
 
@@ -42,7 +43,7 @@ function matchKnownRatio(move: Move, ratios: number[]): number | undefined {
 function isNearMove(split: Split, { previous, next }: Move): boolean {
   return (
     (split.date > previous.date && split.date <= next.date) ||
-    isWithinDays(split, next, MAX_SPLIT_DISTANCE_DAYS)
+    isWithinDays(split.date, next.date, MAX_SPLIT_DISTANCE_DAYS)
   );
 }
 
@@ -50,7 +51,7 @@ function isImpossibleMove({ previous, next }: Move, { instrument }: RepairContex
   const factor = getMoveFactor(previous.close, next.close);
   const { rise, fall } = IMPOSSIBLE_FACTORS[instrument];
   if (factor < (next.close > previous.close ? rise : fall)) return false;
-  return factor >= MIN_LONG_GAP_FACTOR || isWithinDays(previous, next, LONG_GAP_DAYS);
+  return factor >= MIN_LONG_GAP_FACTOR || isWithinDays(previous.date, next.date, LONG_GAP_DAYS);
 }
 
 /** True when adding the distributions back removes at least half of the move on a log scale. */

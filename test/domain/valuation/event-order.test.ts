@@ -74,3 +74,13 @@ it("counts a withdrawal without a price that is stored after that day's statemen
 
   expect(withdrawnCents).toBe(10_000);
 });
+
+it("includes that day's purchase in a switch when only the target has a close", () => {
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan({ startDate: '2026-05-15' })],
+    transactions: [buildFundSwitch({ amountCents: 10_000 })],
+    securities: [{ closes: { '2026-05-14': 100, '2026-05-18': 100 } }, securities[1]],
+  });
+
+  expect(unitsBySymbol).toEqual({ 'IQQH.DE': 1 });
+});

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-type DeleteButtonProps = {
+export type DeleteButtonProps = {
   label: string;
   title: string;
   message: string;
@@ -12,6 +12,8 @@ type DeleteButtonProps = {
   errorMessage?: string;
   /** Resolves to false when the deletion could not be stored. */
   onDelete: () => Promise<boolean>;
+  /** Options that the confirmation shows below `message`. */
+  children?: ReactNode;
 };
 
 export function DeleteButton({
@@ -20,6 +22,7 @@ export function DeleteButton({
   message,
   errorMessage,
   onDelete,
+  children,
 }: DeleteButtonProps): ReactNode {
   const { t } = useI18n();
   const [step, setStep] = useState<'closed' | 'confirming' | 'failed'>('closed');
@@ -47,7 +50,9 @@ export function DeleteButton({
           }
           onConfirm={confirmDeletion}
           onClose={() => setStep('closed')}
-        />
+        >
+          {children}
+        </ConfirmationSheet>
       )}
     </>
   );

@@ -15,7 +15,7 @@ import { useNavigator } from '@/lib/use-navigator';
 import type { PortfolioEdit } from '@/store/portfolio-store';
 import { spacing } from '@/theme/metrics';
 
-import { DeleteButton } from './delete-button';
+import { DeleteButton, type DeleteButtonProps } from './delete-button';
 import { usePortfolioEdit } from '../hooks/use-portfolio-edit';
 
 type EditorFormProps = {
@@ -30,13 +30,7 @@ type EditorFormProps = {
   /** Why `edit` is undefined, when no single field is the cause. */
   formError?: string;
   /** Offers to remove the stored entry that the form corrects. */
-  removal?: {
-    label: string;
-    title: string;
-    message: string;
-    errorMessage?: string;
-    edit: PortfolioEdit;
-  };
+  removal?: Omit<DeleteButtonProps, 'onDelete'> & { edit: PortfolioEdit };
   children: ReactNode;
 };
 
@@ -99,7 +93,13 @@ export function EditorForm(props: EditorFormProps): ReactNode {
           {children}
         </FormContext>
       </View>
-      {removal && <DeleteButton {...removal} onDelete={() => saveAndClose(removal.edit)} />}
+      {removal && (
+        <DeleteButton
+          {...removal}
+          errorMessage={removal.errorMessage ?? errorMessage}
+          onDelete={() => saveAndClose(removal.edit)}
+        />
+      )}
       <DiscardGuard hasUnsavedInput={JSON.stringify(draft) !== initialDraft && !isSaved} />
     </Page>
   );

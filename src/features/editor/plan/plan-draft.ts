@@ -8,6 +8,7 @@ import {
 import { listPlans, type Grandchild } from '@/domain/portfolio/portfolio';
 import { addCalendarDays, type IsoDate } from '@/domain/util/iso-date';
 
+import { hasDistributingSecurity } from './reinvestment-choice';
 import { createTermsDraft, type TermsDraft } from './terms-draft';
 import { getChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
@@ -32,7 +33,7 @@ export type PlanDraft = Omit<TermsDraft, 'dayOfMonth'> &
     /** By grandchild id. For a birthday, these replace the date that the birth date gives. */
     birthdayDates: Record<string, IsoDate>;
     noteText: string;
-    /** Null until the user answers. */
+    /** Null until the user selects an option. */
     reinvestsDistributions: boolean | null;
   };
 
@@ -41,6 +42,11 @@ export function getDayOfMonth({
   startDate,
 }: Pick<PlanDraft, 'dayOfMonth' | 'startDate'>): number {
   return dayOfMonth ?? Math.min(Number(startDate.slice(8)), MAX_DAY_OF_MONTH);
+}
+
+/** A recurring plan that starts after the 28th starts on that day, so that it buys in that month. */
+export function isDayMoved({ kind, dayOfMonth, startDate }: PlanDraft): boolean {
+  return kind === 'monthly' && dayOfMonth === null && Number(startDate.slice(8)) > MAX_DAY_OF_MONTH;
 }
 
 export function getRhythm({ kind, intervalMonths }: PlanDraft): Rhythm {
@@ -175,6 +181,8 @@ export function createDraftFromPlan(
     occasion: null,
     birthdayDates: {},
     noteText: note ?? '',
-    reinvestsDistributions,
+    // Without a distributing security, `false` is a default and not a choice.
+    reinvestsDistributions:
+      reinvestsDistributions || (hasDistributingSecurity(plan, context) ? false : null),
   };
 }

@@ -30,7 +30,7 @@ export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps)
   const context = useEditorContext(portfolio);
   const { t } = context.i18n;
   const { goBack, openRoute } = useNavigator();
-  const { saveEdit } = usePortfolioEdit(portfolio);
+  const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
   const location = findPlan(portfolio, planId);
   const plan = useLastDefined(location?.plan);
   const grandchild = useLastDefined(location?.grandchild);
@@ -88,6 +88,7 @@ export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps)
             ? 'planEditor.deleteRecurringMessage'
             : 'planEditor.deleteMessage',
         )}
+        errorMessage={errorMessage}
         onDelete={deletePlan}
       />
     </Page>

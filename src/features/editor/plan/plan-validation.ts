@@ -1,18 +1,23 @@
 import {
   hasExcessiveFee,
-  listPlanSecurities,
   MAX_DAY_OF_MONTH,
   type Plan,
   type RecurringTerms,
 } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { isOpeningBalance } from '@/domain/portfolio/transaction';
-import { isDistributing } from '@/domain/security/distribution-policy';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
-import { getDayOfMonth, getStartDate, startsBeforeBirth, type PlanDraft } from './plan-draft';
+import {
+  getDayOfMonth,
+  getRhythm,
+  getStartDate,
+  isDayMoved,
+  startsBeforeBirth,
+  type PlanDraft,
+} from './plan-draft';
+import { needsReinvestmentChoice } from './reinvestment-choice';
 import { readTermsDraft, type TermsErrors } from './terms-draft';
-import { getChosenSecurity, type ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkFirstClose, getEarliestStartDate } from '../input/date-validation';
 import { readNoteInput } from '../input/name-validation';
@@ -27,6 +32,20 @@ type PlanErrors = TermsErrors & {
 };
 
 export type PlanTarget = { planId: string; grandchild: Grandchild; storedPlan?: Plan };
+
+function checkOpeningBalance(
+  { startDate, security }: PlanDraft,
+  { grandchild, storedPlan }: PlanTarget,
+  { i18n }: EditorContext,
+): StartDateError | undefined {
+  const openingBalance = grandchild.transactions
+    .filter(isOpeningBalance)
+    .find(({ symbol, date }) => symbol === security?.symbol && date >= startDate);
+  if (!openingBalance || (storedPlan && storedPlan.startDate <= openingBalance.date))
+    return undefined;
+  const date = i18n.formatDate(openingBalance.date);
+  return { message: i18n.t('planError.start_in_opening_balance', { date }) };
+}
 
 /** A stored start date stays valid as it ages. */
 function checkStartDate(
@@ -44,14 +63,6 @@ function checkStartDate(
     if (message) return { message, remedy: 'opening_balance' };
   }
   if (!isNewDate) return undefined;
-
-  const openingBalance = grandchild.transactions
-    .filter(isOpeningBalance)
-    .find(({ symbol, date }) => symbol === security?.symbol && date >= startDate);
-  if (openingBalance && (!storedPlan || storedPlan.startDate > openingBalance.date))
-    return {
-      message: t('planError.start_in_opening_balance', { date: formatDate(openingBalance.date) }),
-    };
 
   const earliestDate = getEarliestStartDate(grandchild, context.today);
   if (startDate < earliestDate) {
@@ -71,41 +82,6 @@ function checkStartDate(
   return undefined;
 }
 
-function hasDistributions(
-  securities: (ChosenSecurity | null)[],
-  { marketData }: EditorContext,
-): boolean {
-  return securities.some(
-    (security) => security && isDistributing(security, marketData.priceHistories[security.symbol]),
-  );
-}
-
-function listChosenSecurities(plan: Plan, { portfolio }: EditorContext): ChosenSecurity[] {
-  return listPlanSecurities(plan).map((id) => getChosenSecurity(portfolio, id));
-}
-
-/** True when the first security or a later one of `storedPlan` distributes. */
-export function needsReinvestmentChoice(
-  security: ChosenSecurity | null,
-  storedPlan: Plan | undefined,
-  context: EditorContext,
-): boolean {
-  const laterSecurities = storedPlan ? listChosenSecurities(storedPlan, context).slice(1) : [];
-  return hasDistributions([security, ...laterSecurities], context);
-}
-
-/** True when `security` distributes and no security of `plan` has done so. */
-export function addsDistributions(
-  plan: Plan,
-  security: ChosenSecurity | null,
-  context: EditorContext,
-): boolean {
-  return (
-    hasDistributions([security], context) &&
-    !hasDistributions(listChosenSecurities(plan, context), context)
-  );
-}
-
 /** The changes and pauses of a stored plan stay as they are. */
 function buildPlan(
   draft: PlanDraft,
@@ -113,13 +89,8 @@ function buildPlan(
   note: string | null,
   { planId, storedPlan }: PlanTarget,
 ): Plan {
-  const { kind, endDate } = draft;
+  const { kind, startDate, endDate } = draft;
   const { dayOfMonth, intervalMonths, ...purchaseTerms } = terms;
-  // A date after the 28th moves back to that day, so that its purchase stays in its month.
-  const isDayMoved = draft.dayOfMonth === null && dayOfMonth === MAX_DAY_OF_MONTH;
-  const startDate = isDayMoved
-    ? getDateInMonth(getMonth(draft.startDate), dayOfMonth)
-    : draft.startDate;
   const fields = {
     ...purchaseTerms,
     id: planId,
@@ -144,12 +115,19 @@ export function validatePlanDraft(
   const { grandchild, storedPlan } = target;
   const startDate = getStartDate(sharedDraft, grandchild, context.today);
   const draft = { ...sharedDraft, startDate: startDate ?? sharedDraft.startDate };
-  const { terms, errors: termsErrors } = readTermsDraft(
-    { ...draft, dayOfMonth: getDayOfMonth(draft.occasion === 'birthday' ? draft : sharedDraft) },
-    context,
-  );
+  const dayOfMonth = getDayOfMonth(draft.occasion === 'birthday' ? draft : sharedDraft);
+  const { terms, errors: termsErrors } = readTermsDraft({ ...draft, dayOfMonth }, context);
+  const startsAtBirth =
+    getRhythm(draft) === 'monthly' && startsBeforeBirth(sharedDraft, grandchild);
+  const firstDate =
+    isDayMoved(draft) && !startsAtBirth
+      ? getDateInMonth(getMonth(draft.startDate), MAX_DAY_OF_MONTH)
+      : draft.startDate;
   const note = readNoteInput(draft.noteText, t);
-  const plan = terms && note.ok ? buildPlan(draft, terms, note.value, target) : undefined;
+  const plan =
+    terms && note.ok
+      ? buildPlan({ ...draft, startDate: firstDate }, terms, note.value, target)
+      : undefined;
   const endsBeforeStart =
     draft.kind === 'monthly' && draft.endDate !== null && draft.endDate < draft.startDate;
 
@@ -157,7 +135,8 @@ export function validatePlanDraft(
     ...termsErrors,
     fee: plan && hasExcessiveFee(plan) ? t('planError.fee_too_high') : termsErrors.fee,
     startDate: startDate
-      ? checkStartDate(draft, target, context)
+      ? (checkOpeningBalance({ ...draft, startDate: firstDate }, target, context) ??
+        checkStartDate(draft, target, context))
       : { message: t('planError.birthday_missing'), remedy: 'birth_date' },
     endDate: endsBeforeStart ? t('planError.end_before_start') : undefined,
     note: note.ok ? undefined : note.error,

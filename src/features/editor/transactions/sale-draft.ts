@@ -1,6 +1,9 @@
-import type { FundSwitch, Withdrawal } from '@/domain/portfolio/transaction';
-import { detachPlans } from '@/domain/portfolio/transaction-edits';
-import { hasSameContent } from '@/domain/util/content';
+import {
+  listSameDayTransactions,
+  type FundSwitch,
+  type Withdrawal,
+} from '@/domain/portfolio/transaction';
+import { listDetachedPlans } from '@/domain/portfolio/transaction-edits';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { computePositionBefore } from '@/domain/valuation/position-before';
 
@@ -42,7 +45,7 @@ export function createSaleDraft(
     amountText: stored
       ? formatHundredthsInput(stored.amountCents, context.i18n.decimalSeparator)
       : null,
-    affectsPlans: !stored || !hasSameContent(detachPlans(grandchild, stored.id), grandchild),
+    affectsPlans: !stored || listDetachedPlans(grandchild, stored).length > 0,
   };
 }
 
@@ -68,10 +71,20 @@ export function readSaleDraft(
     return t('withdrawal.tooLarge', { value: formatMoney(valueCents, context.currency) });
   }
 
-  const errors = {
-    date: valueCents === 0 ? t('transactionEditor.nothingHeld') : checkNotInFuture(date, context),
-    amount: checkAmount(),
-  };
+  function checkDate(): string | undefined {
+    if (valueCents === 0) return t('transactionEditor.nothingHeld');
+    // A statement applies last on its date, so it would restore the sold units.
+    const isContradicted =
+      closesPosition &&
+      listSameDayTransactions(grandchild.transactions, { id, symbol, date }).some(
+        (other) => other.kind === 'statement' && other.units > 0,
+      );
+    return isContradicted
+      ? t('transactionEditor.statementOnSameDay')
+      : checkNotInFuture(date, context);
+  }
+
+  const errors = { date: checkDate(), amount: checkAmount() };
   const amountCents = amount.ok && !errors.date && !errors.amount ? amount.value : undefined;
   return { errors, amountText, valueCents, amountCents };
 }

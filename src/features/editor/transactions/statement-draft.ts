@@ -1,10 +1,15 @@
 import type { Grandchild } from '@/domain/portfolio/portfolio';
-import type { Statement } from '@/domain/portfolio/transaction';
+import {
+  isClosingTransaction,
+  listSameDayTransactions,
+  type Statement,
+} from '@/domain/portfolio/transaction';
 import { findPointOnOrBefore } from '@/domain/util/dated-points';
-import type { IsoDate } from '@/domain/util/iso-date';
+import { addCalendarDays, type IsoDate } from '@/domain/util/iso-date';
 import { getUnitValueCents, selectQuotes } from '@/domain/valuation/quotes';
 import { getStatementScale, multiplyRatiosAfter } from '@/domain/valuation/statement-units';
 
+import type { TransactionProps } from './components/transaction-form';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { checkNotInFuture } from '../input/date-validation';
 import { formatUnitsInput, readUnitsInput } from '../input/units-input';
@@ -25,11 +30,24 @@ export type StatementReading = {
   result?: { statement: Statement; units: number; valueCents: number | undefined };
 };
 
-export function createStatementDraft(
-  stored: Statement | undefined,
-  { marketData, currency, today, i18n }: EditorContext,
-): StatementDraft {
-  if (!stored) return { date: today, unitsText: '' };
+/**
+ * A statement sets the units at the end of its date, so one of today would absorb whatever else
+ * happens today. Only a sale that is already entered for today is assumed to be on it.
+ */
+function getDefaultDate({ transactions }: Grandchild, today: IsoDate): IsoDate {
+  const hasSaleToday = transactions.some(
+    ({ kind, date }) => kind !== 'statement' && date === today,
+  );
+  return hasSaleToday ? today : addCalendarDays(today, -1);
+}
+
+export function createStatementDraft({
+  context,
+  grandchild,
+  stored,
+}: TransactionProps<Statement>): StatementDraft {
+  const { marketData, currency, today, i18n } = context;
+  if (!stored) return { date: getDefaultDate(grandchild, today), unitsText: '' };
   return {
     date: stored.date,
     unitsText: formatUnitsInput(stored.units, i18n.decimalSeparator),
@@ -49,6 +67,8 @@ export function readStatementDraft(
   const splitRatio = draft.splitRatio ?? announcedRatio;
   const point = history && findPointOnOrBefore(history.points, date);
 
+  const units = readUnitsInput(draft.unitsText, i18n);
+
   function checkDate(): string | undefined {
     if (!symbol) return undefined;
     if (!history) return i18n.t('statement.noPrices');
@@ -56,17 +76,12 @@ export function readStatementDraft(
       return i18n.t('planError.start_before_first_close', {
         firstCloseDate: i18n.formatDate(history.points[0]!.date),
       });
-    const isTaken = grandchild.transactions.some(
-      (other) =>
-        other.kind === 'statement' &&
-        other.id !== id &&
-        other.symbol === symbol &&
-        other.date === date,
-    );
-    return isTaken ? i18n.t('statement.dateTaken') : undefined;
+    const others = listSameDayTransactions(grandchild.transactions, { id, symbol, date });
+    if (others.some(({ kind }) => kind === 'statement')) return i18n.t('statement.dateTaken');
+    const restoresSoldUnits = units.ok && units.value > 0 && others.some(isClosingTransaction);
+    return restoresSoldUnits ? i18n.t('statement.soldOnSameDay') : undefined;
   }
 
-  const units = readUnitsInput(draft.unitsText, i18n);
   const errors = {
     date: checkNotInFuture(date, context) ?? checkDate(),
     units: units.ok ? undefined : units.error,

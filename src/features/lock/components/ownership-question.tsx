@@ -10,7 +10,7 @@ import { getShareRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/hooks/store-hooks';
 
-/** Stands before the first change to a received portfolio. */
+/** Rendered before the first change to a received portfolio. */
 export function OwnershipQuestion({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useI18n();
   const { replaceRoute } = useNavigator();

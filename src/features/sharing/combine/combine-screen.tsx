@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { CancelButton } from '@/components/navigation/header-buttons';
 import { describeSaveError } from '@/components/portfolio/save-error-text';
+import { describeTransactionConflict } from '@/components/portfolio/transaction-text';
 import { Button } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { PageTitle } from '@/components/ui/heading';
@@ -12,9 +13,14 @@ import {
   combinePortfolios,
   getDefaultChoice,
   prepareCombination,
+  type CombineChoice,
   type CombineItem,
 } from '@/domain/portfolio/combination';
 import type { Comparison } from '@/domain/portfolio/import-rules';
+import {
+  findTransactionConflict,
+  type TransactionConflict,
+} from '@/domain/portfolio/transaction-conflicts';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/store/hooks/store-hooks';
@@ -41,26 +47,37 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   const context = useDifferenceContext(comparison);
   const { pinPrompt, error, confirmSave } = useConfirmedSave();
   const [combination] = useState(() => prepareCombination(comparison, crypto.createUuid));
-  const { items } = combination;
+  const { stored, incoming, items } = combination;
   const [choices, setChoices] = useState(
     () => new Map(items.map((item) => [item, getDefaultChoice(item)])),
   );
   const scrollRef = useRef<ScrollView>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [conflict, setConflict] = useState<TransactionConflict>();
   const undecidedCount = items.filter((item) => !choices.get(item)).length;
+
+  function selectChoice(item: CombineItem, choice: CombineChoice): void {
+    setChoices(new Map(choices).set(item, choice));
+    setConflict(undefined);
+  }
 
   async function submitChoices(): Promise<void> {
     setIsSubmitted(true);
     if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
+    const combined = combinePortfolios(combination, choices);
+    const newConflict = findTransactionConflict([stored, incoming], combined);
+    setConflict(newConflict);
+    if (newConflict) return;
     await confirmSave(async () => {
-      const combined = combinePortfolios(combination, choices);
-      const result = await portfolioStore.getState().saveCombination(combination.stored, combined);
+      const result = await portfolioStore.getState().saveCombination(stored, combined);
       if (result.ok) onSaved(result);
       return result.ok ? undefined : result.error;
     });
   }
 
   function getErrorMessage(): string | undefined {
+    if (conflict)
+      return `${describeTransactionConflict(conflict, i18n)} ${t('conflictRemedy.combination')}`;
     if (error === 'invalid_portfolio') return t('combine.invalid');
     return error && describeSaveError(error, i18n);
   }
@@ -72,7 +89,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
         item={item}
         choice={choices.get(item)}
         context={context}
-        onChange={(choice) => setChoices(new Map(choices).set(item, choice))}
+        onChange={(choice) => selectChoice(item, choice)}
       />
     );
   }

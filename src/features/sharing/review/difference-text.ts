@@ -1,7 +1,7 @@
 import { describeTransaction } from '@/components/portfolio/transaction-text';
 import type { IconName } from '@/components/ui/icon';
 import type { Plan } from '@/domain/plan/plan';
-import { getCurrentTerms } from '@/domain/plan/schedule';
+import { getCurrentSymbol } from '@/domain/plan/schedule';
 import type { Difference } from '@/domain/portfolio/differences';
 import {
   getShortSecurityName,
@@ -59,7 +59,7 @@ function describePlanPair(
 ): DifferenceText {
   const { t } = context.i18n;
   const plan = next ?? previous!;
-  const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
+  const symbol = getCurrentSymbol(plan, context.today);
   const securityName = getShortSecurityName(context, symbol);
   if (previous && next) {
     const details = [

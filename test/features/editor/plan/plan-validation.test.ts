@@ -1,4 +1,4 @@
-import { createEmptyDraft } from '@/features/editor/plan/plan-draft';
+import { createDraftFromPlan, createEmptyDraft } from '@/features/editor/plan/plan-draft';
 import { validatePlanDraft } from '@/features/editor/plan/plan-validation';
 
 import {
@@ -6,12 +6,13 @@ import {
   buildMarketData,
   buildPlan,
   buildPortfolio,
+  buildStatement,
 } from '../../../support/builders';
 import { planTextContext } from '../../../support/text';
 
 function validateFields(
   fields,
-  { firstCloseDate = '2006-01-02', birthDate = null, storedPlan } = {},
+  { firstCloseDate = '2006-01-02', birthDate = null, transactions = [], storedPlan } = {},
 ) {
   const draft = {
     ...createEmptyDraft(buildGrandchild('Emma'), {
@@ -22,7 +23,7 @@ function validateFields(
     amountText: '100',
     ...fields,
   };
-  const grandchild = { ...buildGrandchild('Emma'), birthDate };
+  const grandchild = { ...buildGrandchild('Emma'), birthDate, transactions };
   const marketData = buildMarketData({ closes: { [firstCloseDate]: 50 } });
   return validatePlanDraft(
     draft,
@@ -108,4 +109,36 @@ it('rejects a fee that is not less than the amount after a later change', () => 
   expect(validateFields({ fee: { kind: 'flat', text: '5' } }, { storedPlan }).errors.fee).toMatch(
     /less than the amount/,
   );
+});
+
+describe('a date after the 28th', () => {
+  it('stays for a one-off', () => {
+    expect(validateFields({ kind: 'oneoff', startDate: '2026-01-31' }).plan.startDate).toBe(
+      '2026-01-31',
+    );
+  });
+
+  it('is refused when its move to the 28th reaches an opening balance', () => {
+    const transactions = [buildStatement({ date: '2026-01-30', additionalPaidInCents: 100_000 })];
+
+    const { errors } = validateFields({ startDate: '2026-01-31' }, { transactions });
+
+    expect(errors.startDate.message).toMatch(/^The opening balance already includes/);
+  });
+
+  it('stays when it is the birth date at which a shared plan starts', () => {
+    const fields = { grandchildIds: ['emma', 'noah'], startDate: '2024-01-28' };
+
+    expect(validateFields(fields, { birthDate: '2025-07-30' }).plan.startDate).toBe('2025-07-30');
+  });
+});
+
+it('presets no reinvestment choice for a plan whose security does not distribute', () => {
+  const context = {
+    ...planTextContext,
+    portfolio: buildPortfolio(),
+    marketData: buildMarketData(),
+  };
+
+  expect(createDraftFromPlan(buildPlan(), 'emma', context).reinvestsDistributions).toBeNull();
 });

@@ -72,7 +72,9 @@ export function GrandchildSheet({
       <SheetModal label={title} onClose={onClose}>
         <ConfirmationSheet
           title={t('editor.deleteNamed', { name: grandchild.name })}
-          message={t('editor.deleteGrandchildMessage', { count: grandchild.plans.length })}
+          message={t('editor.deleteGrandchildMessage', {
+            count: grandchild.plans.length + grandchild.transactions.length,
+          })}
           confirmLabel={t('common.delete')}
           isDestructive
           errorMessage={errorMessage}

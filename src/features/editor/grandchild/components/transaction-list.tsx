@@ -8,8 +8,11 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { ThemedText } from '@/components/ui/themed-text';
 import { listSymbols } from '@/domain/portfolio/portfolio';
-import { isOpeningBalance, type Transaction } from '@/domain/portfolio/transaction';
-import { sortByDate } from '@/domain/util/dated-points';
+import {
+  isOpeningBalance,
+  sortTransactions,
+  type Transaction,
+} from '@/domain/portfolio/transaction';
 import { findContradictingValue } from '@/domain/valuation/position-before';
 import { getTransactionRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
@@ -64,7 +67,7 @@ export function TransactionList({ portfolio, grandchild }: GrandchildProps): Rea
   const target = { portfolioId: portfolio.id, grandchildId: grandchild.id };
   return (
     <GroupedList>
-      {sortByDate(grandchild.transactions)
+      {sortTransactions(grandchild.transactions)
         .reverse()
         .map((transaction) => (
           <TransactionRow

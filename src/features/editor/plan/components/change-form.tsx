@@ -8,7 +8,7 @@ import { getLaterDate } from '@/domain/util/iso-date';
 import { addMonths, getDateInMonth, getMonth } from '@/domain/util/iso-month';
 import { describePlanChange } from '@/lib/plan-history-text';
 
-import { addsDistributions } from '../plan-validation';
+import { addsDistributions } from '../reinvestment-choice';
 import { HistoryForm, type StoredPlanProps } from './history-form';
 import { MoreOptions } from './more-options';
 import { ReinvestmentField } from './reinvestment-field';

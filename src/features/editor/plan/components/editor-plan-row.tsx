@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PlanRow } from '@/components/portfolio/plan-row';
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import type { Plan } from '@/domain/plan/plan';
-import { getCurrentTerms } from '@/domain/plan/schedule';
+import { getCurrentSymbol } from '@/domain/plan/schedule';
 import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { describeInactivity, describeStart } from '@/lib/plan-text';
 import { getPlanRoute } from '@/lib/routes';
@@ -20,7 +20,7 @@ export function EditorPlanRow({
 }): ReactNode {
   const context = usePlanTextContext(portfolio.currency);
   const { openRoute } = useNavigator();
-  const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
+  const symbol = getCurrentSymbol(plan, context.today);
   const occasion =
     plan.note &&
     context.i18n.t(`planOccasion.${plan.kind}`, {

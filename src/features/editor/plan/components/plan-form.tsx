@@ -19,7 +19,8 @@ import { useDraft } from '../../hooks/use-draft';
 import { useEditorContext } from '../../hooks/use-editor-context';
 import { getDayOfMonth, getRhythm, type PlanDraft } from '../plan-draft';
 import { combineEdits, createPlanEdit } from '../plan-storage';
-import { needsReinvestmentChoice, validatePlanDraft } from '../plan-validation';
+import { validatePlanDraft } from '../plan-validation';
+import { needsReinvestmentChoice } from '../reinvestment-choice';
 
 type PlanFormProps = { portfolio: Portfolio; initialDraft: PlanDraft; storedPlan?: Plan };
 

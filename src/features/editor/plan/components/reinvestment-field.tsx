@@ -12,7 +12,7 @@ type ReinvestmentFieldProps = {
   onChange: (reinvestsDistributions: boolean) => void;
 };
 
-/** Has no default, because either answer can be far off after eighteen years. */
+/** Has no default, because either option can be far off after eighteen years. */
 export function ReinvestmentField({ value, onChange }: ReinvestmentFieldProps): ReactNode {
   const { t } = useI18n();
   const isMissing = use(FormContext)?.hasFailedSubmission && value === null;

@@ -3,7 +3,6 @@ import { Fragment, type ReactNode } from 'react';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { DateField, OptionalDateField } from '@/components/ui/date-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { MAX_DAY_OF_MONTH } from '@/domain/plan/plan';
 import { getLaterDate, type IsoDate } from '@/domain/util/iso-date';
 
 import { StartDateRemedy } from './start-date-remedy';
@@ -12,6 +11,7 @@ import type { EditorContext } from '../../hooks/use-editor-context';
 import {
   getRhythm,
   getStartDate,
+  isDayMoved,
   RHYTHMS,
   selectRhythm,
   startsBeforeBirth,
@@ -81,8 +81,7 @@ export function DateFields({
     );
     if (names.length > 0)
       return t('planEditor.startsAfterBirth', { names: context.i18n.formatNames(names) });
-    const isDayMoved = draft.dayOfMonth === null && Number(date?.slice(8)) > MAX_DAY_OF_MONTH;
-    return isDayMoved ? t('planEditor.dayMoved') : undefined;
+    return date && isDayMoved({ ...draft, startDate: date }) ? t('planEditor.dayMoved') : undefined;
   }
 
   function selectDate(grandchildId: string, date: IsoDate): void {

@@ -6,17 +6,24 @@ import { PickerField } from '@/components/ui/picker-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetModal } from '@/components/ui/sheet-modal';
 import { PORTFOLIO_CURRENCIES, type PortfolioCurrency } from '@/domain/portfolio/currency';
-import { listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
+
+function findFirstAmountCents({ grandchildren }: Portfolio): number | undefined {
+  return grandchildren
+    .flatMap(({ plans, transactions }) => [...plans, ...transactions])
+    .map((entry) => (entry.kind === 'statement' ? entry.additionalPaidInCents : entry.amountCents))
+    .find((cents) => cents > 0);
+}
 
 export function CurrencyField({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatShortMoney } = useI18n();
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
   const [isOpen, setIsOpen] = useState(false);
   const [unconfirmedCurrency, setUnconfirmedCurrency] = useState<PortfolioCurrency | null>(null);
-  const [firstPlan] = listPlans(portfolio.grandchildren);
+  const exampleCents = findFirstAmountCents(portfolio);
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -29,17 +36,17 @@ export function CurrencyField({ portfolio }: { portfolio: Portfolio }): ReactNod
   }
 
   function selectCurrency(currency: PortfolioCurrency): void {
-    if (firstPlan && currency !== portfolio.currency) setUnconfirmedCurrency(currency);
+    if (exampleCents && currency !== portfolio.currency) setUnconfirmedCurrency(currency);
     else saveCurrency(currency);
   }
 
   const sheet =
-    firstPlan && unconfirmedCurrency ? (
+    exampleCents && unconfirmedCurrency ? (
       <ConfirmationSheet
         title={t('editor.changeCurrencyTitle')}
         message={t('editor.changeCurrencyMessage', {
-          previous: formatShortMoney(firstPlan.amountCents, portfolio.currency),
-          amount: formatShortMoney(firstPlan.amountCents, unconfirmedCurrency),
+          previous: formatShortMoney(exampleCents, portfolio.currency),
+          amount: formatShortMoney(exampleCents, unconfirmedCurrency),
         })}
         confirmLabel={t('editor.changeCurrency')}
         onConfirm={() => saveCurrency(unconfirmedCurrency)}

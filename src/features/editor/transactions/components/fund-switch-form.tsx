@@ -1,19 +1,42 @@
 import type { ReactNode } from 'react';
 
 import { Paragraph } from '@/components/ui/paragraph';
-import { getShortSecurityName } from '@/domain/portfolio/portfolio';
+import type { Plan } from '@/domain/plan/plan';
+import { getShortSecurityName, type Grandchild } from '@/domain/portfolio/portfolio';
 import type { FundSwitch } from '@/domain/portfolio/transaction';
-import { detachPlans, listRunningPlans, movePlan } from '@/domain/portfolio/transaction-edits';
+import {
+  listDetachedPlans,
+  listLaterPlans,
+  listRunningPlans,
+  movePlan,
+  replacePlans,
+} from '@/domain/portfolio/transaction-edits';
+import { getLaterDate } from '@/domain/util/iso-date';
 
-import { RunningPlansSwitch, SaleAmountField, SourceFields } from './sale-fields';
+import { PlansSwitch } from './plans-switch';
+import { SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
 import { getChosenSecurity } from '../../fund-search/chosen-security';
 import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
+import type { EditorContext } from '../../hooks/use-editor-context';
 import { checkFirstClose } from '../../input/date-validation';
 import { ReinvestmentField } from '../../plan/components/reinvestment-field';
-import { addsDistributions } from '../../plan/plan-validation';
-import { createSaleDraft, readSaleDraft } from '../sale-draft';
+import { addsDistributions } from '../../plan/reinvestment-choice';
+import { createSaleDraft, readSaleDraft, type SaleDraft } from '../sale-draft';
+
+/** Of the plans that start after the switch, those that have not bought the security can move too. */
+function listMovablePlans(
+  grandchild: Grandchild,
+  { symbol, date }: SaleDraft,
+  { marketData, today }: EditorContext,
+): Plan[] {
+  const lastTradingDate = marketData.priceHistories[symbol]?.staleSince ?? today;
+  return [
+    ...listRunningPlans(grandchild, symbol, date),
+    ...listLaterPlans(grandchild, symbol, getLaterDate(date, lastTradingDate)),
+  ];
+}
 
 export function FundSwitchForm({
   symbol: initialSymbol,
@@ -32,7 +55,8 @@ export function FundSwitchForm({
   const { symbol, date, target } = draft;
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
-  const plans = listRunningPlans(detachPlans(grandchild, id), symbol, date);
+  const detachedPlans = listDetachedPlans(grandchild, stored);
+  const plans = listMovablePlans(replacePlans(grandchild, detachedPlans), draft, context);
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   function checkTarget(): string | undefined {
@@ -58,10 +82,13 @@ export function FundSwitchForm({
           ? { id, kind: 'fund_switch', date, symbol, amountCents, targetSymbol: target.symbol }
           : undefined
       }
-      changedPlans={movedPlans.map((plan) => ({
-        ...movePlan(plan, target!, date),
-        reinvestsDistributions: draft.reinvestsDistributions ?? plan.reinvestsDistributions,
-      }))}
+      changedPlans={[
+        ...detachedPlans,
+        ...movedPlans.map((plan) => ({
+          ...movePlan(plan, target!, date),
+          reinvestsDistributions: draft.reinvestsDistributions ?? plan.reinvestsDistributions,
+        })),
+      ]}
       newSecurity={target}
     >
       <Paragraph variant="label">{t('fundSwitch.message')}</Paragraph>
@@ -75,10 +102,12 @@ export function FundSwitchForm({
         onChange={(security) => updateDraft({ target: security })}
       />
       <SaleAmountField {...fieldProps} label={t('fundSwitch.amount')} />
-      <RunningPlansSwitch
-        {...fieldProps}
+      <PlansSwitch
+        context={context}
         label={t('fundSwitch.movePlans', { count: plans.length })}
         plans={plans}
+        isOn={draft.affectsPlans}
+        onChange={(affectsPlans) => updateDraft({ affectsPlans })}
       />
       {needsChoice && (
         <ReinvestmentField

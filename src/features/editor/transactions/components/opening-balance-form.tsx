@@ -21,7 +21,7 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
   const { portfolio, currency } = context;
   const { t, decimalSeparator, formatDate, formatMoney } = context.i18n;
   const [draft, updateDraft] = useDraft(() => ({
-    ...createStatementDraft(stored, context),
+    ...createStatementDraft(props),
     security: stored ? getChosenSecurity(portfolio, { symbol: stored.symbol, isin: null }) : null,
     paidInText: stored ? formatHundredthsInput(stored.additionalPaidInCents, decimalSeparator) : '',
   }));

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-field';
 import { Notice } from '@/components/ui/notice';
 import { SelectField } from '@/components/ui/select-field';
-import { SwitchRow } from '@/components/ui/switch-row';
-import type { Plan } from '@/domain/plan/plan';
 import { getShortSecurityName, listSymbols } from '@/domain/portfolio/portfolio';
 import { isFarFromValue } from '@/domain/valuation/position-before';
-import { describeAmount } from '@/lib/plan-text';
 
 import type { TransactionProps } from './transaction-form';
 import { AmountField } from '../../components/amount-field';
@@ -89,26 +85,5 @@ export function SaleAmountField({
       />
       {isFar && <Notice tone="warning" message={t('transactionEditor.farFromValue', values)} />}
     </>
-  );
-}
-
-/** Renders nothing without a running plan. */
-export function RunningPlansSwitch({
-  context,
-  label,
-  draft,
-  plans,
-  onChange,
-}: SaleFieldProps & { plans: Plan[] }): ReactNode {
-  if (plans.length === 0) return null;
-  return (
-    <GroupedList>
-      <SwitchRow
-        title={label}
-        detail={plans.map((plan) => describeAmount(plan, context)).join(' · ')}
-        isOn={draft.affectsPlans}
-        onToggle={() => onChange({ affectsPlans: !draft.affectsPlans })}
-      />
-    </GroupedList>
   );
 }

@@ -81,10 +81,10 @@ export function StatementForm({
   symbol,
   ...props
 }: TransactionProps<Statement> & { symbol: string }): ReactNode {
-  const { context, grandchild, id, stored } = props;
+  const { context, grandchild, id } = props;
   const { portfolio, currency } = context;
   const { t } = context.i18n;
-  const [draft, updateDraft] = useDraft(() => createStatementDraft(stored, context));
+  const [draft, updateDraft] = useDraft(() => createStatementDraft(props));
   const reading = readStatementDraft(draft, { id, symbol, grandchild }, context);
   const { result } = reading;
   const counted = computePositionBefore(

@@ -1,12 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Plan } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { setSecurityName } from '@/domain/portfolio/portfolio-edits';
 import type { Transaction } from '@/domain/portfolio/transaction';
-import { removeTransaction, upsertTransaction } from '@/domain/portfolio/transaction-edits';
+import {
+  listDetachedPlans,
+  removeTransaction,
+  upsertTransaction,
+} from '@/domain/portfolio/transaction-edits';
 import type { PortfolioEdit } from '@/store/portfolio-store';
 
+import { PlansSwitch } from './plans-switch';
 import { EditorForm } from '../../components/editor-form';
 import type { ChosenSecurity } from '../../fund-search/chosen-security';
 import type { EditorContext } from '../../hooks/use-editor-context';
@@ -35,6 +40,8 @@ type TransactionFormProps = TransactionProps & {
 export function TransactionForm(props: TransactionFormProps): ReactNode {
   const { context, grandchild, stored, transaction, changedPlans, newSecurity } = props;
   const { t } = context.i18n;
+  const [restoresPlans, setRestoresPlans] = useState(true);
+  const detachedPlans = listDetachedPlans(grandchild, stored);
 
   const edit: PortfolioEdit = (portfolio) => {
     // An import can replace the portfolio while this form is open beneath it.
@@ -49,14 +56,22 @@ export function TransactionForm(props: TransactionFormProps): ReactNode {
     return newSecurity ? setSecurityName(edited, newSecurity.symbol, newSecurity.name) : edited;
   };
   const removeStored: PortfolioEdit = (portfolio) =>
-    removeTransaction(portfolio, grandchild.id, props.id);
+    removeTransaction(portfolio, grandchild.id, props.id, restoresPlans ? detachedPlans : []);
   const removal = stored && {
     label: t('transactionEditor.remove'),
     title: t('transactionEditor.removeTitle'),
-    message: t(
-      stored.kind === 'statement'
-        ? 'transactionEditor.removeMessage'
-        : 'transactionEditor.removeSaleMessage',
+    message: t('transactionEditor.removeMessage'),
+    children: (
+      <PlansSwitch
+        context={context}
+        label={t(
+          stored.kind === 'withdrawal' ? 'withdrawal.restorePlans' : 'fundSwitch.restorePlans',
+          { count: detachedPlans.length },
+        )}
+        plans={detachedPlans}
+        isOn={restoresPlans}
+        onChange={setRestoresPlans}
+      />
     ),
     edit: removeStored,
   };

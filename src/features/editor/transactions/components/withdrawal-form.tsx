@@ -2,11 +2,17 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
+import { hasEnded } from '@/domain/plan/schedule';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Withdrawal } from '@/domain/portfolio/transaction';
-import { detachPlans, listRunningPlans } from '@/domain/portfolio/transaction-edits';
+import {
+  listDetachedPlans,
+  listRunningPlans,
+  replacePlans,
+} from '@/domain/portfolio/transaction-edits';
 
-import { RunningPlansSwitch, SaleAmountField, SourceFields } from './sale-fields';
+import { PlansSwitch } from './plans-switch';
+import { SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
 import { useDraft } from '../../hooks/use-draft';
 import { readNoteInput } from '../../input/name-validation';
@@ -26,7 +32,18 @@ export function WithdrawalForm({
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
   const note = readNoteInput(draft.noteText, t);
-  const plans = closesPosition ? listRunningPlans(detachPlans(grandchild, id), symbol, date) : [];
+  const detachedPlans = listDetachedPlans(grandchild, stored);
+  // An end that has passed is a stated fact, which an earlier sale does not replace.
+  const runningPlans = listRunningPlans(
+    replacePlans(grandchild, detachedPlans),
+    symbol,
+    date,
+  ).filter((plan) => !hasEnded(plan, context.today));
+  // A plan that ended with the stored sale goes on only when its switch is turned off.
+  const plans = closesPosition
+    ? runningPlans
+    : runningPlans.filter((plan) => detachedPlans.includes(plan));
+  const endedPlans = draft.affectsPlans ? plans.map((plan) => ({ ...plan, endDate: date })) : [];
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   return (
@@ -41,7 +58,7 @@ export function WithdrawalForm({
           ? { id, kind: 'withdrawal', date, symbol, amountCents, closesPosition, note: note.value }
           : undefined
       }
-      changedPlans={draft.affectsPlans ? plans.map((plan) => ({ ...plan, endDate: date })) : []}
+      changedPlans={[...detachedPlans, ...endedPlans]}
     >
       <SourceFields {...fieldProps} label={t('withdrawal.source')} />
       <SegmentedControl
@@ -61,10 +78,12 @@ export function WithdrawalForm({
         error={note.ok ? undefined : note.error}
         onChangeText={(noteText) => updateDraft({ noteText })}
       />
-      <RunningPlansSwitch
-        {...fieldProps}
+      <PlansSwitch
+        context={context}
         label={t('withdrawal.endPlans', { count: plans.length })}
         plans={plans}
+        isOn={draft.affectsPlans}
+        onChange={(affectsPlans) => updateDraft({ affectsPlans })}
       />
     </TransactionForm>
   );

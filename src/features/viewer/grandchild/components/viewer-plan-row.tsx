@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PlanRow } from '@/components/portfolio/plan-row';
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import type { Plan } from '@/domain/plan/plan';
-import { getCurrentTerms } from '@/domain/plan/schedule';
+import { getCurrentSymbol } from '@/domain/plan/schedule';
 import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { describeInactivity, describeOutlook } from '@/lib/plan-text';
 import { useMarketData } from '@/store/hooks/store-hooks';
@@ -17,7 +17,7 @@ export function ViewerPlanRow({
 }): ReactNode {
   const context = usePlanTextContext(portfolio.currency);
   const { t, formatDate } = context.i18n;
-  const { symbol } = plan.kind === 'monthly' ? getCurrentTerms(plan, context.today) : plan;
+  const symbol = getCurrentSymbol(plan, context.today);
   const staleSince = useMarketData().priceHistories[symbol]?.staleSince;
   const isRunning = plan.kind === 'monthly' && !describeInactivity(plan, context);
   const outlook =

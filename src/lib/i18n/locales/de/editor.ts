@@ -26,10 +26,10 @@ export const editorTexts: typeof englishTexts = {
     deleteNamed: '„%{name}“ aus Lindling entfernen?',
     deleteGrandchild: 'Aus der Liste löschen',
     deleteGrandchildMessage: {
-      zero: 'Unter diesem Namen gibt es keine Sparpläne.',
-      one: 'Damit wird auch 1 Sparplan gelöscht. Das lässt sich nicht rückgängig machen.',
+      zero: 'Unter diesem Namen gibt es keine Einträge.',
+      one: 'Damit wird auch 1 Eintrag gelöscht. Das lässt sich nicht rückgängig machen.',
       other:
-        'Damit werden auch %{count} Sparpläne gelöscht. Das lässt sich nicht rückgängig machen.',
+        'Damit werden auch %{count} Einträge gelöscht. Das lässt sich nicht rückgängig machen.',
     },
     deletePortfolio: 'Aus Lindling entfernen',
     deletePortfolioMessage:

@@ -20,14 +20,14 @@ export const transactionTexts: typeof englishTexts = {
     remove: 'Eintrag entfernen',
     removeTitle: 'Diesen Eintrag entfernen?',
     removeMessage: 'Die Zahlen werden dann ohne ihn berechnet.',
-    removeSaleMessage:
-      'Die Zahlen werden dann ohne ihn berechnet. Ein Sparplan, der damit endete oder wechselte, läuft wie zuvor weiter.',
     worth: 'Wert am %{date}: %{value}.',
     presetHint:
       'Lindling errechnet für diesen Tag %{value}. Nehmen Sie den Betrag der Bank, wenn Sie ihn haben.',
     farFromValue:
       'Das weicht um mehr als 5\u00A0% von %{value} ab. Bitte prüfen Sie Betrag und Datum.',
     nothingHeld: 'An diesem Tag gab es keine Anteile dieses Fonds.',
+    statementOnSameDay:
+      'Ein Depotauszug nennt für das Ende dieses Tages noch Anteile. Wählen Sie einen späteren Tag, oder korrigieren Sie zuerst das Datum des Auszugs.',
   },
   statement: {
     date: 'Datum des Depotauszugs',
@@ -51,6 +51,24 @@ export const transactionTexts: typeof englishTexts = {
     saveAnyway: 'Trotzdem übernehmen',
     incompleteCount:
       'Für einige frühere Einzahlungen gibt es keinen Kurs, ihre Anteile fehlen daher bei Lindling. Mit dem Auszug zählen sie als eingezahlt. Wurde der Fonds verschmolzen, tragen Sie stattdessen einen Fondswechsel ein.',
+    soldOnSameDay: 'An diesem Tag wurden alle Anteile verkauft. Wählen Sie den Tag davor.',
+  },
+  transactionConflict: {
+    statement:
+      'Vor dem Depotauszug vom %{date} für %{name} gäbe es keine Einzahlung mehr, und seine Anteile würden als Gewinn zählen.',
+    withdrawal:
+      'Vor der Entnahme vom %{date} für %{name} gäbe es keine Einzahlung mehr, und sie würde als Gewinn zählen.',
+    fund_switch:
+      'Vor dem Fondswechsel vom %{date} für %{name} gäbe es keine Einzahlung mehr, und er würde als Gewinn zählen.',
+    counted_twice:
+      'Der Anfangsbestand für %{name} enthält schon, was bis zum %{date} eingezahlt wurde. Ein Sparplan würde das doppelt zählen.',
+  },
+  conflictRemedy: {
+    unfunded:
+      'Entfernen Sie zuerst diesen Eintrag: Tippen Sie im Depot auf %{name} und sehen Sie unter „Weitere Einträge“ nach.',
+    counted_twice:
+      'Wählen Sie einen späteren Beginn, oder entfernen Sie zuerst den Anfangsbestand.',
+    combination: 'Ändern Sie eine Angabe.',
   },
   unitsError: {
     missing: 'Bitte geben Sie die Zahl der Anteile ein.',
@@ -76,6 +94,10 @@ export const transactionTexts: typeof englishTexts = {
     notePlaceholder: 'z. B. Fahrrad',
     tooLarge:
       'Der Fonds war an diesem Tag nur %{value} wert. Wurde alles entnommen, wählen Sie „Alles“.',
+    restorePlans: {
+      one: 'Sparplan ohne Ende weiterlaufen lassen',
+      other: 'Sparpläne ohne Ende weiterlaufen lassen',
+    },
     endPlans: { one: 'Auch den Sparplan beenden', other: 'Auch die Sparpläne beenden' },
     save: 'Entnahme speichern',
   },
@@ -86,6 +108,10 @@ export const transactionTexts: typeof englishTexts = {
     target: 'Neuer Fonds',
     amount: 'Umgeschichteter Betrag',
     sameFund: 'Wählen Sie einen anderen Fonds als den alten.',
+    restorePlans: {
+      one: 'Sparplan auf den alten Fonds zurückstellen',
+      other: 'Sparpläne auf den alten Fonds zurückstellen',
+    },
     movePlans: { one: 'Auch den Sparplan umstellen', other: 'Auch die Sparpläne umstellen' },
     save: 'Wechsel speichern',
   },

@@ -24,9 +24,9 @@ export const editorTexts = {
     deleteNamed: 'Delete “%{name}”?',
     deleteGrandchild: 'Remove from the list',
     deleteGrandchildMessage: {
-      zero: 'There are no plans under this name.',
-      one: 'This also deletes 1 plan and cannot be undone.',
-      other: 'This also deletes %{count} plans and cannot be undone.',
+      zero: 'There are no entries under this name.',
+      one: 'This also deletes 1 entry and cannot be undone.',
+      other: 'This also deletes %{count} entries and cannot be undone.',
     },
     deletePortfolio: 'Delete portfolio',
     deletePortfolioMessage:

@@ -17,12 +17,12 @@ export const transactionTexts = {
     remove: 'Remove this entry',
     removeTitle: 'Remove this entry?',
     removeMessage: 'The figures are then worked out without it.',
-    removeSaleMessage:
-      'The figures are then worked out without it. A plan that ended or moved with it goes on as before.',
     worth: 'Worth %{value} on %{date}.',
     presetHint: 'Lindling counts %{value} for that day. Use the bank’s amount if you have it.',
     farFromValue: 'This is more than 5% away from %{value}. Check the amount and the date.',
     nothingHeld: 'There were no units of this fund on that day.',
+    statementOnSameDay:
+      'A statement counts units at the end of that day. Choose a later day, or correct the statement’s date first.',
   },
   statement: {
     date: 'Date of the statement',
@@ -45,6 +45,23 @@ export const transactionTexts = {
     saveAnyway: 'Use it anyway',
     incompleteCount:
       'Some payments before this date have no price, so Lindling’s count lacks their units. With the statement, they count as paid in. If the fund was merged, enter a change of fund instead.',
+    soldOnSameDay: 'All units were sold on that day. Choose the day before.',
+  },
+  transactionConflict: {
+    statement:
+      'The statement of %{date} for %{name} would have no payment before it, and its units would count as gain.',
+    withdrawal:
+      'The withdrawal of %{date} for %{name} would have no payment before it, and would count as gain.',
+    fund_switch:
+      'The change of fund of %{date} for %{name} would have no payment before it, and would count as gain.',
+    counted_twice:
+      'The opening balance for %{name} already includes what was paid in until %{date}. A plan would count that twice.',
+  },
+  conflictRemedy: {
+    unfunded:
+      'Remove that entry first: in the portfolio, tap %{name} and look under “Other entries”.',
+    counted_twice: 'Choose a later start, or remove the opening balance first.',
+    combination: 'Change one of your choices.',
   },
   unitsError: {
     missing: 'Enter the number of units.',
@@ -70,6 +87,10 @@ export const transactionTexts = {
     notePlaceholder: 'e.g. Bicycle',
     tooLarge:
       'The fund was worth only %{value} on that day. If all of it was taken out, choose “Everything”.',
+    restorePlans: {
+      one: 'Let the plan go on, without an end',
+      other: 'Let the plans go on, without an end',
+    },
     endPlans: { one: 'End the plan too', other: 'End the plans too' },
     save: 'Save the withdrawal',
   },
@@ -80,6 +101,10 @@ export const transactionTexts = {
     target: 'New fund',
     amount: 'Amount that moved',
     sameFund: 'Choose another fund than the old one.',
+    restorePlans: {
+      one: 'Move the plan back to the old fund',
+      other: 'Move the plans back to the old fund',
+    },
     movePlans: { one: 'Move the plan too', other: 'Move the plans too' },
     save: 'Save the change of fund',
   },

@@ -1,0 +1,24 @@
+import { getStatementScale } from '@/domain/valuation/statement-units';
+
+function computeScale(storedClose, ratio) {
+  return getStatementScale(
+    { date: '2026-05-15', close: storedClose },
+    { points: [{ date: '2026-05-15', close: 10 }], splits: [{ date: '2026-06-01', ratio }] },
+  );
+}
+
+it.each([
+  [7, 68.6],
+  [1.5, 14.7],
+  [10, 95],
+  [0.1, 1.05],
+])(
+  'follows an announced ratio of %d although the stored close, %d, is a day old',
+  (ratio, storedClose) => {
+    expect(computeScale(storedClose, ratio)).toBe(ratio);
+  },
+);
+
+it('ignores an announced split that the stored close already includes', () => {
+  expect(computeScale(10.1, 1.1)).toBe(1);
+});
