@@ -11,9 +11,8 @@ const test = baseTest.extend({
 });
 
 /** The events carry their own times, so that a slow machine does not stretch the interval. */
-async function tapTwice({ page }, locator, revealedLocator) {
+async function tapTwiceAt({ page }, { x, y }, waitForFirstEffect) {
   const session = await page.context().newCDPSession(page);
-  const { x, y } = await locator.boundingBox();
   const startTime = Date.now() / 1000;
 
   async function tapAt(timestamp) {
@@ -29,8 +28,12 @@ async function tapTwice({ page }, locator, revealedLocator) {
   }
 
   await tapAt(startTime);
-  await revealedLocator.waitFor();
+  await waitForFirstEffect();
   await tapAt(startTime + TAP_INTERVAL_S);
+}
+
+async function tapTwice(app, locator, revealedLocator) {
+  await tapTwiceAt(app, await locator.boundingBox(), () => revealedLocator.waitFor());
 }
 
 test('a double tap on Back goes back one screen', async ({ app }) => {
@@ -54,4 +57,18 @@ test('a double tap on a switch toggles it once', async ({ app }) => {
   await tapTwice(app, editMode, app.getText(app.t('settings.editModeOnDetail')));
 
   await expect(editMode).toBeChecked();
+});
+
+test('a double tap does not focus the text field that the first tap reveals', async ({ app }) => {
+  await app.open('/edit/family', { portfolios: [family] });
+  const nameField = app.page.getByRole('textbox', { name: 'Name' });
+  const fieldBox = await nameField.boundingBox();
+  await app.pressText('Euro (€)');
+
+  // The first tap closes the sheet through its backdrop.
+  await tapTwiceAt(app, fieldBox, () =>
+    app.getText('US dollar ($)').waitFor({ state: 'detached' }),
+  );
+
+  await expect(nameField).not.toBeFocused();
 });

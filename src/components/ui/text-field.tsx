@@ -1,5 +1,11 @@
-import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { use, useRef, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type GestureResponderEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import { useLayout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/metrics';
@@ -10,6 +16,7 @@ import { Button, type ButtonProps } from './button';
 import { Field, useInputBoxStyle, type FieldProps } from './field';
 import { FormContext } from './form-context';
 import { ThemedText } from './themed-text';
+import { useStrayTapCheck } from './use-stray-tap-check';
 
 const MIN_MULTILINE_LINE_COUNT = 3;
 
@@ -34,12 +41,27 @@ export function TextField({
   const { colors, colorScheme, fontScale } = useTheme();
   const { isStacked } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const isFocusStray = useRef(false);
+  const isStrayTap = useStrayTapCheck();
   const form = use(FormContext);
   const isUnfinished = isFocused || inputProps.value === '';
   const shownError = form && !form.hasFailedSubmission && isUnfinished ? undefined : error;
   const boxStyle = useInputBoxStyle(shownError, isFocused);
   const { fontFamily, fontSize, lineHeight } = scaleTypography('body', fontScale);
   const hasInlineAction = action && !isStacked;
+
+  // The platform focuses an input by itself, so a stray tap can only be undone.
+  function recordTouchStart(event: GestureResponderEvent): boolean {
+    isFocusStray.current = !isFocused && isStrayTap(event);
+    return false;
+  }
+
+  function handleFocus(): void {
+    if (isFocusStray.current) inputRef.current?.blur();
+    else setIsFocused(true);
+    isFocusStray.current = false;
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -57,7 +79,9 @@ export function TextField({
           placeholderTextColor={colors.onSurfaceVariant}
           returnKeyType="done"
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          ref={inputRef}
+          onStartShouldSetResponderCapture={recordTouchStart}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
             styles.input,

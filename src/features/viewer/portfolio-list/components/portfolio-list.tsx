@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/flex';
 import { PageTitle } from '@/components/ui/heading';
 import { PageFrame, useColumnPadding } from '@/components/ui/page';
 import { isLocked } from '@/domain/lock/edit-access';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getOverviewRoute, routes } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
@@ -19,6 +20,7 @@ import { useLayout } from '@/theme/layout';
 import { spacing } from '@/theme/metrics';
 
 import { PortfolioCard } from './portfolio-card';
+import { useScrollToSelection } from '../hooks/use-scroll-to-selection';
 
 /** A screen on a phone, and the left column on a tablet. */
 export function PortfolioList({ selectedId }: { selectedId?: string }): ReactNode {
@@ -29,6 +31,9 @@ export function PortfolioList({ selectedId }: { selectedId?: string }): ReactNod
   const portfolios = usePortfolios();
   const canCreate = !isLocked(useLockState());
   const showRoute = isInSplitView ? returnToRoute : openRoute;
+  const scrollProps = useScrollToSelection<Portfolio>(
+    portfolios.findIndex(({ id }) => id === selectedId),
+  );
 
   const title = !isInSplitView && (
     <Column gap="lg" style={styles.item}>
@@ -62,6 +67,7 @@ export function PortfolioList({ selectedId }: { selectedId?: string }): ReactNod
     >
       {/* A card values its portfolio, so only the visible ones are rendered. */}
       <FlashList
+        {...scrollProps}
         data={portfolios}
         extraData={selectedId}
         keyExtractor={({ id }) => id}
