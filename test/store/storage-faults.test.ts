@@ -1,18 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { upsertPlan } from '@/domain/portfolio/portfolio-edits';
 
-import { upsertGrandchild, upsertPlan } from '@/domain/portfolio/portfolio-edits';
-
+import { createFamilyDevice, portfolio } from './support/family-device';
 import { buildOneOffPlan, buildPortfolio } from '../support/builders';
 import { importInto, loadStores } from '../support/load-stores';
 import { serializeRecord } from '../support/stored-records';
-import { createDevice, failReadsOf, readStoredPortfolios, setToday } from '../support/test-device';
-
-const SERIES_KEY = 'series:price:VWCE.DE';
-const portfolio = buildPortfolio();
-
-function createFamilyDevice(entries) {
-  return createDevice({ portfolios: [portfolio], entries });
-}
+import { createDevice, failReadsOf, readStoredPortfolios } from '../support/test-device';
 
 describe('a read that fails', () => {
   it('for one portfolio leaves the others readable', async () => {
@@ -47,87 +39,8 @@ it.each([
   },
 );
 
-it('refetches a corrupt series', async () => {
-  const device = createFamilyDevice();
-  await loadStores(device);
-  device.storage.entries.set(
-    SERIES_KEY,
-    device.storage.entries.get(SERIES_KEY).replace('"close":120', '"close":"x"'),
-  );
-
-  await loadStores(device);
-
-  expect(device.priceSource.requests).toEqual(['VWCE.DE', 'VWCE.DE']);
-});
-
-describe('the cached history of a security that the provider has dropped', () => {
-  async function createDeviceWithDroppedSecurity() {
-    const device = createFamilyDevice();
-    await loadStores(device);
-    delete device.priceSource.market.priceHistories['VWCE.DE'];
-    setToday('2026-06-11');
-    return device;
-  }
-
-  function countStoredPoints({ storage }) {
-    return JSON.parse(storage.entries.get(SERIES_KEY)).data.data.points.length;
-  }
-
-  it('survives a launch that cannot read its row', async () => {
-    const device = await createDeviceWithDroppedSecurity();
-    failReadsOf(device, SERIES_KEY);
-
-    await loadStores(device);
-
-    expect(countStoredPoints(device)).toBe(6);
-  });
-
-  it('survives the deletion of its portfolio, which a backup can undo', async () => {
-    const device = await createDeviceWithDroppedSecurity();
-    await (await loadStores(device)).portfolioStore.getState().deletePortfolio('family');
-
-    await loadStores(device);
-
-    expect(countStoredPoints(device)).toBe(6);
-  });
-});
-
-it('keeps the exchange rates of a security whose row cannot be read', async () => {
-  const device = createDevice({
-    portfolios: [buildPortfolio({ plans: [buildOneOffPlan({ symbol: 'SPY' })] })],
-  });
-  await loadStores(device);
-  failReadsOf(device, 'series:price:SPY');
-  device.network.setOnline(false);
-
-  await loadStores(device);
-
-  expect(device.storage.entries.has('series:fx:USDEUR')).toBe(true);
-});
-
-describe('a series that no readable plan uses', () => {
-  it('is removed at the next launch', async () => {
-    const device = createFamilyDevice();
-    await (await loadStores(device)).portfolioStore.getState().deletePortfolio('family');
-
-    await loadStores(device);
-
-    expect([...device.storage.entries.keys()]).toEqual([]);
-  });
-
-  it('is kept while a portfolio is unreadable', async () => {
-    const device = createFamilyDevice();
-    await loadStores(device);
-    device.storage.entries.set('portfolio:family', '{');
-
-    await loadStores(device);
-
-    expect(device.storage.entries.has(SERIES_KEY)).toBe(true);
-  });
-});
-
 describe('a write that fails', () => {
-  it('leaves the portfolio as it is stored', async () => {
+  it('is reported for a portfolio', async () => {
     const device = createFamilyDevice();
     const { portfolioStore } = await loadStores(device);
     device.storage.setItem.mockRejectedValue(new Error('disk full'));
@@ -137,6 +50,17 @@ describe('a write that fails', () => {
       .editPortfolio(portfolio, (current) => ({ ...current, name: 'Oma' }));
 
     expect(result).toEqual({ ok: false, error: 'write_failed' });
+  });
+
+  it('leaves the portfolio as it is stored', async () => {
+    const device = createFamilyDevice();
+    const { portfolioStore } = await loadStores(device);
+    device.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await portfolioStore
+      .getState()
+      .editPortfolio(portfolio, (current) => ({ ...current, name: 'Oma' }));
+
     expect(portfolioStore.getState().portfolios).toEqual([portfolio]);
   });
 
@@ -170,74 +94,6 @@ it('recovers when the app ends between writing a plan and writing its prices', a
     'VWCE.DE',
     'IQQH.DE',
   ]);
-});
-
-it('keeps both of two edits that overlap in time', async () => {
-  const device = createFamilyDevice();
-  const { editPortfolio } = (await loadStores(device)).portfolioStore.getState();
-
-  await Promise.all([
-    editPortfolio(portfolio, (current) => ({ ...current, name: 'Oma' })),
-    editPortfolio(portfolio, (current) => upsertGrandchild(current, { id: 'noah', name: 'Noah' })),
-  ]);
-
-  expect(readStoredPortfolios(device)).toMatchObject([
-    { name: 'Oma', grandchildren: [{ name: 'Emma' }, { name: 'Noah' }] },
-  ]);
-});
-
-it('refuses a 51st portfolio', async () => {
-  const portfolios = Array.from({ length: 50 }, (_, index) =>
-    buildPortfolio({ id: `${index}`, shareId: randomUUID() }),
-  );
-  const { portfolioStore } = await loadStores(createDevice({ portfolios }));
-
-  const result = await importInto(
-    portfolioStore,
-    buildPortfolio({ shareId: '0b9d3c1e-62f4-4a7b-8e55-31c7d9a4f802' }),
-  );
-
-  expect(result).toEqual({ ok: false, error: 'portfolio_limit' });
-});
-
-it('writes nothing for an edit that the schema rejects', async () => {
-  const device = createFamilyDevice();
-  const { portfolioStore } = await loadStores(device);
-
-  const result = await portfolioStore
-    .getState()
-    .editPortfolio(portfolio, (current) => ({ ...current, name: '' }));
-
-  expect(result).toEqual({ ok: false, error: 'invalid_portfolio' });
-  expect(readStoredPortfolios(device)).toEqual([portfolio]);
-});
-
-describe('a deletion', () => {
-  it('resolves to false when the row cannot be removed', async () => {
-    const device = createFamilyDevice();
-    const { portfolioStore } = await loadStores(device);
-    device.storage.removeItem.mockRejectedValue(new Error('disk I/O error'));
-
-    expect(await portfolioStore.getState().deletePortfolio('family')).toBe(false);
-  });
-
-  it('removes the previous version too', async () => {
-    const device = createFamilyDevice({ 'previous:family': serializeRecord(portfolio, 2) });
-    const { portfolioStore } = await loadStores(device);
-
-    await portfolioStore.getState().deletePortfolio('family');
-
-    expect([...device.storage.entries.keys()]).toEqual([SERIES_KEY]);
-  });
-});
-
-it('writes nothing for an edit that changes nothing', async () => {
-  const device = createFamilyDevice();
-  const { portfolioStore } = await loadStores(device);
-
-  await portfolioStore.getState().editPortfolio(portfolio, (current) => ({ ...current }));
-
-  expect(readStoredPortfolios(device)).toEqual([portfolio]);
 });
 
 it('replaces nothing when the previous version cannot be kept', async () => {
