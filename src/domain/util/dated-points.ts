@@ -38,41 +38,37 @@ export function sortByDate<Point extends DatedPoint>(points: readonly Point[]): 
   return [...points].sort((left, right) => compareDates(left.date, right.date));
 }
 
-/** Returns the `points` whose date is not in `knownPoints`. Both ascend, and neither has a date twice. */
-export function listMissingPoints<Point extends DatedPoint>(
-  points: readonly Point[],
-  knownPoints: readonly DatedPoint[],
+/**
+ * Returns one point for each date, preferring `points`. Both ascend, and neither has a date twice.
+ * It copies `points` in runs, because two series usually share most of their dates.
+ */
+export function addMissingPoints<Point extends DatedPoint>(
+  points: Point[],
+  otherPoints: Point[],
 ): Point[] {
-  const missingPoints: Point[] = [];
+  const runs: Point[][] = [];
   const pointCount = points.length;
-  const knownCount = knownPoints.length;
+  const otherCount = otherPoints.length;
+  let runStartIndex = 0;
   let index = 0;
-  let knownIndex = 0;
-  while (index < pointCount && knownIndex < knownCount) {
+  let otherIndex = 0;
+  while (index < pointCount && otherIndex < otherCount) {
     const { date } = points[index]!;
-    const knownDate = knownPoints[knownIndex]!.date;
-    if (date === knownDate) {
+    const otherPoint = otherPoints[otherIndex]!;
+    if (date === otherPoint.date) {
       index += 1;
-      knownIndex += 1;
-    } else if (date > knownDate) knownIndex += 1;
-    else missingPoints.push(points[index++]!);
+      otherIndex += 1;
+    } else if (date < otherPoint.date) {
+      index += 1;
+    } else {
+      runs.push(points.slice(runStartIndex, index), [otherPoint]);
+      runStartIndex = index;
+      otherIndex += 1;
+    }
   }
-  return missingPoints.concat(points.slice(index));
-}
-
-/** Returns one point for each date, preferring `right`. Both ascend, and neither has a date twice. */
-export function mergeByDate<Point extends DatedPoint>(left: Point[], right: Point[]): Point[] {
-  const merged: Point[] = [];
-  const leftCount = left.length;
-  const rightCount = right.length;
-  let leftIndex = 0;
-  let rightIndex = 0;
-  while (leftIndex < leftCount && rightIndex < rightCount) {
-    const leftDate = left[leftIndex]!.date;
-    const rightDate = right[rightIndex]!.date;
-    if (leftDate < rightDate) merged.push(left[leftIndex++]!);
-    else if (leftDate === rightDate) leftIndex += 1;
-    else merged.push(right[rightIndex++]!);
-  }
-  return merged.concat(left.slice(leftIndex), right.slice(rightIndex));
+  return ([] as Point[]).concat(
+    ...runs,
+    points.slice(runStartIndex),
+    otherPoints.slice(otherIndex),
+  );
 }

@@ -39,6 +39,15 @@ export function getDateInMonth(month: IsoMonth, dayOfMonth: number): IsoDate {
   return `${month}-${TWO_DIGIT_NUMBERS[dayOfMonth]}`;
 }
 
+/** Schedules share these strings: building and hashing one for each purchase is slow without a JIT. */
+const datesByKey = new Map<number, IsoDate>();
+
 export function getDateAtMonthIndex(monthIndex: number, dayOfMonth: number): IsoDate {
-  return getDateInMonth(fromMonthIndex(monthIndex), dayOfMonth);
+  const key = monthIndex * 100 + dayOfMonth;
+  let date = datesByKey.get(key);
+  if (!date) {
+    date = getDateInMonth(fromMonthIndex(monthIndex), dayOfMonth);
+    datesByKey.set(key, date);
+  }
+  return date;
 }

@@ -33,6 +33,12 @@ export type Ledger = {
   units: number;
   /** The purchases since the last statement that were priced across a gap. */
   estimatedCents: number;
+  /** The sum of the entries' amounts for each kind. */
+  cashFlows: Record<LedgerEntry['kind'], number>;
+  /** The units that distributions have bought. */
+  reinvestedUnits: number;
+  /** The dates of the entries that change the money at cost. */
+  atCostDates: IsoDate[];
 };
 
 /** `reinvestingUnits` is the part of `units` whose distributions buy more units. */
@@ -118,18 +124,34 @@ function applyEvent(balance: Balance, event: PositionEvent): number {
 /** `events` belong to one position and are in the order in which they take effect. */
 export function buildLedger(events: PositionEvent[]): Ledger {
   const balance: Balance = { units: 0, reinvestingUnits: 0, atCostCents: 0, estimatedCents: 0 };
-  const entries: LedgerEntry[] = [];
-  for (const event of events) {
-    const { units, atCostCents } = balance;
+  const cashFlows = {
+    purchase: 0,
+    switch_in: 0,
+    withdrawal: 0,
+    switch_out: 0,
+    statement: 0,
+    distribution: 0,
+  };
+  const atCostDates: IsoDate[] = [];
+  let reinvestedUnits = 0;
+  const entries = events.map((event) => {
+    const { kind, date, sourceId } = event;
+    const { units: unitsBefore, atCostCents: atCostCentsBefore } = balance;
     const amountCents = applyEvent(balance, event);
-    entries.push({
-      kind: event.kind,
-      date: event.date,
-      sourceId: event.sourceId,
-      amountCents,
-      units: roundUnits(balance.units - units),
-      atCostCents: balance.atCostCents - atCostCents,
-    });
-  }
-  return { entries, units: roundUnits(balance.units), estimatedCents: balance.estimatedCents };
+    const units = roundUnits(balance.units - unitsBefore);
+    const atCostCents = balance.atCostCents - atCostCentsBefore;
+    cashFlows[kind] += amountCents;
+    if (kind === 'distribution') reinvestedUnits += units;
+    if (atCostCents !== 0) atCostDates.push(date);
+    return { kind, date, sourceId, amountCents, units, atCostCents };
+  });
+  const { estimatedCents } = balance;
+  return {
+    entries,
+    units: roundUnits(balance.units),
+    estimatedCents,
+    cashFlows,
+    reinvestedUnits,
+    atCostDates,
+  };
 }

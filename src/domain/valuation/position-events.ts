@@ -1,7 +1,11 @@
 import type { PositionEvent } from './ledger';
 import { isOutdated } from './price-freshness';
 import { findExecution, type GetQuotes, type Quotes } from './quotes';
-import { buildTransactionEvent, selectEffectiveTransactions } from './transaction-events';
+import {
+  buildTransactionEvent,
+  selectEffectiveTransactions,
+  type EffectiveTransactions,
+} from './transaction-events';
 import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
@@ -34,7 +38,7 @@ function addPurchase(
   position: PositionEvents,
   plan: Plan,
   { date, terms }: ScheduledPurchase,
-  settledUntil: IsoDate | undefined,
+  settledUntil: EffectiveTransactions['settledUntil'],
   today: IsoDate,
 ): void {
   const { amountCents } = terms;
@@ -42,7 +46,7 @@ function addPurchase(
   const execution = typeof result === 'string' ? null : result;
   if (result === 'pending' && !isOutdated(date, today)) {
     position.pendingCount += 1;
-  } else if (execution || (settledUntil && date <= settledUntil)) {
+  } else if (execution || date <= (settledUntil.get(terms.symbol) ?? '')) {
     position.events.push({
       kind: 'purchase',
       date: execution?.priceDate ?? date,
@@ -100,10 +104,9 @@ export function listPositionEvents(
   }
 
   for (const plan of plans) {
-    for (const purchase of listScheduledPurchases(plan, today)) {
-      const { symbol } = purchase.terms;
-      addPurchase(positions.get(symbol)!, plan, purchase, settledUntil.get(symbol), today);
-    }
+    listScheduledPurchases(plan, today).forEach((purchase) =>
+      addPurchase(positions.get(purchase.terms.symbol)!, plan, purchase, settledUntil, today),
+    );
   }
 
   const reinvestingSymbols = plans

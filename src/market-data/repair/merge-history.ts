@@ -1,4 +1,4 @@
-import { mergeByDate } from '@/domain/util/dated-points';
+import { addMissingPoints } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type {
   CachedFxHistory,
@@ -30,7 +30,7 @@ export function mergePriceHistory(
   response: PriceHistory,
   responseDate: IsoDate,
 ): CachedPriceHistory {
-  const splits = mergeByDate(cached?.splits ?? [], response.splits);
+  const splits = addMissingPoints(response.splits, cached?.splits ?? []);
   const { instrument } = response.security;
   const { points, distributions } = cached
     ? mergeSeries(convertToResponseCurrency(cached, response), response, { instrument, splits })

@@ -1,4 +1,4 @@
-import { countPointsUntil, mergeByDate, sortByDate } from '@/domain/util/dated-points';
+import { countPointsUntil, addMissingPoints, sortByDate } from '@/domain/util/dated-points';
 import type { IsoDate } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint } from '@/domain/valuation/market-data';
 
@@ -81,7 +81,7 @@ export function mergeSeries(
     (entry) => !isListedOnAnotherDate(entry, response),
   );
   const merged = {
-    points: mergeByDate(kept.points, response.points),
+    points: addMissingPoints(response.points, kept.points),
     distributions: sortByDate(keptDistributions.concat(response.distributions)),
   };
   // The cache can hold an entry that the repair has just removed from the response.
