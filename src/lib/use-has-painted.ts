@@ -1,15 +1,11 @@
 import { startTransition, useEffect, useState } from 'react';
 
+import { runAfterPaint } from './after-paint';
+
 /** False for the first frame, so that a screen can appear before its slow parts render. */
 export function useHasPainted(): boolean {
   const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    // The first callback runs before the first frame is painted, the second one after it.
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => startTransition(() => setHasPainted(true)));
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, []);
+  useEffect(() => runAfterPaint(() => startTransition(() => setHasPainted(true))), []);
   return hasPainted;
 }
 

@@ -12,16 +12,18 @@ import { computeValueHistory, type HistoryPoint } from '@/domain/valuation/value
 /** More than a screenful of portfolio cards. The least recently used entry is evicted. */
 const MAX_CACHE_SIZE = 10;
 
-/** getValuation and getHistory take a grandchild's id, or undefined for the whole portfolio. */
-type Figures = {
+/** Each getter computes its result on the first call. */
+type Figures = { getValuation: () => Valuation; getHistory: () => HistoryPoint[] };
+
+type CacheEntry = {
   input: ValuationInput;
   getQuotes: GetQuotes;
-  getValuation: (grandchildId: string | undefined) => Valuation;
-  getHistory: (grandchildId: string | undefined) => HistoryPoint[];
+  totalFigures: Figures;
+  figuresByGrandchild: Map<Grandchild, Figures>;
 };
 
 /** Keyed by the immutable list of grandchildren, so that all screens share one valuation. */
-const cache = new Map<Grandchild[], Figures>();
+const cache = new Map<Grandchild[], CacheEntry>();
 
 function hasSameQuotes(left: ValuationInput, right: ValuationInput): boolean {
   return (
@@ -31,31 +33,50 @@ function hasSameQuotes(left: ValuationInput, right: ValuationInput): boolean {
   );
 }
 
-/** Computes nothing until a getter is called. */
-function createFigures(input: ValuationInput): Figures {
-  const { grandchildren, marketData, currency, today } = input;
-  const getQuotes =
-    [...cache.values()].find((figures) => hasSameQuotes(figures.input, input))?.getQuotes ??
-    createQuoteSelector(marketData, currency, today);
-  const getValuation: Figures['getValuation'] = memoize((grandchildId) =>
-    grandchildId
-      ? computeValuation(
-          { ...input, grandchildren: grandchildren.filter(({ id }) => id === grandchildId) },
-          getQuotes,
-        )
-      : summarizePositions(grandchildren.flatMap(({ id }) => getValuation(id).positions)),
+function createFigures(input: ValuationInput, compute: () => Valuation): Figures {
+  const getValuation = memoize<void, Valuation>(compute);
+  const getHistory = memoize<void, HistoryPoint[]>(() =>
+    computeValueHistory(input, getValuation()),
   );
-  const getHistory: Figures['getHistory'] = memoize((grandchildId) =>
-    computeValueHistory(input, getValuation(grandchildId)),
-  );
-  return { input, getQuotes, getValuation, getHistory };
+  return { getValuation, getHistory };
 }
 
-export function getFigures(input: ValuationInput): Figures {
+function createGrandchildFigures(input: ValuationInput, getQuotes: GetQuotes): Figures {
+  return createFigures(input, () => computeValuation(input, getQuotes));
+}
+
+function createTotalFigures(input: ValuationInput, parts: Figures[]): Figures {
+  return createFigures(input, () =>
+    summarizePositions(parts.flatMap(({ getValuation }) => getValuation().positions)),
+  );
+}
+
+/** Takes over the quotes of other entries, and the figures of the grandchildren that an edit left alone. */
+function createEntry(input: ValuationInput): CacheEntry {
+  const { grandchildren, marketData, currency, today } = input;
+  const relatedEntries = [...cache.values()].filter((entry) => hasSameQuotes(entry.input, input));
+  const getQuotes =
+    relatedEntries[0]?.getQuotes ?? createQuoteSelector(marketData, currency, today);
+  const knownFigures = new Map(relatedEntries.flatMap((entry) => [...entry.figuresByGrandchild]));
+  const figuresByGrandchild = new Map(
+    grandchildren.map((grandchild) => [
+      grandchild,
+      knownFigures.get(grandchild) ??
+        createGrandchildFigures({ ...input, grandchildren: [grandchild] }, getQuotes),
+    ]),
+  );
+  const totalFigures = createTotalFigures(input, [...figuresByGrandchild.values()]);
+  return { input, getQuotes, totalFigures, figuresByGrandchild };
+}
+
+/** Without `grandchild`, the figures are those of all of `input.grandchildren`. */
+export function getFigures(input: ValuationInput, grandchild?: Grandchild): Figures {
   const cached = cache.get(input.grandchildren);
-  const figures = cached && hasSameQuotes(cached.input, input) ? cached : createFigures(input);
+  const entry = cached && hasSameQuotes(cached.input, input) ? cached : createEntry(input);
   cache.delete(input.grandchildren);
-  cache.set(input.grandchildren, figures);
+  cache.set(input.grandchildren, entry);
   if (cache.size > MAX_CACHE_SIZE) cache.delete(cache.keys().next().value!);
-  return figures;
+  if (!grandchild) return entry.totalFigures;
+  // A deleted grandchild is still rendered while their screen closes.
+  return entry.figuresByGrandchild.get(grandchild) ?? createTotalFigures(input, []);
 }

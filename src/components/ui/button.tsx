@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
@@ -32,6 +32,8 @@ export type ButtonProps = {
   maxScale?: number;
   /** Replaces `label` for screen readers where several buttons share one label. */
   spokenLabel?: string;
+  /** Shows a spinner in place of `icon`. */
+  isBusy?: boolean;
 };
 
 export function Button({
@@ -42,6 +44,7 @@ export function Button({
   isCompact,
   maxScale,
   spokenLabel,
+  isBusy,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { isNarrow, isStacked, cardContentWidth } = useLayout();
@@ -50,6 +53,7 @@ export function Button({
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
+      aria-busy={isBusy}
       onPress={onPress}
       style={[
         styles.button,
@@ -58,7 +62,8 @@ export function Button({
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
     >
-      {icon && <Icon name={icon} color={content} size={isTight ? 20 : 24} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} style={styles.spinner} />}
+      {icon && !isBusy && <Icon name={icon} color={content} size={isTight ? 20 : 24} />}
       <UnbrokenText
         maxScale={maxScale}
         maxWidth={cardContentWidth - ICON_AND_PADDING_WIDTH}
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  spinner: { width: sizes.icon },
   compact: { minHeight: sizes.minTouchTarget, paddingHorizontal: spacing.md },
   tight: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { pairGrandchildren } from './matching';
 import { hasSameEntries, type Portfolio } from './portfolio';
 import { isCurrentVersionShared } from './share-status';
 import { DEFAULT_EDITOR_ID, getRevision, isNewerVersion, mergeVectors } from './version-vector';
+import { hasSameContent } from '../util/content';
 import { compareDates } from '../util/iso-date';
 
 /** What importing one portfolio from a share link or a backup would do. */
@@ -74,19 +75,16 @@ export function assignLocalIds(
   const grandchildren = pairGrandchildren(
     stored?.grandchildren ?? [],
     incoming.grandchildren,
-  ).flatMap(({ previous, next }) =>
-    next
-      ? {
-          ...next,
-          id: previous?.id ?? createId(),
-          plans: next.plans.map((plan) => ({ ...plan, id: createId() })),
-          transactions: next.transactions.map((transaction) => ({
-            ...transaction,
-            id: createId(),
-          })),
-        }
-      : [],
-  );
+  ).flatMap(({ previous, next }) => {
+    if (!next) return [];
+    if (previous && hasSameContent(previous, next)) return previous;
+    return {
+      ...next,
+      id: previous?.id ?? createId(),
+      plans: next.plans.map((plan) => ({ ...plan, id: createId() })),
+      transactions: next.transactions.map((transaction) => ({ ...transaction, id: createId() })),
+    };
+  });
   return { ...incoming, id: stored?.id ?? createId(), grandchildren };
 }
 

@@ -1,7 +1,13 @@
-import { listSymbols, type Grandchild, type Portfolio } from './portfolio';
-import { isClosingTransaction, listTransactionSymbols, sortTransactions } from './transaction';
-import { listPlanSymbols } from '../plan/plan';
+import type { Grandchild, Portfolio } from './portfolio';
+import {
+  isClosingTransaction,
+  listTransactionSymbols,
+  sortTransactions,
+  type Transaction,
+} from './transaction';
+import { listPlanSymbols, type Plan } from '../plan/plan';
 import { listUpcomingPurchases } from '../plan/schedule';
+import { groupByEachKey, listUnique } from '../util/collections';
 import { getEarlierDate, type IsoDate } from '../util/iso-date';
 
 /** A security that is valued in `currency` from `startDate` until `closedOn`, or indefinitely. */
@@ -12,13 +18,11 @@ export type SecurityUsage = {
   closedOn: IsoDate | null;
 };
 
-function getUsage(grandchild: Grandchild, symbol: string, currency: string): SecurityUsage {
-  const plans = grandchild.plans.filter((plan) => listPlanSymbols(plan).includes(symbol));
-  const transactions = sortTransactions(
-    grandchild.transactions.filter((transaction) =>
-      listTransactionSymbols(transaction).includes(symbol),
-    ),
-  );
+function getPeriod(
+  symbol: string,
+  plans: Plan[] = [],
+  transactions: Transaction[] = [],
+): Pick<SecurityUsage, 'startDate' | 'closedOn'> {
   const last = transactions.at(-1);
   const isClosed =
     last?.symbol === symbol &&
@@ -27,12 +31,20 @@ function getUsage(grandchild: Grandchild, symbol: string, currency: string): Sec
       listUpcomingPurchases(plan, last.date).some(({ terms }) => terms.symbol === symbol),
     );
   const dates = [...plans.map((plan) => plan.startDate), ...transactions.map(({ date }) => date)];
-  return {
+  return { startDate: dates.reduce(getEarlierDate), closedOn: isClosed ? last.date : null };
+}
+
+function listGrandchildUsages(grandchild: Grandchild, currency: string): SecurityUsage[] {
+  const plans = groupByEachKey(grandchild.plans, listPlanSymbols);
+  const transactions = groupByEachKey(
+    sortTransactions(grandchild.transactions),
+    listTransactionSymbols,
+  );
+  return listUnique([...plans.keys(), ...transactions.keys()]).map((symbol) => ({
     symbol,
     currency,
-    startDate: dates.reduce(getEarlierDate),
-    closedOn: isClosed ? last.date : null,
-  };
+    ...getPeriod(symbol, plans.get(symbol), transactions.get(symbol)),
+  }));
 }
 
 /** Portfolios are immutable, and several screens ask on every render. */
@@ -43,7 +55,7 @@ export function listSecurityUsages(portfolios: Portfolio[]): SecurityUsage[] {
     const usages =
       cache.get(portfolio) ??
       portfolio.grandchildren.flatMap((grandchild) =>
-        listSymbols([grandchild]).map((symbol) => getUsage(grandchild, symbol, portfolio.currency)),
+        listGrandchildUsages(grandchild, portfolio.currency),
       );
     cache.set(portfolio, usages);
     return usages;

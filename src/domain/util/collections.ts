@@ -2,17 +2,29 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+function addToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** The groups and their items keep the order of `items`. */
 export function groupItems<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
+  return groups;
+}
+
+/** Like groupItems, for items that can be in several groups. */
+export function groupByEachKey<Item, Key>(
+  items: readonly Item[],
+  listKeys: (item: Item) => Key[],
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) for (const key of listKeys(item)) addToGroup(groups, key, item);
   return groups;
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { isoDateSchema, type IsoDate } from './iso-date';
+import type { IsoDate } from './iso-date';
+import { MAX_DATE, MIN_DATE } from './limits';
 
 /** 'YYYY-MM'. String order equals month order. */
 export type IsoMonth = string;
@@ -9,9 +10,10 @@ const TWO_DIGIT_NUMBERS = Array.from({ length: 32 }, (_, value) => `${value}`.pa
 
 export const isoMonthSchema = z
   .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
   .refine(
-    (month) => isoDateSchema.safeParse(`${month}-01`).success,
-    'month must be YYYY-MM within the date limits',
+    (month) => month >= getMonth(MIN_DATE) && month <= getMonth(MAX_DATE),
+    'month must be within the date limits',
   );
 
 export function getYear(monthOrDate: IsoMonth | IsoDate): number {

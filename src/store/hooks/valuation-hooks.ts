@@ -11,9 +11,9 @@ export function useValuationInput({ grandchildren, currency }: Portfolio): Valua
 
 /** Values `grandchild`, or the whole of `portfolio` without one. */
 export function useValuation(portfolio: Portfolio, grandchild?: Grandchild): Valuation {
-  return getFigures(useValuationInput(portfolio)).getValuation(grandchild?.id);
+  return getFigures(useValuationInput(portfolio), grandchild).getValuation();
 }
 
 export function useValueHistory(portfolio: Portfolio, grandchild?: Grandchild): HistoryPoint[] {
-  return getFigures(useValuationInput(portfolio)).getHistory(grandchild?.id);
+  return getFigures(useValuationInput(portfolio), grandchild).getHistory();
 }

@@ -12,6 +12,7 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { buildSearchIndex, searchCatalog } from '@/domain/security/catalog-search';
 import { parseSecurityQuery } from '@/domain/security/security-query';
 import type { IsoDate } from '@/domain/util/iso-date';
+import { runAfterPaint } from '@/lib/after-paint';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { usePortfolios, useToday } from '@/store/hooks/store-hooks';
 import { useLayout } from '@/theme/layout';
@@ -58,7 +59,7 @@ export function FundSearchModal(props: FundSearchModalProps): ReactNode {
   const hasStatus = lookup.state.status !== 'idle' && lookup.state.status !== 'loading_entry';
   const canSearch = query.kind !== 'empty' && query.kind !== 'mistyped_isin';
 
-  useEffect(() => buildSearchIndex(), []);
+  useEffect(() => runAfterPaint(buildSearchIndex), []);
 
   // The status renders at the top, while the control that caused it can be far below.
   useEffect(() => {

@@ -28,9 +28,11 @@ export function listPortfolioSecurities(portfolio: Portfolio): ChosenSecurity[] 
 export function listKnownSecurities(portfolios: Portfolio[]): ChosenSecurity[] {
   const securities: ChosenSecurity[] = [];
   for (const portfolio of portfolios) {
-    const newSecurities = listPortfolioSecurities(portfolio).filter(
-      (security) => !securities.some((other) => isSameSecurity(security, other)),
-    );
+    const knownSymbols = new Set(securities.map(({ symbol }) => symbol));
+    // The first filter spares most catalogue searches.
+    const newSecurities = listPortfolioSecurities(portfolio)
+      .filter(({ symbol }) => !knownSymbols.has(symbol))
+      .filter((security) => !securities.some((other) => isSameSecurity(security, other)));
     securities.push(...newSecurities);
   }
   return securities;

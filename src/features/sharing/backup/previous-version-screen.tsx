@@ -24,7 +24,7 @@ export function PreviousVersionScreen({ portfolio }: { portfolio: Portfolio }): 
   const i18n = useI18n();
   const { t, formatDate } = i18n;
   const { loadPreviousVersion, restorePreviousVersion } = useStores().portfolioStore.getState();
-  const { pinPrompt, error, confirmSave } = useConfirmedSave();
+  const { pinPrompt, error, isSaving, confirmSave } = useConfirmedSave();
   const openSaved = useOpenSaved();
   const [loadResult, setLoadResult] = useState<Result<Portfolio, RecordError>>();
 
@@ -53,6 +53,7 @@ export function PreviousVersionScreen({ portfolio }: { portfolio: Portfolio }): 
         label={t('previous.confirm')}
         icon="history"
         variant="primary"
+        isBusy={isSaving}
         onPress={() =>
           confirmSave(async () => openSaved(await restorePreviousVersion(portfolio, previous)))
         }

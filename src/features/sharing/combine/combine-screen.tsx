@@ -45,7 +45,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   const { crypto } = useServices();
   const { portfolioStore } = useStores();
   const context = useDifferenceContext(comparison);
-  const { pinPrompt, error, confirmSave } = useConfirmedSave();
+  const { pinPrompt, error, isSaving, confirmSave } = useConfirmedSave();
   const [combination] = useState(() => prepareCombination(comparison, crypto.createUuid));
   const { stored, incoming, items } = combination;
   const [choices, setChoices] = useState(
@@ -102,6 +102,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
         label={t('importAction.combine')}
         icon="call-merge"
         variant="primary"
+        isBusy={isSaving}
         onPress={submitChoices}
       />
     </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,8 +11,12 @@ import { describeDifference } from './difference-text';
 import { PagedList } from './paged-list';
 import { useDifferenceContext } from './use-difference-context';
 
-/** Lists the losses first. */
-export function DifferenceList({ preview }: { preview: ImportPreview }): ReactNode {
+/** Lists the losses first. Memoized, because it compares every part of each changed plan. */
+export const DifferenceList = memo(function DifferenceList({
+  preview,
+}: {
+  preview: ImportPreview;
+}): ReactNode {
   const { t } = useI18n();
   const context = useDifferenceContext(preview);
   const isUpdate = preview.relation === 'newer';
@@ -47,4 +51,4 @@ export function DifferenceList({ preview }: { preview: ImportPreview }): ReactNo
       />
     </>
   );
-}
+});

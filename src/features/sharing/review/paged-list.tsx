@@ -4,8 +4,10 @@ import { Button } from '@/components/ui/button';
 import { GroupedList } from '@/components/ui/card';
 import { SectionHeading } from '@/components/ui/heading';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 
 const PAGE_SIZE = 12;
+const FIRST_PAINT_COUNT = 3;
 
 type PagedListProps<Item> = {
   heading: string;
@@ -17,12 +19,13 @@ type PagedListProps<Item> = {
 export function PagedList<Item>({ heading, items, renderItem }: PagedListProps<Item>): ReactNode {
   const { t, formatCount } = useI18n();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleItems = useItemsAfterPaint(items.slice(0, visibleCount), FIRST_PAINT_COUNT);
   if (items.length === 0) return null;
   const hiddenCount = items.length - visibleCount;
   return (
     <>
       <SectionHeading>{heading}</SectionHeading>
-      <GroupedList>{items.slice(0, visibleCount).map(renderItem)}</GroupedList>
+      <GroupedList>{visibleItems.map(renderItem)}</GroupedList>
       {hiddenCount > 0 && (
         <Button
           label={`${t('common.showMore')} (${formatCount(hiddenCount)})`}

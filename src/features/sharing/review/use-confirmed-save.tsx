@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { PinPrompt } from '@/components/pin/pin-prompt';
+import { runAfterPaint } from '@/lib/after-paint';
 import { useLockState } from '@/store/hooks/store-hooks';
 import type { SaveError } from '@/store/portfolio-store';
 
@@ -25,6 +26,8 @@ export function useConfirmedSave(): ConfirmedSave {
 
   async function runSave(save: Save): Promise<void> {
     setIsSaving(true);
+    // Storing and valuing a large portfolio blocks for several frames, so the progress shows first.
+    await new Promise<void>(runAfterPaint);
     const saveError = await save();
     setError(saveError);
     if (!saveError) return;

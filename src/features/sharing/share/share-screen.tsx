@@ -31,7 +31,7 @@ export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode 
     useSharing(portfolio);
   const [isImageSheetOpen, setIsImageSheetOpen] = useState(false);
   const closeImageSheet = (): void => setIsImageSheetOpen(false);
-  const hasQrCode = fitsInQrCode(link);
+  const hasQrCode = link === undefined || fitsInQrCode(link);
   const revisionLabel = t('share.revision', {
     revision: getRevision(portfolio),
     date: formatDate(today),
@@ -84,7 +84,7 @@ export function ShareScreen({ portfolio }: { portfolio: Portfolio }): ReactNode 
           </Paragraph>
         </Page>
       </WideLayout>
-      {(confirmation.isPending || isImageSheetOpen) && (
+      {link !== undefined && (confirmation.isPending || isImageSheetOpen) && (
         <SheetModal
           label={t('share.title')}
           onClose={confirmation.isPending ? confirmation.dismiss : closeImageSheet}

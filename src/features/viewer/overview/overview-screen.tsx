@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
 import { SharingReminder } from '@/components/portfolio/sharing-reminder';
 import { StorageNotices } from '@/components/portfolio/storage-notices';
@@ -29,7 +29,7 @@ import { SavingsFigures } from '../savings-figures/savings-figures';
 import { GrandchildList } from './components/grandchild-list';
 import { OverviewHeader } from './components/overview-header';
 
-export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+const Overview = memo(function Overview({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t, formatDate } = useI18n();
   const { openRoute } = useNavigator();
   const { isTablet } = useLayout();
@@ -101,4 +101,9 @@ export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNo
       </Page>
     </WideLayout>
   );
+});
+
+/** It stays mounted beneath the editor, so it follows an edit in a deferred render that delays no save. */
+export function OverviewScreen({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  return <Overview portfolio={useDeferredValue(portfolio)} />;
 }

@@ -10,6 +10,7 @@ import { findCatalogEntry } from '@/domain/security/catalog';
 import { getDistributionPolicy } from '@/domain/security/distribution-policy';
 import { shortenSecurityName } from '@/domain/security/security-name';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useMarketData } from '@/store/hooks/store-hooks';
 
 import type { ChosenSecurity } from '../chosen-security';
@@ -71,12 +72,13 @@ export const KnownSection = memo(function KnownSection({
   onChoose,
 }: ChoiceProps & { securities: ChosenSecurity[] }): ReactNode {
   const { t } = useI18n();
+  const renderedSecurities = useItemsAfterPaint(securities, 4);
   if (securities.length === 0) return null;
   return (
     <>
       <SectionHeading>{t('lookup.knownFunds')}</SectionHeading>
       <GroupedList>
-        {securities.map((security) => (
+        {renderedSecurities.map((security) => (
           <SecurityRow
             key={security.symbol}
             security={security}

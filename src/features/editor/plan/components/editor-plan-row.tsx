@@ -1,26 +1,28 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { PlanRow } from '@/components/portfolio/plan-row';
 import { usePlanTextContext } from '@/components/portfolio/use-plan-text-context';
 import type { Plan } from '@/domain/plan/plan';
-import { getCurrentSymbol } from '@/domain/plan/schedule';
-import { getShortSecurityName, type Portfolio } from '@/domain/portfolio/portfolio';
 import { describeInactivity, describeStart } from '@/lib/plan-text';
 import { getPlanRoute } from '@/lib/routes';
 import { useNavigator } from '@/lib/use-navigator';
 
-export function EditorPlanRow({
-  portfolio,
-  plan,
-  showsFund,
-}: {
-  portfolio: Portfolio;
+type EditorPlanRowProps = {
+  portfolioId: string;
+  currency: string;
   plan: Plan;
-  showsFund: boolean;
-}): ReactNode {
-  const context = usePlanTextContext(portfolio.currency);
+  securityName?: string;
+};
+
+/** Memoized, because the editor has a row for every plan, and an edit changes one. */
+export const EditorPlanRow = memo(function EditorPlanRow({
+  portfolioId,
+  currency,
+  plan,
+  securityName,
+}: EditorPlanRowProps): ReactNode {
+  const context = usePlanTextContext(currency);
   const { openRoute } = useNavigator();
-  const symbol = getCurrentSymbol(plan, context.today);
   const occasion =
     plan.note &&
     context.i18n.t(`planOccasion.${plan.kind}`, {
@@ -33,9 +35,9 @@ export function EditorPlanRow({
       context={context}
       details={[
         describeInactivity(plan, context) ?? occasion ?? describeStart(plan, context),
-        showsFund && getShortSecurityName(portfolio, symbol),
+        securityName,
       ]}
-      onPress={() => openRoute(getPlanRoute(portfolio.id, plan.id))}
+      onPress={() => openRoute(getPlanRoute(portfolioId, plan.id))}
     />
   );
-}
+});

@@ -79,6 +79,7 @@ export function BackupReview({ backup }: { backup: Backup }): ReactNode {
           label={t(hasChoice ? 'backup.confirm' : 'common.done')}
           icon="check"
           variant="primary"
+          isBusy={isSaving}
           onPress={() => confirmSave(restorePortfolios, hasChoice)}
         />
       )}

@@ -37,6 +37,7 @@ export function LinkReview({ incoming, hasTruncatedLink }: LinkReviewProps): Rea
   const { relation } = preview;
   const openSaved = useOpenSaved();
   const [isCombining, setIsCombining] = useState(false);
+  const hasRemoval = useMemo(() => preview.differences.some(isRemoval), [preview]);
   const names = incoming.grandchildren.map(({ name }) => name);
 
   function runImport(): Promise<void> {
@@ -84,7 +85,7 @@ export function LinkReview({ incoming, hasTruncatedLink }: LinkReviewProps): Rea
   const footer = (
     <>
       <ErrorMessage message={error && describeSaveError(error, i18n)} />
-      <Button {...mainAction!} variant="primary" />
+      <Button {...mainAction!} variant="primary" isBusy={isSaving} />
     </>
   );
   return (
@@ -95,9 +96,7 @@ export function LinkReview({ incoming, hasTruncatedLink }: LinkReviewProps): Rea
       <RelationNotice preview={preview} />
       <FamilyCard
         portfolio={incoming}
-        showsTrees={
-          relation === 'unknown' || (relation === 'newer' && !preview.differences.some(isRemoval))
-        }
+        showsTrees={relation === 'unknown' || (relation === 'newer' && !hasRemoval)}
       />
       {relation === 'unknown' && names.length > 0 && (
         <Paragraph isCentered>{t('import.greeting', { names: formatNames(names) })}</Paragraph>

@@ -5,7 +5,6 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { useHasPainted } from '@/lib/use-has-painted';
 import { fixedColors } from '@/theme/colors';
 import { useLayout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/metrics';
@@ -19,7 +18,8 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.5;
 const QUIET_ZONE_RATIO = 4 / 45;
 
 type QrCodeCardProps = {
-  link: string;
+  /** While it is undefined, the code's area is blank. */
+  link: string | undefined;
   revisionLabel: string;
   /** Undefined when there is no share to record. */
   onConfirmScan: (() => void) | undefined;
@@ -30,8 +30,6 @@ export function QrCodeCard({ link, revisionLabel, onConfirmScan }: QrCodeCardPro
   const maxWidth = useLayout().contentWidth - 2 * (spacing.lg + 1);
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const size = Math.floor(Math.min(maxWidth, maxHeight, MAX_CODE_SIZE));
-  // Encoding takes longer than a frame, so the screen appears first and the code follows.
-  const hasPainted = useHasPainted();
 
   return (
     <MethodCard
@@ -46,7 +44,9 @@ export function QrCodeCard({ link, revisionLabel, onConfirmScan }: QrCodeCardPro
           aria-label={t('share.codeLabel')}
           style={[styles.code, { width: size, height: size }]}
         >
-          {hasPainted && <LinkCode link={link} size={size} quietZone={size * QUIET_ZONE_RATIO} />}
+          {link !== undefined && (
+            <LinkCode link={link} size={size} quietZone={size * QUIET_ZONE_RATIO} />
+          )}
         </View>
         <Badge label={revisionLabel} />
       </Column>

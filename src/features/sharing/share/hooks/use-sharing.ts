@@ -9,7 +9,9 @@ import { buildShareFileName, SHARE_FILE_MIME_TYPE } from '@/domain/formats/share
 import { buildShareLink } from '@/domain/formats/share-link';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { isCurrentVersionShared } from '@/domain/portfolio/share-status';
+import { memoize } from '@/domain/util/memoize';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useHasPainted } from '@/lib/use-has-painted';
 import type { ShareResult } from '@/services/app-services';
 import { useServices } from '@/services/services-context';
 import { useStores, useToday } from '@/store/hooks/store-hooks';
@@ -20,7 +22,8 @@ import { renderCodeImage } from '../render-code-image';
 type ShareStatus = 'unshared' | 'shared' | 'untracked';
 
 type Sharing = {
-  link: string;
+  /** Undefined for the first frame, because compressing a large portfolio takes several. */
+  link: string | undefined;
   status: ShareStatus;
   confirmation: SendConfirmation;
   shareFile: () => Promise<void>;
@@ -39,7 +42,11 @@ export function useSharing(portfolio: Portfolio): Sharing {
   const { shareSheet } = useServices();
   const { portfolioStore } = useStores();
   const today = useToday();
-  const link = useMemo(() => buildShareLink(portfolio, today), [portfolio, today]);
+  const getLink = useMemo(
+    () => memoize<void, string>(() => buildShareLink(portfolio, today)),
+    [portfolio, today],
+  );
+  const link = useHasPainted() ? getLink() : undefined;
   const status = getShareStatus(portfolio);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -69,11 +76,13 @@ export function useSharing(portfolio: Portfolio): Sharing {
         shareSheet.shareFile({
           fileName: buildShareFileName(portfolio.name, today),
           mimeType: SHARE_FILE_MIME_TYPE,
-          bytes: new TextEncoder().encode(link),
+          bytes: new TextEncoder().encode(getLink()),
         }),
       ),
     shareLink: () =>
-      runShare(() => shareSheet.shareText(t('share.message', { name: portfolio.name, link }))),
+      runShare(() =>
+        shareSheet.shareText(t('share.message', { name: portfolio.name, link: getLink() })),
+      ),
     shareImage: (svg) =>
       runShare(async () =>
         shareSheet.shareFile({

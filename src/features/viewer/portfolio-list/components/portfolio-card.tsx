@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TreeTile } from '@/components/portfolio/grandchild-tree';
 import { Badge } from '@/components/ui/badge';
@@ -10,23 +10,38 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useHasPainted } from '@/lib/use-has-painted';
 import { useValuation } from '@/store/hooks/valuation-hooks';
 import { useLayout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
+import { typography } from '@/theme/typography';
 
 import { ValueWithGain } from '../../labels/value-with-gain';
 
 const MAX_TREE_COUNT = 5;
+const FIGURES_HEIGHT = typography.hero.lineHeight + typography.label.lineHeight;
+
+function CardFigures({ portfolio }: { portfolio: Portfolio }): ReactNode {
+  return (
+    <ValueWithGain
+      valuation={useValuation(portfolio)}
+      currency={portfolio.currency}
+      variant="hero"
+      showsPercentage
+    />
+  );
+}
 
 type PortfolioCardProps = { portfolio: Portfolio; isSelected: boolean; onPress: () => void };
 
 export function PortfolioCard({ portfolio, isSelected, onPress }: PortfolioCardProps): ReactNode {
   const { t } = useI18n();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { cardContentWidth } = useLayout();
   const cardStyle = useCardStyle();
-  const valuation = useValuation(portfolio);
+  // Valuing a large portfolio takes several frames, and the list may be hidden beneath an Overview.
+  const hasPainted = useHasPainted();
   const { name, currency, origin, grandchildren } = portfolio;
   const selectedStyle = {
     backgroundColor: colors.accentContainer,
@@ -45,7 +60,11 @@ export function PortfolioCard({ portfolio, isSelected, onPress }: PortfolioCardP
         </UnbrokenText>
         <Icon name="chevron-right" color="onSurfaceVariant" />
       </Row>
-      <ValueWithGain valuation={valuation} currency={currency} variant="hero" showsPercentage />
+      {hasPainted ? (
+        <CardFigures portfolio={portfolio} />
+      ) : (
+        <View style={{ height: FIGURES_HEIGHT * fontScale + spacing.xs }} />
+      )}
       <WrappingRow gap="sm" justify="space-between" style={styles.footer}>
         <Row gap="xs">
           {grandchildren.slice(0, MAX_TREE_COUNT).map((grandchild) => (
