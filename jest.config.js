@@ -6,6 +6,8 @@ const sharedConfig = {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A larger worker needs more than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '768MB',
   projects: [
     {
       ...sharedConfig,

@@ -6,7 +6,7 @@ import { test } from '../support/fixtures';
 function createCountingDriver(app) {
   const driver = { interactionCount: 0 };
   // A search is a tap on the field, the text and a tap on the match.
-  const costs = { press: 1, pressText: 1, fill: 1, pickDate: 1, searchFund: 3 };
+  const costs = { press: 1, pressText: 1, fill: 1, pickDate: 1, searchSecurity: 3 };
   for (const [method, cost] of Object.entries(costs)) {
     driver[method] = (...parameters) => {
       driver.interactionCount += cost;
@@ -25,7 +25,7 @@ async function addGrandchild(parent, name) {
 async function addPlan(parent, name, { query, amount, startDate }) {
   await parent.press('editor.addPlanFor', { name });
   await parent.fill('planEditor.amount', amount);
-  if (query) await parent.searchFund(query);
+  if (query) await parent.searchSecurity(query);
   if (startDate) await parent.pickDate('startLabel.monthly', startDate);
   await parent.press('planEditor.save');
 }
@@ -66,7 +66,7 @@ test('enters three plans, two changes and three gifts in at most 45 interactions
   await addPlan(parent, 'Noah', { amount: '40', startDate: '2022-01-15' });
   await addPlan(parent, 'Lina', { amount: '25', startDate: '2024-06-01' });
   await changePlan(parent, '€50 a month', () => parent.fill('planEditor.amount', '75'));
-  await changePlan(parent, '€40 a month', () => parent.searchFund('A0RPWH'));
+  await changePlan(parent, '€40 a month', () => parent.searchSecurity('A0RPWH'));
   await parent.press('editor.addPlanFor', { name: 'Emma' });
   for (const text of ['Noah', 'Lina', 'Christmas']) await parent.pressText(text);
   await parent.fill('planEditor.amount', '100');

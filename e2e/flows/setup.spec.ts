@@ -12,7 +12,7 @@ test('sets up a savings plan whose figures survive a restart', async ({ app }) =
   await app.press('common.save');
 
   await app.press('editor.addPlan');
-  await app.searchFund('vwce');
+  await app.searchSecurity('vwce');
   await expect(app.getText('Reinvests · VWCE.DE · EUR')).toBeVisible();
   await app.fill('planEditor.amount', '25,50');
   await app.pickDate('startLabel.monthly', '2026-04-01');

@@ -18,7 +18,7 @@ function pressInEditor(key, values?) {
 function searchInNewPlan(text) {
   return async (app) => {
     await openPlan(app, { grandchildId: 'noah' });
-    await app.searchFund(text);
+    await app.searchSecurity(text);
   };
 }
 

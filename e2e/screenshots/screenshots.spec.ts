@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { editorScenes } from './editor-scenes';
-import { fundSearchScenes } from './fund-search-scenes';
 import { printScenes } from './print-scenes';
+import { securitySearchScenes } from './security-search-scenes';
 import { sendingScenes } from './sending-scenes';
 import { settingsScenes } from './settings-scenes';
 import { sharingScenes } from './sharing-scenes';
@@ -34,7 +34,7 @@ for (const [name, showScene] of Object.entries({
   ...viewerScenes,
   ...printScenes,
   ...editorScenes,
-  ...fundSearchScenes,
+  ...securitySearchScenes,
   ...transactionScenes,
   ...sendingScenes,
   ...sharingScenes,

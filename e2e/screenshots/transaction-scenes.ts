@@ -24,7 +24,7 @@ export const transactionScenes = {
   'statement-large-difference': fillStatement('3.5521'),
   'opening-balance': async (app) => {
     await openPage('emma/opening_balance')(app);
-    await app.searchFund('VTI');
+    await app.searchSecurity('VTI');
     await app.fill('statement.units', '21.4');
     await app.fill('openingBalance.paidIn', '4000');
   },

@@ -65,7 +65,7 @@ export const versionScenes = {
   'restore-over-received': restoreOver(receivedFamily),
   'settings-previous-version': openWithPreviousVersion('/settings'),
   'previous-version': openWithPreviousVersion('/previous/family'),
-  'ownership-question': async (app) => {
+  'ownership-prompt': async (app) => {
     await app.open('/edit/family', { portfolios: [receivedFamily] });
     await app.press('settings.title');
     await app.pressText(app.t('settings.editMode'));

@@ -26,7 +26,7 @@ function openWithPlans(plans) {
 }
 
 /** The cache has an old history of a symbol that the provider no longer knows. */
-function openWithClosedFund(path) {
+function openWithClosedSecurity(path) {
   const data = buildPriceHistory({
     symbol: 'CLOSED.DE',
     closes: { '2026-03-10': 50, '2026-09-30': 48 },
@@ -89,8 +89,8 @@ export const viewerScenes = {
   'grandchild-extreme': (app) => app.open('/portfolios/family/grandchildren/emma', extreme),
   'holdings-some-prices-missing': (app) => app.open('/portfolios/family/holdings', partlyPriced),
   'holdings-extreme': (app) => app.open('/portfolios/family/holdings', extreme),
-  'overview-closed-fund': openWithClosedFund('/'),
-  'holdings-closed-fund': openWithClosedFund('/portfolios/family/holdings'),
+  'overview-closed-fund': openWithClosedSecurity('/'),
+  'holdings-closed-fund': openWithClosedSecurity('/portfolios/family/holdings'),
   'overview-old-prices-offline': openWithOldPrices('/', 'offline'),
   'overview-old-prices-loading': openWithOldPrices('/', 'slow'),
   'overview-old-prices-refused': openWithOldPrices('/', 'refusing'),

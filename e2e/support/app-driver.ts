@@ -1,6 +1,6 @@
 import { createTranslator } from '@/lib/i18n/translator';
 
-import { isCatalogQuery } from '../../test/support/fund-queries';
+import { isCatalogQuery } from '../../test/support/security-queries';
 import { buildStorageEntries } from '../../test/support/stored-records';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
@@ -56,11 +56,12 @@ export function createAppDriver(page, { locale, fontScale = 1 }) {
       await app.pressText(t('common.ok'));
     },
 
-    openFundSearch: () => clickControl(page.getByTestId('fund-field').filter({ visible: true })),
+    openSecuritySearch: () =>
+      clickControl(page.getByTestId('security-field').filter({ visible: true })),
 
     /** Chooses the first match: a bundled one, or else one of the provider's. */
-    async searchFund(query) {
-      await app.openFundSearch();
+    async searchSecurity(query) {
+      await app.openSecuritySearch();
       await app.fill('lookup.label', query);
       const isBundled = isCatalogQuery(query);
       if (!isBundled) await app.press('lookup.searchAll');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openLink, withGift, withNoah } from './support/two-parents';
 import { enterPin, press } from '../support/app-driver';
-import { buildPlan, buildPortfolio } from '../support/builders';
+import { buildGrandchild, buildPlan, buildPortfolio, buildStatement } from '../support/builders';
 import { TEST_PIN } from '../support/stored-records';
 import { readStoredPlans, readStoredPortfolios } from '../support/test-device';
 
@@ -80,5 +80,37 @@ describe('Combine', () => {
 
       expect(readStoredPlans(device)).toMatchObject([{ amountCents: 5000 }]);
     });
+  });
+});
+
+describe('a plan that the other parent moved to a sibling', () => {
+  const withMovedPlan = {
+    ...withNoah,
+    grandchildren: [buildGrandchild('Emma'), buildGrandchild('Noah', [buildPlan()])],
+  };
+
+  async function chooseNoah(stored) {
+    const device = await openLink(withMovedPlan, stored);
+    await press('Combine');
+    await press('For Noah');
+    await press('Combine');
+    return device;
+  }
+
+  it('is stored once, for the chosen grandchild', async () => {
+    expect(readStoredPortfolios(await chooseNoah(withGift))[0].grandchildren).toMatchObject([
+      { name: 'Emma', plans: [{ kind: 'oneoff' }] },
+      { name: 'Noah', plans: [{ kind: 'monthly' }] },
+    ]);
+  });
+
+  it('cannot leave a statement behind', async () => {
+    await chooseNoah(
+      buildPortfolio({ versionVector: withGift.versionVector, transactions: [buildStatement()] }),
+    );
+
+    expect(
+      screen.getByText(/^The statement of 15 May 2026 for Emma would have no payment/),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp, press, searchFund } from '../support/app-driver';
+import { launchApp, press, searchSecurity } from '../support/app-driver';
 import {
   buildGrandchild,
   buildOneOffPlan,
@@ -207,7 +207,7 @@ it('calls the service busy when it refuses a lookup', async () => {
   device.priceSource.beforeResponse = rejectWithRateLimit;
   await launchApp(device, { url: '/edit/family/plans/new?grandchildId=emma' });
 
-  await searchFund('SPY');
+  await searchSecurity('SPY');
 
   expect(screen.getByText('The price service is busy')).toBeOnTheScreen();
 });

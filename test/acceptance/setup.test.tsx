@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, press, searchFund, typeText } from '../support/app-driver';
+import { launchApp, pickDate, press, searchSecurity, typeText } from '../support/app-driver';
 import { readStoredPortfolios } from '../support/test-device';
 
 async function setUpMonthlyPlan() {
@@ -10,7 +10,7 @@ async function setUpMonthlyPlan() {
   await typeText('First name', 'Emma');
   await press('Save');
   await press('Add a plan or gift for Emma');
-  await searchFund('VWCE.DE');
+  await searchSecurity('VWCE.DE');
   await typeText('Amount', '100');
   await press(/^Day of month/);
   await press('15');

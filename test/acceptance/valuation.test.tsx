@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, press, searchFund, typeText } from '../support/app-driver';
+import { launchApp, pickDate, press, searchSecurity, typeText } from '../support/app-driver';
 import { buildOneOffPlan, buildPlan, buildPortfolio } from '../support/builders';
 import { createDevice } from '../support/test-device';
 
@@ -16,7 +16,7 @@ const usdGift = buildOneOffPlan({ symbol: 'SPY', startDate: '2026-03-16' });
 
 it('values a USD security in EUR, with units from the rate of the purchase date', async () => {
   await launchApp(createDeviceWith(), { url: '/edit/family/plans/new?grandchildId=emma' });
-  await searchFund('SPY');
+  await searchSecurity('SPY');
   await press('They go to an account');
   await press('One-off');
   await typeText('Amount', '100');

@@ -83,3 +83,20 @@ describe('a deletion', () => {
     expect([...device.storage.entries.keys()]).toEqual([SERIES_KEY]);
   });
 });
+
+it('keeps the previous version when its replacement cannot be written', async () => {
+  const previous = { ...portfolio, name: 'Oma' };
+  const device = createFamilyDevice({ 'previous:family': serializeRecord(previous, 2) });
+  const { portfolios, restorePreviousVersion, loadPreviousVersion } = (
+    await loadStores(device)
+  ).portfolioStore.getState();
+  device.storage.setItem.mockImplementation(async (key, value) => {
+    if (key === 'portfolio:family') throw new Error(`write of key=${key} failed`);
+    device.storage.entries.set(key, value);
+  });
+
+  const { error } = await restorePreviousVersion(portfolios[0], previous);
+
+  expect(error).toBe('write_failed');
+  expect((await loadPreviousVersion('family')).value.name).toBe('Oma');
+});

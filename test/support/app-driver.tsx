@@ -6,7 +6,7 @@ import { AppState, Dimensions, Modal } from 'react-native';
 
 import { AppProviders } from '@/bootstrap/app-providers';
 
-import { isCatalogQuery } from './fund-queries';
+import { isCatalogQuery } from './security-queries';
 import { createDevice, setToday, TODAY } from './test-device';
 
 const TWO_FRAMES_MS = 32;
@@ -125,14 +125,14 @@ export async function enterPin(digits) {
   for (const digit of digits) await press(digit);
 }
 
-export async function typeFundQuery(query) {
+export async function typeSecurityQuery(query) {
   await press(/^(Fund|New fund): /);
   await typeText('Name, ISIN, WKN or ticker', query);
 }
 
 /** Chooses the first match: a bundled one, or else one of the provider's. Without any, the search stays open. */
-export async function searchFund(query) {
-  await typeFundQuery(query);
+export async function searchSecurity(query) {
+  await typeSecurityQuery(query);
   const isBundled = isCatalogQuery(query);
   if (!isBundled) await press('Search all funds');
   const list = screen.queryByTestId(isBundled ? 'catalog-matches' : 'search-results');

@@ -11,7 +11,7 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useLockState, useStores } from '@/store/hooks/store-hooks';
 
-import { OwnershipQuestion } from './components/ownership-question';
+import { OwnershipPrompt } from './components/ownership-prompt';
 
 /**
  * Mounts `children` only once editing is allowed. When edit mode then times out, they are hidden
@@ -73,7 +73,7 @@ export function EditRoute({ acceptsReceived, children }: EditRouteProps): ReactN
           {portfolio.origin === 'own' || acceptsReceived ? (
             children(portfolio)
           ) : (
-            <OwnershipQuestion portfolio={portfolio} />
+            <OwnershipPrompt portfolio={portfolio} />
           )}
         </EditGuard>
       )}

@@ -194,12 +194,12 @@ it.each([
 });
 
 it('keeps a raise and a fund change of the same month', () => {
-  const fundChange = { effectiveMonth: '2026-05', symbol: 'SPY', isin: null };
+  const securityChange = { effectiveMonth: '2026-05', symbol: 'SPY', isin: null };
 
   const [emma] = combineVersions(
     { plans: [buildPlan({ changes: [RAISE] })] },
-    { plans: [buildPlan({ changes: [fundChange] })] },
+    { plans: [buildPlan({ changes: [securityChange] })] },
   );
 
-  expect(emma.plans[0].changes).toEqual([{ ...RAISE, ...fundChange }]);
+  expect(emma.plans[0].changes).toEqual([{ ...RAISE, ...securityChange }]);
 });

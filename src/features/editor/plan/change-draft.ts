@@ -54,7 +54,7 @@ const TERM_KEYS = {
 
 /**
  * Returns the terms that differ from the month before. If none does, the entered ones count: the
- * same interval can start a new rhythm, and the same amount can end an earlier, temporary raise.
+ * same interval can count from a new month, and the same amount can end an earlier, temporary raise.
  */
 function selectStatedTerms(
   terms: RecurringTerms,

@@ -10,14 +10,14 @@ import { addCalendarDays, type IsoDate } from '@/domain/util/iso-date';
 
 import { hasDistributingSecurity } from './reinvestment-choice';
 import { createTermsDraft, type TermsDraft } from './terms-draft';
-import { getChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
+import { getChosenSecurity } from '../security-search/chosen-security';
 
 const CHRISTMAS_EVE = '2000-12-24';
 
-export const RHYTHMS = ['monthly', 'yearly', 'oneoff'] as const;
+export const FREQUENCIES = ['monthly', 'yearly', 'oneoff'] as const;
 
-export type Rhythm = (typeof RHYTHMS)[number];
+export type Frequency = (typeof FREQUENCIES)[number];
 export type Occasion = 'birthday' | 'christmas';
 
 export type PlanDraft = Omit<TermsDraft, 'dayOfMonth'> &
@@ -49,7 +49,7 @@ export function isDayMoved({ kind, dayOfMonth, startDate }: PlanDraft): boolean 
   return kind === 'monthly' && dayOfMonth === null && Number(startDate.slice(8)) > MAX_DAY_OF_MONTH;
 }
 
-export function getRhythm({ kind, intervalMonths }: PlanDraft): Rhythm {
+export function getFrequency({ kind, intervalMonths }: PlanDraft): Frequency {
   return kind === 'monthly' && intervalMonths === 12 ? 'yearly' : kind;
 }
 
@@ -57,10 +57,10 @@ function clearOccasion({ beforeOccasion }: PlanDraft): Partial<PlanDraft> {
   return { ...beforeOccasion, occasion: null, beforeOccasion: undefined };
 }
 
-export function selectRhythm(draft: PlanDraft, rhythm: Rhythm): Partial<PlanDraft> {
-  if (rhythm === getRhythm(draft)) return {};
-  if (rhythm === 'oneoff') return { kind: 'oneoff' };
-  if (rhythm === 'yearly') return { kind: 'monthly', intervalMonths: 12, dayOfMonth: null };
+export function selectFrequency(draft: PlanDraft, frequency: Frequency): Partial<PlanDraft> {
+  if (frequency === getFrequency(draft)) return {};
+  if (frequency === 'oneoff') return { kind: 'oneoff' };
+  if (frequency === 'yearly') return { kind: 'monthly', intervalMonths: 12, dayOfMonth: null };
   return { ...clearOccasion(draft), kind: 'monthly', intervalMonths: 1 };
 }
 
@@ -102,7 +102,7 @@ export function toggleOccasion(
     occasion,
     beforeOccasion: { kind, startDate, dayOfMonth, noteText },
     noteText: noteText || i18n.t(`occasion.${occasion}`),
-    kind: getRhythm(draft) === 'yearly' ? 'monthly' : 'oneoff',
+    kind: getFrequency(draft) === 'yearly' ? 'monthly' : 'oneoff',
     dayOfMonth: null,
     startDate: occasion === 'christmas' ? christmasDate : startDate,
   };
@@ -134,7 +134,7 @@ export function getStartDate(
     );
   if (!birthDate || draft.kind === 'oneoff' || !startsBeforeBirth(draft, grandchild))
     return draft.startDate;
-  return getRhythm(draft) === 'yearly'
+  return getFrequency(draft) === 'yearly'
     ? getAnniversaryOnOrAfter(draft.startDate, birthDate)
     : birthDate;
 }

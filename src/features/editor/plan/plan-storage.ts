@@ -3,7 +3,7 @@ import { findPlan, type PlanLocation, type Portfolio } from '@/domain/portfolio/
 import { setSecurityName, upsertPlan } from '@/domain/portfolio/portfolio-edits';
 import type { PortfolioEdit } from '@/store/portfolio-store';
 
-import type { ChosenSecurity } from '../fund-search/chosen-security';
+import type { ChosenSecurity } from '../security-search/chosen-security';
 
 /** Stores `newPlan` for the grandchild of `location`, in place of its plan if it has one. */
 export function createPlanEdit(

@@ -10,7 +10,7 @@ import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
 import {
   getDayOfMonth,
-  getRhythm,
+  getFrequency,
   getStartDate,
   isDayMoved,
   startsBeforeBirth,
@@ -118,7 +118,7 @@ export function validatePlanDraft(
   const dayOfMonth = getDayOfMonth(draft.occasion === 'birthday' ? draft : sharedDraft);
   const { terms, errors: termsErrors } = readTermsDraft({ ...draft, dayOfMonth }, context);
   const startsAtBirth =
-    getRhythm(draft) === 'monthly' && startsBeforeBirth(sharedDraft, grandchild);
+    getFrequency(draft) === 'monthly' && startsBeforeBirth(sharedDraft, grandchild);
   const firstDate =
     isDayMoved(draft) && !startsAtBirth
       ? getDateInMonth(getMonth(draft.startDate), MAX_DAY_OF_MONTH)

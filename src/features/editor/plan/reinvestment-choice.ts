@@ -1,8 +1,8 @@
 import { listPlanSecurities, type Plan } from '@/domain/plan/plan';
 import { isDistributing } from '@/domain/security/distribution-policy';
 
-import { getChosenSecurity, type ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
+import { getChosenSecurity, type ChosenSecurity } from '../security-search/chosen-security';
 
 function hasDistributions(
   securities: (ChosenSecurity | null)[],

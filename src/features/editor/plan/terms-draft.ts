@@ -1,10 +1,10 @@
 import type { RecurringTerms } from '@/domain/plan/plan';
 
-import { getChosenSecurity, type ChosenSecurity } from '../fund-search/chosen-security';
 import type { EditorContext } from '../hooks/use-editor-context';
 import { readAmountInput } from '../input/amount-input';
 import { formatFeeInput, readFeeInput, type FeeInput } from '../input/fee-input';
 import { formatHundredthsInput } from '../input/number-input';
+import { getChosenSecurity, type ChosenSecurity } from '../security-search/chosen-security';
 
 export type TermsDraft = Pick<RecurringTerms, 'dayOfMonth' | 'intervalMonths'> & {
   security: ChosenSecurity | null;

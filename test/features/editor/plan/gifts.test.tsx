@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, press, searchFund, typeText } from '../../../support/app-driver';
+import { launchApp, pickDate, press, searchSecurity, typeText } from '../../../support/app-driver';
 import { buildGrandchild, buildPlan, buildPortfolio } from '../../../support/builders';
 import { listPurchases } from '../../../support/purchases';
 import { createDevice, readStoredPlans, readStoredPortfolios } from '../../../support/test-device';
@@ -84,7 +84,7 @@ it('asks for a birthday that is not known', async () => {
 describe('a security that distributes', () => {
   it('needs a choice on reinvestment before saving', async () => {
     await openForm();
-    await searchFund('SPY');
+    await searchSecurity('SPY');
 
     await press('Save plan');
 
@@ -95,7 +95,7 @@ describe('a security that distributes', () => {
 
   it('gets that choice when a plan changes to it', async () => {
     const device = await openForm('plan/change');
-    await searchFund('SPY');
+    await searchSecurity('SPY');
     await press('They buy more units');
 
     await press('Save the change');
@@ -123,7 +123,7 @@ describe('a second portfolio', () => {
 });
 
 describe('an entry for several grandchildren from before Noah’s birth', () => {
-  async function enterEarlyDate(rhythmLabel, dateLabel) {
+  async function enterEarlyDate(frequencyLabel, dateLabel) {
     const grandchildren = [
       portfolio.grandchildren[0],
       buildGrandchild('Noah', [], { birthDate: '2026-04-20' }),
@@ -134,7 +134,7 @@ describe('an entry for several grandchildren from before Noah’s birth', () => 
     );
     await typeText('Amount', '50');
     await press('Noah');
-    await press(rhythmLabel);
+    await press(frequencyLabel);
     await pickDate(dateLabel, '2026-03-12');
     await press('Save plan');
     return readNewPlans(device).map((plan) => Object.keys(listPurchases([plan], '2027-12-31'))[0]);
@@ -143,8 +143,8 @@ describe('an entry for several grandchildren from before Noah’s birth', () => 
   it.each([
     ['Monthly', 'Start date', '2026-05-12'],
     ['Yearly', 'First date', '2027-03-12'],
-  ])('%s buys for him only after his birth', async (rhythmLabel, dateLabel, expectedDate) => {
-    expect(await enterEarlyDate(rhythmLabel, dateLabel)).toEqual(['2026-03-12', expectedDate]);
+  ])('%s buys for him only after his birth', async (frequencyLabel, dateLabel, expectedDate) => {
+    expect(await enterEarlyDate(frequencyLabel, dateLabel)).toEqual(['2026-03-12', expectedDate]);
   });
 
   it('is refused as a one-off', async () => {

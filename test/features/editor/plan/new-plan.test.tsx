@@ -9,7 +9,7 @@ import {
   press,
   pressSystemBack,
   pressTwice,
-  searchFund,
+  searchSecurity,
   typeText,
 } from '../../../support/app-driver';
 import { buildPortfolio } from '../../../support/builders';
@@ -25,7 +25,7 @@ async function openNewPlan(portfolio = buildPortfolio({ plans: [] })) {
 
 async function fillValidPlan(symbol = 'VWCE.DE') {
   const device = await openNewPlan();
-  await searchFund(symbol);
+  await searchSecurity(symbol);
   await typeText('Amount', '100');
   return device;
 }
@@ -96,7 +96,7 @@ it('does not recompute the Overview while the parent types', async () => {
   await openNewPlan(buildPortfolio());
   const computeValueHistory = jest.spyOn(valueHistory, 'computeValueHistory');
 
-  await searchFund('VWCE.DE');
+  await searchSecurity('VWCE.DE');
   await typeText('Amount', '75');
 
   expect(screen.getByDisplayValue('75')).toBeOnTheScreen();

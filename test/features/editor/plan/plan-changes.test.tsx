@@ -6,7 +6,7 @@ import {
   openUrl,
   pickMonth,
   press,
-  searchFund,
+  searchSecurity,
   typeText,
 } from '../../../support/app-driver';
 import { buildImportPath, buildPlan, buildPortfolio } from '../../../support/builders';
@@ -51,7 +51,7 @@ describe('a change', () => {
     expect(screen.getByText('Nothing has been changed yet.')).toBeOnTheScreen();
   });
 
-  it('starts a new rhythm when the same interval is chosen again', async () => {
+  it('counts from the new month when the same interval is chosen again', async () => {
     const device = await openPlan({ intervalMonths: 3 });
 
     await saveChange(async () => {
@@ -78,7 +78,7 @@ describe('a change', () => {
   it('of the fund and then of the day buys once in every month', async () => {
     const device = await openPlan({ dayOfMonth: 5 });
 
-    await saveChange(() => searchFund('IQQH.DE'));
+    await saveChange(() => searchSecurity('IQQH.DE'));
     await saveChange(() => selectOption('Day of month', '1'));
 
     expect(readPurchases(device, '2027-03-31')).toEqual({
@@ -113,7 +113,7 @@ describe('a change', () => {
     await openPlan({ startDate: '2025-01-01' });
 
     await saveChange(async () => {
-      await searchFund('IQQH.DE');
+      await searchSecurity('IQQH.DE');
       await pickMonth('From', 'January 2026');
     });
 

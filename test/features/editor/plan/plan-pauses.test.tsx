@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openPlan, PLAN_URL, raise, readPurchases, saveChange } from './support/plan-history';
-import { launchApp, pickMonth, press, searchFund, typeText } from '../../../support/app-driver';
+import { launchApp, pickMonth, press, searchSecurity, typeText } from '../../../support/app-driver';
 import { readStoredPlans } from '../../../support/test-device';
 
 async function pausePlan() {
@@ -98,7 +98,7 @@ describe('a pause', () => {
 
   it('stops the whole plan after a change of fund', async () => {
     const device = await openPlan();
-    await saveChange(() => searchFund('IQQH.DE'));
+    await saveChange(() => searchSecurity('IQQH.DE'));
 
     await pausePlan();
 

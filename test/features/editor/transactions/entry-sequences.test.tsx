@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, press, searchFund, typeText } from '../../../support/app-driver';
+import { launchApp, pickDate, press, searchSecurity, typeText } from '../../../support/app-driver';
 import {
   buildFundSwitch,
   buildOneOffPlan,
@@ -125,7 +125,7 @@ describe('a fund switch', () => {
   ])('moves a %s that has not started yet', async (_name, laterPlan, expectedFields) => {
     const device = await openPage({ plans: [buildPlan(), laterPlan] });
     await press('Enter a change of fund');
-    await searchFund('IQQH.DE');
+    await searchSecurity('IQQH.DE');
 
     await press('Save the change of fund');
 

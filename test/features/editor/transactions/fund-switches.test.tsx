@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openPage, readTransactions } from './support/grandchild-page';
-import { pickDate, press, searchFund } from '../../../support/app-driver';
+import { pickDate, press, searchSecurity } from '../../../support/app-driver';
 import { buildFundSwitch, buildPlan } from '../../../support/builders';
 import { readStoredPlans } from '../../../support/test-device';
 
@@ -10,7 +10,7 @@ describe('a fund switch', () => {
     const device = await openPage();
     await press('Enter a change of fund');
     await pickDate('Date', '2026-05-15');
-    await searchFund('IQQH.DE');
+    await searchSecurity('IQQH.DE');
     await press('Save the change of fund');
     return device;
   }

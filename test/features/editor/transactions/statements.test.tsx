@@ -6,7 +6,7 @@ import {
   openUrl,
   pickDate,
   press,
-  searchFund,
+  searchSecurity,
   typeText,
 } from '../../../support/app-driver';
 import { buildStatement } from '../../../support/builders';
@@ -95,7 +95,7 @@ describe('a statement', () => {
 it('values an opening balance in a security that no plan names', async () => {
   await openPage({ plans: [] });
   await press('Enter an opening balance');
-  await searchFund('VWCE.DE');
+  await searchSecurity('VWCE.DE');
   await typeText('Units on the statement', '2,000.5');
   await typeText('Paid in so far', '150,000');
 

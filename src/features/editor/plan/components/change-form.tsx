@@ -13,8 +13,8 @@ import { HistoryForm, type StoredPlanProps } from './history-form';
 import { MoreOptions } from './more-options';
 import { ReinvestmentField } from './reinvestment-field';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
-import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
+import { SecurityField } from '../../security-search/security-field';
 import { getDefaultMonth, validateChange } from '../change-draft';
 import type { TermsDraft } from '../terms-draft';
 
@@ -67,7 +67,7 @@ export function ChangeForm({
         onChange={setChosenMonth}
       />
       <AmountAndDayFields {...termsProps} hasDay />
-      <FundField
+      <SecurityField
         startDate={getDateInMonth(month, draft.dayOfMonth)}
         portfolio={portfolio}
         value={draft.security}

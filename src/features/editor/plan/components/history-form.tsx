@@ -6,8 +6,8 @@ import { describeAmount } from '@/lib/plan-text';
 
 import { PlanPreview } from './plan-preview';
 import { EditorForm } from '../../components/editor-form';
-import type { ChosenSecurity } from '../../fund-search/chosen-security';
 import type { EditorContext } from '../../hooks/use-editor-context';
+import type { ChosenSecurity } from '../../security-search/chosen-security';
 import { createPlanEdit } from '../plan-storage';
 
 export type StoredPlanProps = {

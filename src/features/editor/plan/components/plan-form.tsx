@@ -11,13 +11,13 @@ import { GrandchildField } from './grandchild-field';
 import { MoreOptions } from './more-options';
 import { PlanPreview } from './plan-preview';
 import { ReinvestmentField } from './reinvestment-field';
-import { DateFields, OccasionField, RhythmField } from './schedule-fields';
+import { DateFields, OccasionField, FrequencyField } from './schedule-fields';
 import { AmountAndDayFields, FeeFields, IntervalField } from './terms-fields';
 import { EditorForm } from '../../components/editor-form';
-import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
 import { useEditorContext } from '../../hooks/use-editor-context';
-import { getDayOfMonth, getRhythm, type PlanDraft } from '../plan-draft';
+import { SecurityField } from '../../security-search/security-field';
+import { getDayOfMonth, getFrequency, type PlanDraft } from '../plan-draft';
 import { combineEdits, createPlanEdit } from '../plan-storage';
 import { validatePlanDraft } from '../plan-validation';
 import { needsReinvestmentChoice } from '../reinvestment-choice';
@@ -56,7 +56,7 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
       : [],
   );
 
-  const isMonthly = getRhythm(draft) === 'monthly';
+  const isMonthly = getFrequency(draft) === 'monthly';
   const hasHistory =
     storedPlan?.kind === 'monthly' && storedPlan.changes.length + storedPlan.pauses.length > 0;
   const scheduleProps = { context, draft, onChange: updateDraft };
@@ -82,10 +82,10 @@ export function PlanForm({ portfolio, initialDraft, storedPlan }: PlanFormProps)
         allowsSeveral={!storedPlan}
         onChange={(grandchildIds) => updateDraft({ grandchildIds })}
       />
-      {!hasHistory && <RhythmField {...scheduleProps} />}
+      {!hasHistory && <FrequencyField {...scheduleProps} />}
       {!storedPlan && <OccasionField {...scheduleProps} />}
       <AmountAndDayFields {...termsProps} hasDay={isMonthly} />
-      <FundField
+      <SecurityField
         startDate={draft.startDate}
         portfolio={portfolio}
         value={draft.security}

@@ -9,11 +9,11 @@ import { StartDateRemedy } from './start-date-remedy';
 import type { UpdateDraft } from '../../hooks/use-draft';
 import type { EditorContext } from '../../hooks/use-editor-context';
 import {
-  getRhythm,
+  getFrequency,
   getStartDate,
   isDayMoved,
-  RHYTHMS,
-  selectRhythm,
+  FREQUENCIES,
+  selectFrequency,
   startsBeforeBirth,
   toggleOccasion,
   type PlanDraft,
@@ -26,20 +26,20 @@ type ScheduleFieldProps = {
   onChange: UpdateDraft<PlanDraft>;
 };
 
-export function RhythmField({ context, draft, onChange }: ScheduleFieldProps): ReactNode {
+export function FrequencyField({ context, draft, onChange }: ScheduleFieldProps): ReactNode {
   const { t } = context.i18n;
-  const rhythm = getRhythm(draft);
+  const frequency = getFrequency(draft);
   const labels = {
-    monthly: t(`interval.${rhythm === 'monthly' ? draft.intervalMonths : 1}`),
+    monthly: t(`interval.${frequency === 'monthly' ? draft.intervalMonths : 1}`),
     yearly: t('interval.12'),
     oneoff: t('planEditor.oneOff'),
   };
   return (
     <SegmentedControl
       label={t('planEditor.kind')}
-      options={RHYTHMS.map((value) => ({ value, label: labels[value] }))}
-      value={rhythm}
-      onChange={(value) => onChange(selectRhythm(draft, value))}
+      options={FREQUENCIES.map((value) => ({ value, label: labels[value] }))}
+      value={frequency}
+      onChange={(value) => onChange(selectFrequency(draft, value))}
     />
   );
 }
@@ -68,14 +68,14 @@ export function DateFields({
 }: ScheduleFieldProps & { results: PlanResult[] }): ReactNode {
   const { portfolio, today } = context;
   const { t } = context.i18n;
-  const rhythm = getRhythm(draft);
+  const frequency = getFrequency(draft);
   const isPerGrandchild = draft.occasion === 'birthday';
   const shownResults = isPerGrandchild
     ? results
     : [results.find(({ errors }) => errors.startDate) ?? results[0]!];
 
   function getHint(date: IsoDate | undefined): string | undefined {
-    if (rhythm === 'oneoff') return undefined;
+    if (frequency === 'oneoff') return undefined;
     const names = results.flatMap(({ grandchild }) =>
       !isPerGrandchild && startsBeforeBirth(draft, grandchild) ? grandchild.name : [],
     );
@@ -88,7 +88,7 @@ export function DateFields({
     if (isPerGrandchild)
       onChange({ birthdayDates: { ...draft.birthdayDates, [grandchildId]: date } });
     else if (date !== draft.startDate)
-      onChange({ startDate: date, dayOfMonth: rhythm === 'monthly' ? draft.dayOfMonth : null });
+      onChange({ startDate: date, dayOfMonth: frequency === 'monthly' ? draft.dayOfMonth : null });
   }
 
   return (
@@ -101,7 +101,7 @@ export function DateFields({
               label={
                 isPerGrandchild
                   ? t('planEditor.dateFor', { name: grandchild.name })
-                  : t(`startLabel.${rhythm}`)
+                  : t(`startLabel.${frequency}`)
               }
               value={date ?? today}
               placeholder={date ? undefined : t('editor.noBirthDate')}

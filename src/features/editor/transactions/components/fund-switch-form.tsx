@@ -16,13 +16,13 @@ import { getLaterDate } from '@/domain/util/iso-date';
 import { PlansSwitch } from './plans-switch';
 import { SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
-import { getChosenSecurity } from '../../fund-search/chosen-security';
-import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
 import type { EditorContext } from '../../hooks/use-editor-context';
 import { checkFirstClose } from '../../input/date-validation';
 import { ReinvestmentField } from '../../plan/components/reinvestment-field';
 import { addsDistributions } from '../../plan/reinvestment-choice';
+import { getChosenSecurity } from '../../security-search/chosen-security';
+import { SecurityField } from '../../security-search/security-field';
 import { createSaleDraft, readSaleDraft, type SaleDraft } from '../sale-draft';
 
 /** Of the plans that start after the switch, those that have not bought the security can move too. */
@@ -93,7 +93,7 @@ export function FundSwitchForm({
     >
       <Paragraph variant="label">{t('fundSwitch.message')}</Paragraph>
       <SourceFields {...fieldProps} label={t('fundSwitch.source')} />
-      <FundField
+      <SecurityField
         startDate={draft.date}
         label={t('fundSwitch.target')}
         portfolio={portfolio}

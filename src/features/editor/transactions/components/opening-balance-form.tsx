@@ -9,11 +9,11 @@ import { sumBy } from '@/domain/util/collections';
 import { StatementFields } from './statement-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
 import { AmountField } from '../../components/amount-field';
-import { getChosenSecurity } from '../../fund-search/chosen-security';
-import { FundField } from '../../fund-search/fund-field';
 import { useDraft } from '../../hooks/use-draft';
 import { readAmountInput, TRANSACTION_RANGE } from '../../input/amount-input';
 import { formatHundredthsInput } from '../../input/number-input';
+import { getChosenSecurity } from '../../security-search/chosen-security';
+import { SecurityField } from '../../security-search/security-field';
 import { createStatementDraft, readStatementDraft } from '../statement-draft';
 
 export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNode {
@@ -48,7 +48,7 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
       newSecurity={draft.security}
     >
       <Paragraph variant="label">{t('openingBalance.message')}</Paragraph>
-      <FundField
+      <SecurityField
         startDate={draft.date}
         portfolio={portfolio}
         value={draft.security}

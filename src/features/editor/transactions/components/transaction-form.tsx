@@ -13,8 +13,8 @@ import type { PortfolioEdit } from '@/store/portfolio-store';
 
 import { PlansSwitch } from './plans-switch';
 import { EditorForm } from '../../components/editor-form';
-import type { ChosenSecurity } from '../../fund-search/chosen-security';
 import type { EditorContext } from '../../hooks/use-editor-context';
+import type { ChosenSecurity } from '../../security-search/chosen-security';
 
 export type TransactionProps<Stored extends Transaction = Transaction> = {
   context: EditorContext;

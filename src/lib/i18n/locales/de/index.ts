@@ -1,7 +1,7 @@
 import { commonTexts } from './common';
 import { editorTexts } from './editor';
-import { fundSearchTexts } from './fund-search';
 import { printTexts } from './print';
+import { securitySearchTexts } from './security-search';
 import { sendingTexts } from './sending';
 import { settingsTexts } from './settings';
 import { sharingTexts } from './sharing';
@@ -11,7 +11,7 @@ import { viewerTexts } from './viewer';
 export const de = {
   ...commonTexts,
   ...editorTexts,
-  ...fundSearchTexts,
+  ...securitySearchTexts,
   ...printTexts,
   ...sendingTexts,
   ...settingsTexts,

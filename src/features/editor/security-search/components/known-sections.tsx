@@ -15,7 +15,7 @@ import { useMarketData } from '@/store/hooks/store-hooks';
 
 import type { ChosenSecurity } from '../chosen-security';
 import { describePolicy, joinDetails } from '../security-text';
-import type { FundLookup } from '../use-fund-lookup';
+import type { SecurityLookup } from '../use-security-lookup';
 
 type SecurityRowProps = Pick<ListRowProps, 'trailing' | 'onPress'> & { security: ChosenSecurity };
 
@@ -42,7 +42,7 @@ export function ChosenSection({
   security,
   lookup,
   onChoose,
-}: ChoiceProps & { security: ChosenSecurity; lookup: FundLookup }): ReactNode {
+}: ChoiceProps & { security: ChosenSecurity; lookup: SecurityLookup }): ReactNode {
   const { t } = useI18n();
   return (
     <>

@@ -22,7 +22,7 @@ export async function openNewPlan(plans = []) {
   return device;
 }
 
-export function getFundField() {
+export function getSecurityField() {
   return screen.getByLabelText(/^Fund: /);
 }
 

@@ -16,10 +16,10 @@ import { spacing } from '@/theme/metrics';
 
 import type { ChosenSecurity } from './chosen-security';
 import { DetailLines } from './components/detail-lines';
-import { FundSearchModal } from './fund-search-modal';
+import { SecuritySearchModal } from './security-search-modal';
 import { describeListing } from './security-text';
 
-type FundFieldProps = {
+type SecurityFieldProps = {
   label?: string;
   portfolio: Portfolio;
   /** A listing whose history covers this date is preferred. Defaults to today. */
@@ -29,7 +29,7 @@ type FundFieldProps = {
   onChange: (security: ChosenSecurity) => void;
 };
 
-export function FundField(props: FundFieldProps): ReactNode {
+export function SecurityField(props: SecurityFieldProps): ReactNode {
   const i18n = useI18n();
   const { label = i18n.t('lookup.fund'), portfolio, startDate, value, error, onChange } = props;
   const { refreshStore } = useStores();
@@ -38,7 +38,7 @@ export function FundField(props: FundFieldProps): ReactNode {
   const form = use(FormContext);
   const shownError = form && !form.hasFailedSubmission && !value ? undefined : error;
   const boxStyle = useInputBoxStyle(shownError);
-  const title = value ? shortenSecurityName(value.name) : i18n.t('lookup.chooseFund');
+  const title = value ? shortenSecurityName(value.name) : i18n.t('lookup.chooseSecurity');
   const details = value ? describeListing(value, priceHistories[value.symbol], i18n) : [];
 
   function openSearch(): void {
@@ -56,7 +56,7 @@ export function FundField(props: FundFieldProps): ReactNode {
     <Field label={label} error={shownError}>
       <Touchable
         aria-label={`${label}: ${[title, ...details].join(', ')}`}
-        testID="fund-field"
+        testID="security-field"
         onPress={openSearch}
         style={boxStyle}
       >
@@ -72,7 +72,7 @@ export function FundField(props: FundFieldProps): ReactNode {
         <Icon name="magnify" />
       </Touchable>
       {isSearchOpen && (
-        <FundSearchModal
+        <SecuritySearchModal
           portfolio={portfolio}
           startDate={startDate}
           chosenSecurity={value}

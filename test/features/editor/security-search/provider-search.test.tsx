@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import {
   delayResponse,
-  getFundField,
+  getSecurityField,
   ISIN,
   openNewPlan,
   RESPONSE_DELAY_MS,
-} from './support/fund-field';
+} from './support/security-field';
 import {
   advanceTime,
   press,
-  searchFund,
-  typeFundQuery,
+  searchSecurity,
+  typeSecurityQuery,
   typeText,
 } from '../../../support/app-driver';
 import { rejectAsOffline, rejectWithRateLimit, stallRequest } from '../../../support/test-market';
@@ -22,7 +22,7 @@ describe('the provider’s search', () => {
   async function searchNameWithSingleResult() {
     const device = await openNewPlan();
     device.priceSource.symbolsByQuery['spdr trust'] = ['SPY'];
-    await typeFundQuery('spdr trust');
+    await typeSecurityQuery('spdr trust');
     await press('Search');
   }
 
@@ -37,20 +37,20 @@ describe('the provider’s search', () => {
   it('does not choose a single result for a name', async () => {
     await searchNameWithSingleResult();
 
-    expect(getFundField()).toHaveAccessibleName('Fund: Choose a fund');
+    expect(getSecurityField()).toHaveAccessibleName('Fund: Choose a fund');
   });
 
   it('loads the exchange rate of a chosen result', async () => {
     const device = await openNewPlan();
 
-    await searchFund('SPY');
+    await searchSecurity('SPY');
 
     expect(device.priceSource.requests).toEqual(['lookup SPY', 'USDEUR']);
   });
 
   it('collapses the other listings of an ISIN', async () => {
     await openNewPlan();
-    await typeFundQuery(ISIN);
+    await typeSecurityQuery(ISIN);
 
     await press('Search');
 
@@ -60,13 +60,13 @@ describe('the provider’s search', () => {
 
   it('lets the user choose a collapsed listing', async () => {
     await openNewPlan();
-    await typeFundQuery(ISIN);
+    await typeSecurityQuery(ISIN);
     await press('Search');
 
     await press('Other exchanges');
     await press(/^VWRA.L/);
 
-    expect(getFundField()).toHaveTextContent(/VWRA.L · USD/);
+    expect(getSecurityField()).toHaveTextContent(/VWRA.L · USD/);
   });
 
   it.each([
@@ -76,7 +76,7 @@ describe('the provider’s search', () => {
   ])('suggests a next step when %j is not found', async (query, expectedHint) => {
     await openNewPlan();
 
-    await searchFund(query);
+    await searchSecurity(query);
 
     expect(screen.getByText('Security not found')).toBeOnTheScreen();
     expect(screen.getByText(expectedHint)).toBeOnTheScreen();
@@ -84,7 +84,7 @@ describe('the provider’s search', () => {
 
   it('keeps the bundled matches when it finds nothing', async () => {
     await openNewPlan();
-    await typeFundQuery('vanguard all world');
+    await typeSecurityQuery('vanguard all world');
 
     await press('Search all funds');
 
@@ -100,7 +100,7 @@ describe('the provider’s search', () => {
     const device = await openNewPlan();
     device.priceSource.beforeResponse = beforeResponse;
 
-    await searchFund('SPY');
+    await searchSecurity('SPY');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('the provider’s search', () => {
   it('ignores the response to a query that was replaced', async () => {
     const device = await openNewPlan();
     device.priceSource.beforeResponse = delayResponse;
-    await searchFund('SPY');
+    await searchSecurity('SPY');
     await typeText(SEARCH_LABEL, 'VW');
 
     await advanceTime(RESPONSE_DELAY_MS);

@@ -18,7 +18,7 @@ type LookupState =
   | { status: 'failed'; error: LookupError | 'noPrices'; retryLookup: () => Promise<void> }
   | { status: 'found'; groups: Listing[][]; isExpanded: boolean };
 
-export type FundLookup = {
+export type SecurityLookup = {
   state: LookupState;
   /** Returns to 'idle' and ignores the response to any pending request. */
   resetLookup: () => void;
@@ -31,10 +31,10 @@ export type FundLookup = {
 };
 
 /** Sends requests only when one of its functions is called, never while the user types. */
-export function useFundLookup(
+export function useSecurityLookup(
   preferences: ListingPreferences,
   onChoose: (security: ChosenSecurity) => void,
-): FundLookup {
+): SecurityLookup {
   const { portfolioSecurities } = preferences;
   const market = useStores().marketStore.getState();
   const [state, setState] = useState<LookupState>({ status: 'idle' });

@@ -14,7 +14,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useTheme } from '@/theme/theme-context';
 
 import { describePolicy, joinDetails } from '../security-text';
-import type { FundLookup } from '../use-fund-lookup';
+import type { SecurityLookup } from '../use-security-lookup';
 
 /** Bounds what each keystroke renders. */
 const INITIAL_ROW_COUNT = 5;
@@ -23,7 +23,7 @@ const PAGE_SIZE = 20;
 type CatalogMatchesProps = {
   queryText: string;
   matches: CatalogEntry[];
-  lookup: FundLookup;
+  lookup: SecurityLookup;
   hasHeading: boolean;
 };
 

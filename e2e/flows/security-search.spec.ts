@@ -9,7 +9,7 @@ test('chooses a fund by its WKN without a tap on the search field', async ({ app
     portfolios: [family],
     query: { grandchildId: 'emma' },
   });
-  await app.openFundSearch();
+  await app.openSecuritySearch();
   await expect(app.page.getByRole('textbox', { name: app.t('lookup.label') })).toBeFocused();
 
   await app.page.keyboard.type('a1jx52');

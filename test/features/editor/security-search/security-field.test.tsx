@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createTranslator } from '@/lib/i18n/translator';
 
-import { getFundField, openNewPlan } from './support/fund-field';
-import { press, searchFund } from '../../../support/app-driver';
+import { getSecurityField, openNewPlan } from './support/security-field';
+import { press, searchSecurity } from '../../../support/app-driver';
 import { buildPlan } from '../../../support/builders';
 
 async function choosePortfolioSecurity() {
@@ -16,7 +16,7 @@ async function choosePortfolioSecurity() {
 it('chooses a security of the portfolio with two taps', async () => {
   await choosePortfolioSecurity();
 
-  expect(getFundField()).toHaveTextContent(/IQQH.DE · EUR/);
+  expect(getSecurityField()).toHaveTextContent(/IQQH.DE · EUR/);
 });
 
 it('sends no request for a security of the portfolio', async () => {
@@ -27,13 +27,13 @@ it('sends no request for a security of the portfolio', async () => {
 
 it('offers the other listings of the chosen security', async () => {
   await openNewPlan();
-  await searchFund('A2PKXG');
+  await searchSecurity('A2PKXG');
   await press(/^Fund: /);
 
   await press('Other exchanges');
   await press(/^VWRA.L/);
 
-  expect(getFundField()).toHaveTextContent(/VWRA.L · USD/);
+  expect(getSecurityField()).toHaveTextContent(/VWRA.L · USD/);
 });
 
 describe('the error of an empty field', () => {
@@ -42,7 +42,7 @@ describe('the error of an empty field', () => {
   it('is hidden before a submission', async () => {
     await openNewPlan();
 
-    expect(getFundField()).toBeOnTheScreen();
+    expect(getSecurityField()).toBeOnTheScreen();
     expect(screen.queryByText(message)).toBeNull();
   });
 

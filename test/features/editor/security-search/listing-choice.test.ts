@@ -1,4 +1,4 @@
-import { groupListings } from '@/features/editor/fund-search/listing-choice';
+import { groupListings } from '@/features/editor/security-search/listing-choice';
 
 import { buildPriceHistory } from '../../../support/builders';
 

@@ -11,7 +11,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { ListingGroup } from './listing-group';
 import { ResultsSkeleton } from './results-skeleton';
 import { SearchPanel } from './search-panel';
-import type { FundLookup } from '../use-fund-lookup';
+import type { SecurityLookup } from '../use-security-lookup';
 
 const ERROR_ICONS = {
   unreachable: 'cloud-off-outline',
@@ -19,7 +19,11 @@ const ERROR_ICONS = {
   noPrices: 'chart-line',
 } as const;
 
-type LookupStatusProps = { lookup: FundLookup; query: SecurityQuery; hasCatalogMatches: boolean };
+type LookupStatusProps = {
+  lookup: SecurityLookup;
+  query: SecurityQuery;
+  hasCatalogMatches: boolean;
+};
 
 /** The progress, the results or the failure of a request to the provider. */
 export function LookupStatus({ lookup, query, hasCatalogMatches }: LookupStatusProps): ReactNode {

@@ -1,7 +1,7 @@
-export const fundSearchTexts = {
+export const securitySearchTexts = {
   lookup: {
     fund: 'Fund',
-    chooseFund: 'Choose a fund',
+    chooseSecurity: 'Choose a fund',
     title: 'Which fund?',
     label: 'Name, ISIN, WKN or ticker',
     placeholder: 'e.g. MSCI World',

@@ -23,9 +23,9 @@ import { ChosenSection, KnownSection } from './components/known-sections';
 import { LookupStatus } from './components/lookup-status';
 import { QueryHint } from './components/query-hint';
 import { listKnownSecurities, listPortfolioSecurities } from './known-securities';
-import { useFundLookup } from './use-fund-lookup';
+import { useSecurityLookup } from './use-security-lookup';
 
-type FundSearchModalProps = {
+type SecuritySearchModalProps = {
   portfolio: Portfolio;
   startDate: IsoDate | undefined;
   chosenSecurity: ChosenSecurity | null;
@@ -34,7 +34,7 @@ type FundSearchModalProps = {
 };
 
 /** The full-screen search. It is open while it is mounted. */
-export function FundSearchModal(props: FundSearchModalProps): ReactNode {
+export function SecuritySearchModal(props: SecuritySearchModalProps): ReactNode {
   const today = useToday();
   const { portfolio, startDate = today, chosenSecurity, onChoose, onClose } = props;
   const { t } = useI18n();
@@ -52,7 +52,7 @@ export function FundSearchModal(props: FundSearchModalProps): ReactNode {
   const [text, setText] = useState('');
   const query = parseSecurityQuery(text);
   const matches = searchCatalog(query);
-  const lookup = useFundLookup(
+  const lookup = useSecurityLookup(
     { portfolioSecurities, queryText: query.text, currency: portfolio.currency, startDate, today },
     onChoose,
   );

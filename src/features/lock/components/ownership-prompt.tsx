@@ -11,7 +11,7 @@ import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/hooks/store-hooks';
 
 /** Rendered before the first change to a received portfolio. */
-export function OwnershipQuestion({ portfolio }: { portfolio: Portfolio }): ReactNode {
+export function OwnershipPrompt({ portfolio }: { portfolio: Portfolio }): ReactNode {
   const { t } = useI18n();
   const { replaceRoute } = useNavigator();
   const { portfolioStore } = useStores();

@@ -1,9 +1,9 @@
-import type { fundSearchTexts as englishTexts } from '../en/fund-search';
+import type { securitySearchTexts as englishTexts } from '../en/security-search';
 
-export const fundSearchTexts: typeof englishTexts = {
+export const securitySearchTexts: typeof englishTexts = {
   lookup: {
     fund: 'Fonds',
-    chooseFund: 'Fonds wählen',
+    chooseSecurity: 'Fonds wählen',
     title: 'Welcher Fonds?',
     label: 'Name, ISIN, WKN oder Kürzel',
     placeholder: 'z. B. MSCI World',

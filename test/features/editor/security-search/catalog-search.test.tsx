@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import {
   delayResponse,
-  getFundField,
+  getSecurityField,
   ISIN,
   openNewPlan,
   RESPONSE_DELAY_MS,
-} from './support/fund-field';
+} from './support/security-field';
 import {
   advanceTime,
   launchApp,
   press,
-  searchFund,
-  typeFundQuery,
+  searchSecurity,
+  typeSecurityQuery,
   typeText,
 } from '../../../support/app-driver';
 import { buildPlan, buildPortfolio } from '../../../support/builders';
@@ -23,7 +23,7 @@ describe('typing', () => {
   it('lists both share classes with policy, WKN and ISIN', async () => {
     await openNewPlan();
 
-    await typeFundQuery('vanguard all world');
+    await typeSecurityQuery('vanguard all world');
 
     const [first, second] = screen.getAllByRole('button', { name: 'Vanguard FTSE All-World' });
     expect(first).toHaveTextContent(/Reinvests · A2PKXG.*IE00BK5BQT80/);
@@ -33,7 +33,7 @@ describe('typing', () => {
   it.each(['vanguard all world', ISIN, 'US78462F1030'])('%j sends no request', async (query) => {
     const device = await openNewPlan();
 
-    await typeFundQuery(query);
+    await typeSecurityQuery(query);
 
     expect(screen.getByDisplayValue(query)).toBeOnTheScreen();
     expect(device.priceSource.requests).toEqual([]);
@@ -41,7 +41,7 @@ describe('typing', () => {
 
   it('lists the sixth match after "Show more"', async () => {
     await openNewPlan();
-    await typeFundQuery('vanguard');
+    await typeSecurityQuery('vanguard');
 
     await press('Show more');
 
@@ -51,7 +51,7 @@ describe('typing', () => {
   it('calls an ISIN with a wrong check digit a typo', async () => {
     await openNewPlan();
 
-    await typeFundQuery('IE00BK5BQT81');
+    await typeSecurityQuery('IE00BK5BQT81');
 
     expect(screen.getByText('This ISIN has a typo')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('typing', () => {
   it('offers no online search for an ISIN with a wrong check digit', async () => {
     await openNewPlan();
 
-    await typeFundQuery('IE00BK5BQT81');
+    await typeSecurityQuery('IE00BK5BQT81');
 
     expect(screen.queryByText('Search all funds')).toBeNull();
   });
@@ -69,7 +69,7 @@ describe('choosing a bundled ETF', () => {
   it('closes the search', async () => {
     await openNewPlan();
 
-    await searchFund('WKN: a2pkxg');
+    await searchSecurity('WKN: a2pkxg');
 
     expect(screen.queryByText('Which fund?')).toBeNull();
   });
@@ -77,16 +77,16 @@ describe('choosing a bundled ETF', () => {
   it('shows name, policy, currency and latest close', async () => {
     await openNewPlan();
 
-    await searchFund('WKN: a2pkxg');
+    await searchSecurity('WKN: a2pkxg');
 
-    expect(getFundField()).toHaveAccessibleName(
+    expect(getSecurityField()).toHaveAccessibleName(
       'Fund: Vanguard FTSE All-World, Reinvests · VWCE.DE · EUR, Latest close €120.00 on 9 Jun 2026',
     );
   });
 
   it('stores its symbol and ISIN', async () => {
     const device = await openNewPlan();
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
     await typeText('Amount', '100');
 
     await press('Save plan');
@@ -96,7 +96,7 @@ describe('choosing a bundled ETF', () => {
 
   it('costs one request, which counts as the fetch of the day', async () => {
     const device = await openNewPlan();
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
     await typeText('Amount', '100');
 
     await press('Save plan');
@@ -108,7 +108,7 @@ describe('choosing a bundled ETF', () => {
     const device = createDevice({ portfolios: [buildPortfolio({ plans: [], currency: 'GBP' })] });
     await launchApp(device, { url: '/edit/family/plans/new?grandchildId=emma' });
 
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
 
     expect(device.priceSource.requests[0]).toBe('VWRP.L');
   });
@@ -117,9 +117,9 @@ describe('choosing a bundled ETF', () => {
     const device = await openNewPlan();
     delete device.priceSource.market.priceHistories['VWCE.DE'];
 
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
 
-    expect(getFundField()).toHaveTextContent(/VWRA.L · USD/);
+    expect(getSecurityField()).toHaveTextContent(/VWRA.L · USD/);
   });
 
   it('keeps a repaired listing when the search for a better one fails', async () => {
@@ -127,15 +127,15 @@ describe('choosing a bundled ETF', () => {
     device.priceSource.market.priceHistories['VWCE.DE'].lastRepairDate = '2026-03-16';
     device.priceSource.lookupSecurities = rejectWithRateLimit;
 
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
 
-    expect(getFundField()).toHaveTextContent(/VWCE.DE · EUR/);
+    expect(getSecurityField()).toHaveTextContent(/VWCE.DE · EUR/);
   });
 
   it('reports that no listing has prices', async () => {
     await openNewPlan();
 
-    await searchFund('A1JX52');
+    await searchSecurity('A1JX52');
 
     expect(screen.getByText('No prices for this fund')).toBeOnTheScreen();
   });
@@ -143,30 +143,30 @@ describe('choosing a bundled ETF', () => {
   it('takes the listing that the portfolio has for its ISIN', async () => {
     await openNewPlan([buildPlan({ symbol: 'VWRA.L', isin: ISIN })]);
 
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
 
-    expect(getFundField()).toHaveTextContent(/VWRA.L · USD/);
+    expect(getSecurityField()).toHaveTextContent(/VWRA.L · USD/);
   });
 
   it('succeeds after "Try again"', async () => {
     const device = await openNewPlan();
     device.priceSource.beforeResponse = rejectAsOffline;
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
     device.priceSource.beforeResponse = resolveRequest;
 
     await press('Try again');
 
-    expect(getFundField()).toHaveTextContent(/VWCE.DE · EUR/);
+    expect(getSecurityField()).toHaveTextContent(/VWCE.DE · EUR/);
   });
 
   it('is aborted by "Cancel"', async () => {
     const device = await openNewPlan();
     device.priceSource.beforeResponse = delayResponse;
-    await searchFund('A2PKXG');
+    await searchSecurity('A2PKXG');
 
     await press('Cancel');
     await advanceTime(RESPONSE_DELAY_MS);
 
-    expect(getFundField()).toHaveAccessibleName('Fund: Choose a fund');
+    expect(getSecurityField()).toHaveAccessibleName('Fund: Choose a fund');
   });
 });

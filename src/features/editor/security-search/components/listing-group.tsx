@@ -15,7 +15,7 @@ import {
   describeListing,
   joinDetails,
 } from '../security-text';
-import type { FundLookup } from '../use-fund-lookup';
+import type { SecurityLookup } from '../use-security-lookup';
 
 type OtherListingRowProps = { history: PriceHistory; onPress: () => void };
 
@@ -31,7 +31,11 @@ function OtherListingRow({ history, onPress }: OtherListingRowProps): ReactNode 
   );
 }
 
-type ListingGroupProps = { listings: Listing[]; lookup: FundLookup; isInitiallyExpanded: boolean };
+type ListingGroupProps = {
+  listings: Listing[];
+  lookup: SecurityLookup;
+  isInitiallyExpanded: boolean;
+};
 
 /** One security with its preferred listing. The other listings are collapsed below it. */
 export function ListingGroup({
