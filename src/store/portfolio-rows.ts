@@ -41,7 +41,7 @@ export function readPreviousVersion(
   return loadRecord(storage, PREVIOUS_KEY_PREFIX + portfolioId, FORMAT);
 }
 
-/** Keeps `replaced` as the previous version. After a failure, both rows are as they were. */
+/** Keeps `replaced` as the previous version. After a failure, the older one is written back. */
 export async function replacePortfolioRow(
   storage: KeyValueStorage,
   replaced: Portfolio,
@@ -51,7 +51,6 @@ export async function replacePortfolioRow(
   if (!(await writePreviousVersion(storage, replaced))) return false;
   if (await writePortfolio(storage, portfolio)) return true;
   if (olderVersion.ok) await writePreviousVersion(storage, olderVersion.value);
-  else await removeRecord(storage, PREVIOUS_KEY_PREFIX + portfolio.id);
   return false;
 }
 

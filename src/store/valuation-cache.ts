@@ -1,5 +1,6 @@
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { memoize } from '@/domain/util/memoize';
+import { listCarryOvers, type CarryOver } from '@/domain/valuation/carry-overs';
 import { createQuoteSelector, type GetQuotes } from '@/domain/valuation/quotes';
 import {
   computeValuation,
@@ -12,8 +13,10 @@ import { computeValueHistory, type HistoryPoint } from '@/domain/valuation/value
 /** More than a screenful of portfolio cards. The least recently used entry is evicted. */
 const MAX_CACHE_SIZE = 10;
 
+export type History = { points: HistoryPoint[]; carryOvers: CarryOver[] };
+
 /** Each getter computes its result on the first call. */
-type Figures = { getValuation: () => Valuation; getHistory: () => HistoryPoint[] };
+type Figures = { getValuation: () => Valuation; getHistory: () => History };
 
 type CacheEntry = {
   input: ValuationInput;
@@ -35,9 +38,10 @@ function hasSameQuotes(left: ValuationInput, right: ValuationInput): boolean {
 
 function createFigures(input: ValuationInput, compute: () => Valuation): Figures {
   const getValuation = memoize<void, Valuation>(compute);
-  const getHistory = memoize<void, HistoryPoint[]>(() =>
-    computeValueHistory(input, getValuation()),
-  );
+  const getHistory = memoize<void, History>(() => ({
+    points: computeValueHistory(input, getValuation()),
+    carryOvers: listCarryOvers(input, getValuation()),
+  }));
   return { getValuation, getHistory };
 }
 

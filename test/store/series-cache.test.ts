@@ -1,6 +1,6 @@
 import { createFamilyDevice, SERIES_KEY } from './support/family-device';
 import { buildOneOffPlan, buildPortfolio } from '../support/builders';
-import { loadStores } from '../support/load-stores';
+import { importInto, loadStores } from '../support/load-stores';
 import { createDevice, failReadsOf, setToday } from '../support/test-device';
 
 it('refetches a corrupt series', async () => {
@@ -80,4 +80,16 @@ describe('a series that no readable plan uses', () => {
 
     expect(device.storage.entries.has(SERIES_KEY)).toBe(true);
   });
+});
+
+it('keeps a series that only a previous version uses', async () => {
+  const device = createFamilyDevice();
+  await importInto(
+    (await loadStores(device)).portfolioStore,
+    buildPortfolio({ revision: 2, plans: [] }),
+  );
+
+  await loadStores(device);
+
+  expect(device.storage.entries.has(SERIES_KEY)).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { listCarryOvers } from '@/domain/valuation/carry-overs';
 import { computeValuation } from '@/domain/valuation/valuation';
 import { computeValueHistory } from '@/domain/valuation/value-history';
 
@@ -17,6 +18,7 @@ export function computeLedgerFigures({ plans = [], transactions = [], securities
   return {
     ...valuation,
     history,
+    carryOvers: listCarryOvers(input, valuation),
     unitsBySymbol: Object.fromEntries(
       valuation.holdings.map(({ symbol, units }) => [symbol, units]),
     ),

@@ -1,4 +1,6 @@
+import type { CarryOver } from './carry-overs';
 import type { HistoryPoint } from './value-history';
+import { sumBy } from '../util/collections';
 import { countPointsUntil } from '../util/dated-points';
 import { addCalendarMonths } from '../util/iso-date';
 
@@ -15,26 +17,42 @@ export type RangeSummary = {
   /** Paid in during the range. */
   paidInCents: number;
   withdrawnCents: number;
-  /** The change in value that neither a deposit nor a withdrawal explains. */
+  /** The value of the opening balances that are dated in the range. It is 0 if `isSinceStart`. */
+  openingValueCents: number;
+  /** The change in value that no deposit, withdrawal or carry-over explains. */
   gainCents: number;
 };
 
-function buildSummary(points: HistoryPoint[], baseline?: HistoryPoint): RangeSummary {
+function buildSummary(
+  points: HistoryPoint[],
+  baseline?: HistoryPoint,
+  carryOvers: CarryOver[] = [],
+): RangeSummary {
   const lastPoint = points.at(-1);
   const paidInCents = (lastPoint?.paidInCents ?? 0) - (baseline?.paidInCents ?? 0);
   const withdrawnCents = (lastPoint?.withdrawnCents ?? 0) - (baseline?.withdrawnCents ?? 0);
   const valueChangeCents = (lastPoint?.valueCents ?? 0) - (baseline?.valueCents ?? 0);
+  const openingBalances = carryOvers.filter((carryOver) => carryOver.paidInCents > 0);
   return {
     points,
     isSinceStart: !baseline,
-    paidInCents,
+    paidInCents: paidInCents - sumBy(carryOvers, (carryOver) => carryOver.paidInCents),
     withdrawnCents,
-    gainCents: valueChangeCents - paidInCents + withdrawnCents,
+    openingValueCents: sumBy(openingBalances, (balance) => balance.paidInCents + balance.gainCents),
+    gainCents:
+      valueChangeCents -
+      paidInCents +
+      withdrawnCents -
+      sumBy(carryOvers, (carryOver) => carryOver.gainCents),
   };
 }
 
 /** A range ends at the last point of `history`, which must not be empty. */
-export function summarizeRange(history: HistoryPoint[], range: HistoryRange): RangeSummary {
+export function summarizeRange(
+  history: HistoryPoint[],
+  range: HistoryRange,
+  carryOvers: CarryOver[] = [],
+): RangeSummary {
   if (range === 'All') return buildSummary(history);
   const startDate = addCalendarMonths(history.at(-1)!.date, -MONTH_COUNTS[range]);
   const earlierPointCount = countPointsUntil(history, startDate);
@@ -43,5 +61,6 @@ export function summarizeRange(history: HistoryPoint[], range: HistoryRange): Ra
   return buildSummary(
     [{ ...baseline, date: startDate }, ...history.slice(earlierPointCount)],
     baseline,
+    carryOvers.filter(({ date }) => date > baseline.date),
   );
 }

@@ -10,7 +10,7 @@ export type PositionEvent = { date: IsoDate; sourceId: string; amountCents: numb
       reinvests: boolean;
     }
   | { kind: 'withdrawal' | 'switch_out'; execution: Execution | null; closesPosition: boolean }
-  | { kind: 'statement'; units: number; reinvests: boolean }
+  | { kind: 'statement'; units: number; isPriced: boolean; reinvests: boolean }
   | { kind: 'distribution'; execution: Execution; amountPerUnit: number }
 );
 
@@ -35,7 +35,7 @@ export type Ledger = {
   estimatedCents: number;
   /** The sum of the entries' amounts for each kind. */
   cashFlows: Record<LedgerEntry['kind'], number>;
-  /** The units that distributions have bought. */
+  /** The part of `units` that distributions have bought. */
   reinvestedUnits: number;
   /** The dates of the entries that change the money at cost. */
   atCostDates: IsoDate[];
@@ -45,6 +45,7 @@ export type Ledger = {
 type Balance = {
   units: number;
   reinvestingUnits: number;
+  reinvestedUnits: number;
   atCostCents: number;
   estimatedCents: number;
 };
@@ -62,10 +63,12 @@ function addUnits(balance: Balance, units: number, reinvests: boolean): void {
   if (reinvests) balance.reinvestingUnits += units;
 }
 
-/** Removes reinvesting and other units in proportion, and never more than there are. */
+/** Removes all parts of the units in proportion, and never more than there are. */
 function removeUnits(balance: Balance, units: number): void {
   const remainingUnits = Math.max(roundUnits(balance.units - units), 0);
-  balance.reinvestingUnits *= remainingUnits === 0 ? 0 : remainingUnits / balance.units;
+  const remainingRatio = remainingUnits === 0 ? 0 : remainingUnits / balance.units;
+  balance.reinvestingUnits *= remainingRatio;
+  balance.reinvestedUnits *= remainingRatio;
   balance.units = remainingUnits;
 }
 
@@ -107,13 +110,20 @@ function applyEvent(balance: Balance, event: PositionEvent): number {
       else withdrawAmount(balance, amountCents, execution);
       return amountCents;
     }
-    case 'statement':
-      setUnits(balance, event.units, event.reinvests);
-      return event.amountCents;
+    case 'statement': {
+      const { units, reinvests, isPriced, amountCents } = event;
+      const costCents = balance.atCostCents + amountCents;
+      setUnits(balance, units, reinvests);
+      // Units without any price would be worth nothing, so the position stays at cost.
+      if (!isPriced && units > 0) balance.atCostCents = costCents;
+      return amountCents;
+    }
     case 'distribution': {
       const { execution, amountPerUnit } = event;
       const { units, reinvestingUnits } = balance;
-      addUnits(balance, roundUnits((reinvestingUnits * amountPerUnit) / execution.close), true);
+      const boughtUnits = roundUnits((reinvestingUnits * amountPerUnit) / execution.close);
+      addUnits(balance, boughtUnits, true);
+      balance.reinvestedUnits += boughtUnits;
       return Math.round(
         Math.max(units - reinvestingUnits, 0) * amountPerUnit * execution.fxRate * 100,
       );
@@ -123,7 +133,13 @@ function applyEvent(balance: Balance, event: PositionEvent): number {
 
 /** `events` belong to one position and are in the order in which they take effect. */
 export function buildLedger(events: PositionEvent[]): Ledger {
-  const balance: Balance = { units: 0, reinvestingUnits: 0, atCostCents: 0, estimatedCents: 0 };
+  const balance: Balance = {
+    units: 0,
+    reinvestingUnits: 0,
+    reinvestedUnits: 0,
+    atCostCents: 0,
+    estimatedCents: 0,
+  };
   const cashFlows = {
     purchase: 0,
     switch_in: 0,
@@ -133,7 +149,6 @@ export function buildLedger(events: PositionEvent[]): Ledger {
     distribution: 0,
   };
   const atCostDates: IsoDate[] = [];
-  let reinvestedUnits = 0;
   const entries = events.map((event) => {
     const { kind, date, sourceId } = event;
     const { units: unitsBefore, atCostCents: atCostCentsBefore } = balance;
@@ -141,11 +156,10 @@ export function buildLedger(events: PositionEvent[]): Ledger {
     const units = roundUnits(balance.units - unitsBefore);
     const atCostCents = balance.atCostCents - atCostCentsBefore;
     cashFlows[kind] += amountCents;
-    if (kind === 'distribution') reinvestedUnits += units;
     if (atCostCents !== 0) atCostDates.push(date);
     return { kind, date, sourceId, amountCents, units, atCostCents };
   });
-  const { estimatedCents } = balance;
+  const { estimatedCents, reinvestedUnits } = balance;
   return {
     entries,
     units: roundUnits(balance.units),

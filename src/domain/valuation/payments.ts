@@ -13,12 +13,18 @@ type Payment = { date: IsoDate; amountCents: number };
 
 type GrandchildPurchase = Payment & { grandchildId: string };
 
-function listLatestExecutedPurchases(valuation: Valuation): GrandchildPurchase[] {
+/** Purchases that were due together count as one payment, even if their exchanges' holidays differ. */
+function listLatestExecutedPurchases(
+  grandchildren: Grandchild[],
+  valuation: Valuation,
+): GrandchildPurchase[] {
   const date = listRecentPurchases(valuation, 1)[0]?.date;
   if (!date) return [];
+  const duePurchases = listDuePurchases(grandchildren, date, addCalendarMonths(date, -1));
+  const dueDate = sortByDate(duePurchases).at(-1)?.date ?? date;
   return valuation.positions.flatMap(({ entries, grandchildId }) =>
     entries
-      .slice(countPointsBefore(entries, date))
+      .slice(countPointsBefore(entries, dueDate))
       .flatMap(({ kind, amountCents }) =>
         kind === 'purchase' ? { grandchildId, date, amountCents } : [],
       ),
@@ -43,7 +49,7 @@ export function findLatestPayment(
   valuation: Valuation,
   today: IsoDate,
 ): (Payment & { grandchildIds: string[]; isPending: boolean }) | undefined {
-  const executedPurchases = listLatestExecutedPurchases(valuation);
+  const executedPurchases = listLatestExecutedPurchases(grandchildren, valuation);
   const pendingPurchases =
     valuation.pendingCount > 0
       ? listDuePurchases(grandchildren, today, executedPurchases[0]?.date)

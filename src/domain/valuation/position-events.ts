@@ -4,12 +4,12 @@ import { findExecution, type GetQuotes, type Quotes } from './quotes';
 import {
   buildTransactionEvent,
   selectEffectiveTransactions,
-  type EffectiveTransactions,
+  type EffectiveTransaction,
 } from './transaction-events';
 import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
-import { listTransactionSymbols } from '../portfolio/transaction';
+import { isClosingTransaction, listTransactionSymbols } from '../portfolio/transaction';
 import { getEarlierDate, type IsoDate } from '../util/iso-date';
 
 /** The order of events within one day. Those of equal rank keep the order of their transactions. */
@@ -32,24 +32,37 @@ export type UncountedAmounts = {
   unpricedCents: number;
 };
 
-export type PositionEvents = UncountedAmounts & { quotes: Quotes; events: PositionEvent[] };
+export type PositionEvents = UncountedAmounts & {
+  quotes: Quotes;
+  events: PositionEvent[];
+  /** The sales of all units, in ascending order of date. */
+  closingSales: EffectiveTransaction[];
+  /** No purchase up to this date needs a price. Empty if every one does. */
+  settledUntil: IsoDate;
+};
+
+function findSaleDate({ closingSales }: PositionEvents, date: IsoDate): IsoDate | undefined {
+  return closingSales.find(({ transaction }) => transaction.date >= date)?.effectiveDate;
+}
 
 function addPurchase(
   position: PositionEvents,
   plan: Plan,
   { date, terms }: ScheduledPurchase,
-  settledUntil: EffectiveTransactions['settledUntil'],
   today: IsoDate,
 ): void {
   const { amountCents } = terms;
   const result = findExecution(position.quotes, date);
   const execution = typeof result === 'string' ? null : result;
-  if (result === 'pending' && !isOutdated(date, today)) {
+  // A sale of everything includes each purchase that was due by its date, whenever that executes.
+  const saleDate = execution?.priceDate === date ? undefined : findSaleDate(position, date);
+  if (result === 'pending' && !saleDate && !isOutdated(date, today)) {
     position.pendingCount += 1;
-  } else if (execution || date <= (settledUntil.get(terms.symbol) ?? '')) {
+  } else if (execution || date <= position.settledUntil) {
+    const priceDate = execution?.priceDate ?? date;
     position.events.push({
       kind: 'purchase',
-      date: execution?.priceDate ?? date,
+      date: saleDate ? getEarlierDate(priceDate, saleDate) : priceDate,
       sourceId: plan.id,
       amountCents,
       execution,
@@ -96,38 +109,45 @@ export function listPositionEvents(
     getQuotes,
     today,
   );
+  const closingSales = transactions.filter(
+    ({ transaction }) => transaction.kind !== 'statement' && isClosingTransaction(transaction),
+  );
   const positions = new Map<string, PositionEvents>();
   for (const symbol of listSymbols([grandchild])) {
     const quotes = getQuotes(symbol);
     const events = listDistributionEvents(symbol, quotes);
-    positions.set(symbol, { quotes, events, pendingCount: 0, overdueCents: 0, unpricedCents: 0 });
+    positions.set(symbol, {
+      quotes,
+      events,
+      closingSales: closingSales.filter(({ transaction }) => transaction.symbol === symbol),
+      settledUntil: settledUntil.get(symbol) ?? '',
+      pendingCount: 0,
+      overdueCents: 0,
+      unpricedCents: 0,
+    });
   }
 
   for (const plan of plans) {
     listScheduledPurchases(plan, today).forEach((purchase) =>
-      addPurchase(positions.get(purchase.terms.symbol)!, plan, purchase, settledUntil, today),
+      addPurchase(positions.get(purchase.terms.symbol)!, plan, purchase, today),
     );
   }
 
   const reinvestingSymbols = plans
     .filter((plan) => plan.reinvestsDistributions)
     .flatMap(listPlanSymbols);
-  for (const transaction of transactions) {
-    for (const symbol of listTransactionSymbols(transaction)) {
+  for (const effective of transactions) {
+    for (const symbol of listTransactionSymbols(effective.transaction)) {
       const reinvests = reinvestingSymbols.includes(symbol);
-      const event = buildTransactionEvent(transaction, symbol, getQuotes, reinvests);
-      // A statement includes each earlier transaction, even one whose close comes after it.
-      const statement = transactions.find(
-        (other) =>
-          other.kind === 'statement' && other.symbol === symbol && other.date >= transaction.date,
-      );
-      const date = getEarlierDate(event.date, statement?.date ?? event.date);
-      positions.get(symbol)!.events.push({ ...event, date });
+      positions
+        .get(symbol)!
+        .events.push(buildTransactionEvent(effective, symbol, getQuotes, reinvests));
     }
   }
 
+  const countedTransactions = new Set(transactions.map(({ transaction }) => transaction));
   for (const transaction of grandchild.transactions) {
-    if (transaction.date > today || transactions.includes(transaction)) continue;
+    if (transaction.date > today || countedTransactions.has(transaction)) continue;
     if (transaction.kind === 'statement') {
       positions.get(transaction.symbol)!.unpricedCents += transaction.additionalPaidInCents;
     } else if (transaction.kind === 'fund_switch') {

@@ -25,12 +25,14 @@ export function computePositions(
   today: IsoDate,
 ): Position[] {
   return [...listPositionEvents(grandchild, getQuotes, today)].map(
-    ([symbol, { quotes, events, ...uncounted }]) => {
+    ([symbol, { quotes, events, pendingCount, overdueCents, unpricedCents }]) => {
       const ledger = buildLedger(events);
       const firstDate = ledger.entries.find(({ kind }) => kind !== 'distribution')?.date;
       return {
         ...ledger,
-        ...uncounted,
+        pendingCount,
+        overdueCents,
+        unpricedCents,
 
         grandchildId: grandchild.id,
         symbol,

@@ -5,8 +5,9 @@ import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '../security/spl
 import { countPointsUntil, isGap } from '../util/dated-points';
 import type { IsoDate } from '../util/iso-date';
 
-/** A smaller difference between the stored and the current close is a correction, not a split. */
-const MIN_RESTATEMENT_FACTOR = 1.04;
+/** A smaller factor between the stored and the current close is a correction, unless a split explains it. */
+const MIN_RESTATEMENT_FACTOR = 1.8;
+const FRACTIONAL_SPLIT_RATIOS = [5 / 4, 4 / 3, 3 / 2];
 const ROUNDING_TOLERANCE = 1.0001;
 /** Allows for the market move between the stored close and that of the statement's date. */
 const ANNOUNCED_SPLIT_TOLERANCE = 1.2;
@@ -33,7 +34,11 @@ export function getStatementScale(
 
   const scale = close / point.close;
   const factor = getMoveFactor(close, point.close);
-  const exactRatio = matchRatio(scale, [Math.round(factor)], ROUNDING_TOLERANCE);
+  const exactRatio = matchRatio(
+    scale,
+    [Math.round(factor), ...FRACTIONAL_SPLIT_RATIOS],
+    ROUNDING_TOLERANCE,
+  );
   if (exactRatio) return exactRatio;
 
   // If the series lacks the close of `date`, `scale` includes a market move of unknown size.

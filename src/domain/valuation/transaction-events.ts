@@ -1,15 +1,47 @@
 import { roundUnits, type PositionEvent } from './ledger';
-import { findTransactionExecution, getUnitValueCents, type GetQuotes } from './quotes';
+import {
+  findTransactionExecution,
+  getUnitValueCents,
+  type Execution,
+  type GetQuotes,
+} from './quotes';
 import { getStatementScale } from './statement-units';
-import { isClosingTransaction, sortTransactions, type Transaction } from '../portfolio/transaction';
-import { getLaterDate, type IsoDate } from '../util/iso-date';
+import {
+  isClosingTransaction,
+  listTransactionSymbols,
+  sortTransactions,
+  type Transaction,
+} from '../portfolio/transaction';
+import { getEarlierDate, type IsoDate } from '../util/iso-date';
 
-export type EffectiveTransactions = {
+export type EffectiveTransaction = {
+  transaction: Transaction;
+  /** Null for a statement, and for a sale without a price. */
+  execution: Execution | null;
+  isPriced: boolean;
+  /** The date of its close, but no later than the next transaction of any of its positions. */
+  effectiveDate: IsoDate;
+};
+
+type EffectiveTransactions = {
   /** In the order of sortTransactions. */
-  transactions: Transaction[];
+  transactions: EffectiveTransaction[];
   /** By symbol, the latest date at which a transaction states the units. No earlier price matters. */
   settledUntil: Map<string, IsoDate>;
 };
+
+/** A switch from before its target's first close is estimated at that close, so that the source is sold. */
+function findSaleExecution(transaction: Transaction, getQuotes: GetQuotes): Execution | null {
+  const { date } = transaction;
+  if (transaction.kind === 'statement') return null;
+  if (transaction.kind === 'withdrawal')
+    return findTransactionExecution(getQuotes(transaction.symbol), date);
+  const quotes = getQuotes(transaction.targetSymbol);
+  const execution = findTransactionExecution(quotes, date);
+  if (execution || !quotes.points[0]) return execution;
+  const firstExecution = findTransactionExecution(quotes, quotes.points[0].date);
+  return firstExecution && { ...firstExecution, priceDate: date, isEstimated: true };
+}
 
 /** Leaves out the transactions that are in the future, or that need a price which is missing. */
 export function selectEffectiveTransactions(
@@ -17,34 +49,40 @@ export function selectEffectiveTransactions(
   getQuotes: GetQuotes,
   today: IsoDate,
 ): EffectiveTransactions {
-  const transactions: Transaction[] = [];
+  const transactions: EffectiveTransaction[] = [];
   const settledUntil = new Map<string, IsoDate>();
-
-  function canTakeEffect(transaction: Transaction): boolean {
-    const { kind, date } = transaction;
-    if (kind !== 'fund_switch' && isClosingTransaction(transaction)) return true;
-    const pricedSymbol = kind === 'fund_switch' ? transaction.targetSymbol : transaction.symbol;
-    if (settledUntil.has(pricedSymbol)) return true;
-    const quotes = getQuotes(pricedSymbol);
-    return kind === 'statement'
-      ? getUnitValueCents(quotes, today) !== undefined
-      : findTransactionExecution(quotes, date) !== null;
-  }
+  const nextDates = new Map<string, IsoDate>();
 
   // The latest comes first, because it can make the prices of earlier ones unnecessary.
   for (const transaction of sortTransactions(allTransactions).reverse()) {
     const { kind, date, symbol } = transaction;
-    if (date > today || !canTakeEffect(transaction)) continue;
-    transactions.unshift(transaction);
+    if (date > today) continue;
+    const symbols = listTransactionSymbols(transaction);
+    const execution = findSaleExecution(transaction, getQuotes);
+    const isPriced =
+      kind === 'statement'
+        ? getUnitValueCents(getQuotes(symbol), today) !== undefined
+        : execution !== null;
+    const needsPrice =
+      kind === 'fund_switch'
+        ? !settledUntil.has(transaction.targetSymbol)
+        : !settledUntil.has(symbol) && !isClosingTransaction(transaction);
+    if (needsPrice && !isPriced) continue;
+
+    const effectiveDate = symbols
+      .flatMap((entry) => nextDates.get(entry) ?? [])
+      .reduce(getEarlierDate, execution?.priceDate ?? date);
+    for (const entry of symbols) nextDates.set(entry, effectiveDate);
+    transactions.unshift({ transaction, execution, isPriced, effectiveDate });
     const statesUnits = kind === 'statement' || isClosingTransaction(transaction);
     if (statesUnits && !settledUntil.has(symbol)) settledUntil.set(symbol, date);
   }
   return { transactions, settledUntil };
 }
 
-/** Returns what `transaction` does to the position in `symbol`. */
+/** Returns what the transaction does to the position in `symbol`. */
 export function buildTransactionEvent(
-  transaction: Transaction,
+  { transaction, execution, isPriced, effectiveDate: date }: EffectiveTransaction,
   symbol: string,
   getQuotes: GetQuotes,
   reinvests: boolean,
@@ -52,25 +90,10 @@ export function buildTransactionEvent(
   const sourceId = transaction.id;
   if (transaction.kind === 'statement') {
     const units = roundUnits(transaction.units * getStatementScale(transaction, getQuotes(symbol)));
-    const { date, additionalPaidInCents } = transaction;
-    return {
-      kind: 'statement',
-      date,
-      sourceId,
-      amountCents: additionalPaidInCents,
-      units,
-      reinvests,
-    };
+    const amountCents = transaction.additionalPaidInCents;
+    return { kind: 'statement', date, sourceId, amountCents, units, isPriced, reinvests };
   }
 
-  const pricedSymbol = transaction.kind === 'fund_switch' ? transaction.targetSymbol : symbol;
-  const execution = findTransactionExecution(getQuotes(pricedSymbol), transaction.date);
-  // A switch follows the source's purchases of its date, even if only the target has a close then.
-  const sourceExecution = findTransactionExecution(getQuotes(transaction.symbol), transaction.date);
-  const date = getLaterDate(
-    execution?.priceDate ?? transaction.date,
-    sourceExecution?.priceDate ?? transaction.date,
-  );
   const order = { date, sourceId, amountCents: transaction.amountCents, execution };
   if (transaction.kind === 'withdrawal')
     return { ...order, kind: 'withdrawal', closesPosition: transaction.closesPosition };

@@ -1,8 +1,7 @@
 import { getMoveFactor, matchRatio, matchUsualSplitRatio } from '@/domain/security/split-ratios';
 import { sumBy } from '@/domain/util/collections';
 import { countPointsUntil } from '@/domain/util/dated-points';
-import { isWithinDays } from '@/domain/util/iso-date';
-import type { IsoDate } from '@/domain/util/iso-date';
+import { isWithinDays, type IsoDate } from '@/domain/util/iso-date';
 import type { Distribution, PricePoint, Split } from '@/domain/valuation/market-data';
 
 import { scaleSeries, type PriceSeries, type RepairContext } from './price-series';
@@ -23,7 +22,10 @@ const LONG_GAP_DAYS = 28;
 const MAX_RATIO_TOLERANCE = 1.8;
 
 /** A partly applied split shifts the level weeks away from its event. */
-const MAX_SPLIT_DISTANCE_DAYS = 60;
+export const MAX_SPLIT_DISTANCE_DAYS = 60;
+
+/** A year of quarterly distributions, whose amounts vary with the season. */
+const COMPARED_DISTRIBUTION_COUNT = 4;
 
 type Move = { previous: PricePoint; next: PricePoint };
 
@@ -117,15 +119,28 @@ function getLatestScale(
   return minorUnit?.isQuoteUnit && lastUnitScale < 1 ? minorUnit.countPerMajorUnit : 1;
 }
 
+/** The geometric mean, because the amounts are compared as factors. */
+function computeMeanAmount(distributions: Distribution[]): number {
+  return Math.exp(
+    sumBy(distributions, ({ amountPerUnit }) => Math.log(amountPerUnit)) / distributions.length,
+  );
+}
+
 /** False when the provider has restated the distributions, although not the closes. */
 function affectsDistributions(
   { lastDate, scale }: LevelShift,
   distributions: Distribution[],
 ): boolean {
   const index = countPointsUntil(distributions, lastDate);
-  const earlierAmount = distributions[index - 1]?.amountPerUnit;
-  const laterAmount = (distributions[index + 1] ?? distributions[index])?.amountPerUnit;
-  if (!earlierAmount || !laterAmount) return true;
+  if (index === 0 || index === distributions.length) return true;
+  // The first later one can still be per old unit, so it counts only if it is the only one.
+  const laterIndex = Math.min(index + 1, distributions.length - 1);
+  const earlierAmount = computeMeanAmount(
+    distributions.slice(0, index).slice(-COMPARED_DISTRIBUTION_COUNT),
+  );
+  const laterAmount = computeMeanAmount(
+    distributions.slice(laterIndex, laterIndex + COMPARED_DISTRIBUTION_COUNT),
+  );
   return (
     getMoveFactor(earlierAmount * scale, laterAmount) <= getMoveFactor(earlierAmount, laterAmount)
   );

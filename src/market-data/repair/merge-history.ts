@@ -1,14 +1,16 @@
 import { addMissingPoints } from '@/domain/util/dated-points';
-import type { IsoDate } from '@/domain/util/iso-date';
+import { isWithinDays, type IsoDate } from '@/domain/util/iso-date';
 import type {
   CachedFxHistory,
   CachedPriceHistory,
   FxPoint,
   PriceHistory,
   PricePoint,
+  Split,
 } from '@/domain/valuation/market-data';
 import { isStaleOn } from '@/domain/valuation/price-freshness';
 
+import { MAX_SPLIT_DISTANCE_DAYS } from './level-shifts';
 import { mergeSeries } from './merge-series';
 import { scaleSeries, type PriceSeries } from './price-series';
 import { getLatestNewCloseDate } from './repeated-closes';
@@ -24,13 +26,24 @@ function convertToResponseCurrency(cached: PriceHistory, response: PriceHistory)
   return scaleSeries(cached, () => response.points[0]!.close / cached.points.at(-1)!.close);
 }
 
+/** A cached split with the ratio of a near one in the response is that split under a corrected date. */
+function mergeSplits(cachedSplits: Split[], responseSplits: Split[]): Split[] {
+  const otherSplits = cachedSplits.filter(
+    ({ date, ratio }) =>
+      !responseSplits.some(
+        (split) => split.ratio === ratio && isWithinDays(split.date, date, MAX_SPLIT_DISTANCE_DAYS),
+      ),
+  );
+  return addMissingPoints(responseSplits, otherSplits);
+}
+
 /** Returns what the cache holds after `response`, which arrived on `responseDate`. */
 export function mergePriceHistory(
   cached: PriceHistory | null,
   response: PriceHistory,
   responseDate: IsoDate,
 ): CachedPriceHistory {
-  const splits = addMissingPoints(response.splits, cached?.splits ?? []);
+  const splits = mergeSplits(cached?.splits ?? [], response.splits);
   const { instrument } = response.security;
   const { points, distributions } = cached
     ? mergeSeries(convertToResponseCurrency(cached, response), response, { instrument, splits })

@@ -1,9 +1,8 @@
 import type { Grandchild, Portfolio } from '@/domain/portfolio/portfolio';
 import type { Valuation, ValuationInput } from '@/domain/valuation/valuation';
-import type { HistoryPoint } from '@/domain/valuation/value-history';
 
 import { useMarketData, useToday } from './store-hooks';
-import { getFigures } from '../valuation-cache';
+import { getFigures, type History } from '../valuation-cache';
 
 export function useValuationInput({ grandchildren, currency }: Portfolio): ValuationInput {
   return { grandchildren, currency, marketData: useMarketData(), today: useToday() };
@@ -14,6 +13,6 @@ export function useValuation(portfolio: Portfolio, grandchild?: Grandchild): Val
   return getFigures(useValuationInput(portfolio), grandchild).getValuation();
 }
 
-export function useValueHistory(portfolio: Portfolio, grandchild?: Grandchild): HistoryPoint[] {
+export function useValueHistory(portfolio: Portfolio, grandchild?: Grandchild): History {
   return getFigures(useValuationInput(portfolio), grandchild).getHistory();
 }

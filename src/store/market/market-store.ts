@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { listSecurityUsages } from '@/domain/portfolio/security-usages';
 import type { Result } from '@/domain/util/result';
 import {
@@ -66,6 +67,16 @@ function canReplaceRow(loadError: RecordError | undefined, { data }: Series): bo
   return loadError === undefined || (loadError === 'unreadable' && data !== null);
 }
 
+function listUsedKeys(portfolios: Portfolio[], cache: SeriesCache): string[] {
+  return listRequirements(listSecurityUsages(portfolios), cache).map(getSeriesKey);
+}
+
+async function loadPreviousVersions(portfolioStore: PortfolioStore): Promise<Portfolio[]> {
+  const { idsWithPreviousVersion, loadPreviousVersion } = portfolioStore.getState();
+  const results = await Promise.all(idsWithPreviousVersion.map(loadPreviousVersion));
+  return results.flatMap((result) => (result.ok ? result.value : []));
+}
+
 function toLookupFailure(error: unknown): LookupResult {
   return { ok: false, error: isConnectionError(error) ? 'unreachable' : 'busy' };
 }
@@ -97,13 +108,16 @@ export function createMarketStore(
       removeUnusedSeries: async () => {
         const { portfolios, unreadableRecords } = portfolioStore.getState();
         const { cache } = get();
-        const usedKeys = listRequirements(listSecurityUsages(portfolios), cache).map(getSeriesKey);
+        const usedKeys = listUsedKeys(portfolios, cache);
         // An unreadable portfolio may use any series, and an unreadable series any currency pair.
         if (unreadableRecords.length > 0 || usedKeys.some((key) => loadErrors.has(key))) return;
         // A stale series stays, because the provider may never deliver it again.
-        const unusedKeys = [...Object.keys(cache), ...loadErrors.keys()].filter(
+        const candidateKeys = [...Object.keys(cache), ...loadErrors.keys()].filter(
           (key) => !usedKeys.includes(key) && !cache[key]?.data?.staleSince,
         );
+        if (candidateKeys.length === 0) return;
+        const restorableKeys = listUsedKeys(await loadPreviousVersions(portfolioStore), cache);
+        const unusedKeys = candidateKeys.filter((key) => !restorableKeys.includes(key));
         const keptSeries = Object.values(cache).filter(
           (series) => !unusedKeys.includes(getSeriesKey(series)),
         );

@@ -84,3 +84,43 @@ it("includes that day's purchase in a switch when only the target has a close", 
 
   expect(unitsBySymbol).toEqual({ 'IQQH.DE': 1 });
 });
+
+it('keeps a switch before a sale of its target, although the source trades only later', () => {
+  const { unitsBySymbol } = computeLedgerFigures({
+    plans: [buildOneOffPlan()],
+    transactions: [
+      buildFundSwitch(),
+      buildWithdrawal({ symbol: 'IQQH.DE', date: '2026-05-18', closesPosition: true }),
+    ],
+    securities: [
+      { closes: { '2026-03-10': 25, '2026-05-14': 100, '2026-05-19': 100 } },
+      securities[1],
+    ],
+  });
+
+  expect(unitsBySymbol).toEqual({});
+});
+
+it("dates both sides of a weekend's switch on the target's statement", () => {
+  const date = '2026-05-16';
+
+  const { positions } = computeLedgerFigures({
+    plans: [buildOneOffPlan()],
+    transactions: [buildFundSwitch({ date }), buildStatement({ date, symbol: 'IQQH.DE' })],
+    securities,
+  });
+
+  expect(positions[0].entries.at(-1)).toMatchObject({ kind: 'switch_out', date });
+});
+
+it('counts a pending purchase as paid in when everything is sold on its day', () => {
+  const date = '2026-06-10';
+
+  const { paidInCents } = computeLedgerFigures({
+    plans: [buildOneOffPlan(), buildOneOffPlan({ id: 'pending', startDate: date })],
+    transactions: [buildWithdrawal({ date, closesPosition: true })],
+    securities,
+  });
+
+  expect(paidInCents).toBe(20_000);
+});

@@ -1,4 +1,9 @@
-import { buildPlan, buildStatement, buildWithdrawal } from '../../support/builders';
+import {
+  buildFundSwitch,
+  buildPlan,
+  buildStatement,
+  buildWithdrawal,
+} from '../../support/builders';
 import { computeLedgerFigures } from '../../support/ledger-figures';
 
 const plans = [buildPlan()];
@@ -104,4 +109,27 @@ describe('purchases of a security that the provider has dropped', () => {
 
     expect(history.map(({ date }) => date)).toEqual(['2026-03-15', '2026-04-15', '2026-05-15']);
   });
+});
+
+it('keeps a security without any price at cost across a statement', () => {
+  const { valuesByDate } = computeLedgerFigures({
+    plans,
+    transactions: [buildStatement({ date: '2026-04-20' }), buildFundSwitch()],
+    securities: [{ symbol: 'IQQH.DE', closes: { '2026-04-20': 10, '2026-05-15': 10 } }],
+  });
+
+  expect(valuesByDate['2026-04-20']).toBe(20_000);
+});
+
+it("estimates a switch from before its target's first close at that close", () => {
+  const { holdings } = computeLedgerFigures({
+    plans,
+    transactions: [buildFundSwitch()],
+    securities: [
+      { closes: { '2026-03-16': 50, '2026-06-09': 50 } },
+      { symbol: 'IQQH.DE', closes: { '2026-06-09': 10 } },
+    ],
+  });
+
+  expect(holdings).toMatchObject([{ symbol: 'IQQH.DE', units: 42.5, estimatedCents: 42_500 }]);
 });

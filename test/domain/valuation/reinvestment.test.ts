@@ -51,3 +51,11 @@ it('withdraws reinvesting and other units in proportion', () => {
 
   expect(holdings).toMatchObject([{ reinvestedUnits: 0.05, distributedCents: 500 }]);
 });
+
+it('sells units from distributions in proportion', () => {
+  const withdrawal = buildWithdrawal({ date: '2026-06-09', amountCents: 5500 });
+
+  expect(computeHoldings([reinvestingPlan], withdrawal)).toMatchObject([
+    { units: 0.55, reinvestedUnits: 0.05 },
+  ]);
+});

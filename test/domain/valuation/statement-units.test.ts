@@ -22,3 +22,11 @@ it.each([
 it('ignores an announced split that the stored close already includes', () => {
   expect(computeScale(10.1, 1.1)).toBe(1);
 });
+
+it('takes a close that was corrected by 16% for no split', () => {
+  expect(computeScale(11.6, 1)).toBe(1);
+});
+
+it('follows an unannounced restatement of exactly 3:2', () => {
+  expect(computeScale(15, 1)).toBe(1.5);
+});

@@ -71,3 +71,21 @@ it('rescales the latest exchange rates when they are 100 times too high', () => 
     0.9, 0.91, 0.92, 0.93, 0.94,
   ]);
 });
+
+it('rescales distributions whose seasonal variation is as large as the split', () => {
+  const closes = [...repeatClose(100, 5), ...repeatClose(50, 5)];
+  const series = buildSeries(closes, {
+    1: 0.4,
+    2: 0.8,
+    3: 0.4,
+    4: 0.4,
+    6: 0.2,
+    7: 0.4,
+    8: 0.2,
+    9: 0.2,
+  });
+
+  expect(listAmounts(rescaleLevelShifts(series, withSplit(FUND, 2, 5))).slice(0, 4)).toEqual([
+    0.2, 0.4, 0.2, 0.2,
+  ]);
+});

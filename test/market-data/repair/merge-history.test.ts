@@ -46,3 +46,13 @@ it('keeps a cached exchange rate that the response lacks', () => {
 
   expect(points).toEqual([cachedPoint, responsePoint]);
 });
+
+it('keeps a split once when the response corrects its date', () => {
+  const splits = [{ date: '2020-08-31', ratio: 4 }];
+  const cachedSplits = [{ date: '2020-08-28', ratio: 4 }];
+
+  expect(
+    mergePriceHistory({ ...cached, splits: cachedSplits }, { ...cached, splits }, '2026-01-20')
+      .splits,
+  ).toEqual(splits);
+});

@@ -76,6 +76,9 @@ export function readStatementDraft(
       return i18n.t('planError.start_before_first_close', {
         firstCloseDate: i18n.formatDate(history.points[0]!.date),
       });
+    // Whether such a close is already restated cannot be told.
+    if (multiplyRatiosAfter(point.date, history.splits) !== announcedRatio)
+      return i18n.t('statement.splitPending');
     const others = listSameDayTransactions(grandchild.transactions, { id, symbol, date });
     if (others.some(({ kind }) => kind === 'statement')) return i18n.t('statement.dateTaken');
     const restoresSoldUnits = units.ok && units.value > 0 && others.some(isClosingTransaction);

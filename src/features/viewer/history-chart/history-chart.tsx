@@ -63,10 +63,13 @@ function RangeControl({
 
 function ChartCard({ portfolio, grandchild }: HistoryChartProps): ReactNode {
   const { currency } = portfolio;
-  const history = useValueHistory(portfolio, grandchild);
+  const { points: history, carryOvers } = useValueHistory(portfolio, grandchild);
   const [range, setRange] = useState<HistoryRange>('All');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
-  const summary = useMemo(() => summarizeRange(history, range), [history, range]);
+  const summary = useMemo(
+    () => summarizeRange(history, range, carryOvers),
+    [history, range, carryOvers],
+  );
   const selectedPoint =
     selectedDate === null ? undefined : findPointOnOrBefore(summary.points, selectedDate);
   const { cashFlow, result } = describeRange(summary, range, usePlanTextContext(currency));

@@ -27,16 +27,20 @@ export function describeRange(
   { currency, today, i18n }: PlanTextContext,
 ): { cashFlow: string; result: string } {
   const { t, formatShortMoney } = i18n;
-  const { paidInCents, withdrawnCents, gainCents } = summary;
+  const { paidInCents, withdrawnCents, openingValueCents, gainCents } = summary;
   const period = describePeriod(summary, range, today, i18n);
   const paidIn = t(paidInCents > 0 ? 'chart.paidIn' : 'chart.nothingPaidIn', {
     period,
     amount: formatShortMoney(paidInCents, currency),
   });
   const withdrawn = t('chart.withdrawn', { amount: formatShortMoney(withdrawnCents, currency) });
-  const section = paidInCents + withdrawnCents > 0 ? 'rangeRemainder' : 'rangeResult';
+  const added = t('chart.openingValue', { amount: formatShortMoney(openingValueCents, currency) });
+  const section =
+    paidInCents + withdrawnCents + openingValueCents > 0 ? 'rangeRemainder' : 'rangeResult';
   return {
-    cashFlow: withdrawnCents > 0 ? `${paidIn} ${withdrawn}` : paidIn,
+    cashFlow: [paidIn, withdrawnCents > 0 && withdrawn, openingValueCents > 0 && added]
+      .filter(Boolean)
+      .join(' '),
     result: t(`${section}.${getGainDirection(gainCents)}`, {
       amount: formatShortMoney(Math.abs(gainCents), currency),
     }),

@@ -44,6 +44,18 @@ describe('a statement', () => {
     expect(screen.getByText(/Is a plan, a withdrawal or a split missing\?/)).toBeOnTheScreen();
   });
 
+  it('is refused while the first close after a split is missing', async () => {
+    const device = createFamilyDevice();
+    device.priceSource.market.priceHistories['VWCE.DE'].splits = [
+      { date: '2026-06-10', ratio: 10 },
+    ];
+    await launchApp(device, { url: EDITOR_URL });
+
+    await fillStatement('42.5', '2026-06-10');
+
+    expect(screen.getByText(/^This fund has just been split/)).toBeOnTheScreen();
+  });
+
   it('from before an announced split counts in new units', async () => {
     const device = createFamilyDevice();
     device.priceSource.market.priceHistories['VWCE.DE'].splits = [
@@ -115,4 +127,17 @@ it('refuses a new plan whose purchases an opening balance includes', async () =>
   await pickDate('Start date', '2026-04-01');
 
   expect(screen.getByText(/^The opening balance already includes/)).toBeOnTheScreen();
+});
+
+it("names an opening balance apart from a month's payments", async () => {
+  await openPage(
+    { transactions: [buildStatement({ units: 14.25, additionalPaidInCents: 60_000 })] },
+    VIEWER_URL,
+  );
+
+  await press('1M');
+
+  expect(
+    screen.getByText('In the last month, €100 was paid in. Earlier savings of €1,000 were added.'),
+  ).toBeOnTheScreen();
 });

@@ -52,6 +52,8 @@ export const transactionTexts: typeof englishTexts = {
     incompleteCount:
       'Für einige frühere Einzahlungen gibt es keinen Kurs, ihre Anteile fehlen daher bei Lindling. Mit dem Auszug zählen sie als eingezahlt. Wurde der Fonds verschmolzen, tragen Sie stattdessen einen Fondswechsel ein.',
     soldOnSameDay: 'An diesem Tag wurden alle Anteile verkauft. Wählen Sie den Tag davor.',
+    splitPending:
+      'Bei diesem Fonds gab es gerade einen Split, und sein neuer Kurs fehlt noch. Versuchen Sie es in ein paar Tagen wieder.',
   },
   transactionConflict: {
     statement:

@@ -51,6 +51,7 @@ export const viewerTexts: typeof englishTexts = {
     netPaidIn: 'Eingezahlt minus Entnahmen',
     withdrawn: '%{amount} wurden entnommen.',
     netWithdrawn: 'Mehr entnommen als eingezahlt',
+    openingValue: 'Früher Gespartes im Wert von %{amount} kam hinzu.',
   },
   rangeLabel: {
     '1M': 'Monat',

@@ -46,6 +46,8 @@ export const transactionTexts = {
     incompleteCount:
       'Some payments before this date have no price, so Lindling’s count lacks their units. With the statement, they count as paid in. If the fund was merged, enter a change of fund instead.',
     soldOnSameDay: 'All units were sold on that day. Choose the day before.',
+    splitPending:
+      'This fund has just been split, and its new price has not arrived yet. Try again in a few days.',
   },
   transactionConflict: {
     statement:

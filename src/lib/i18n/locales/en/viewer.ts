@@ -49,6 +49,7 @@ export const viewerTexts = {
     netPaidIn: 'Paid in, less taken out',
     withdrawn: '%{amount} was taken out.',
     netWithdrawn: 'More taken out than paid in',
+    openingValue: 'Earlier savings of %{amount} were added.',
   },
   rangeLabel: {
     '1M': '1M',
