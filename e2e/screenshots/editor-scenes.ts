@@ -41,6 +41,17 @@ function changeAmountAndPress(...keys) {
 export const editorScenes = {
   'editor-new': (app) => app.open('/edit/new'),
   editor: openEditor,
+  'editor-set-up': (app) =>
+    app.open('/edit/family', {
+      portfolios: [
+        {
+          ...family,
+          grandchildren: family.grandchildren.slice(2),
+          lastShare: null,
+          isBackedUp: false,
+        },
+      ],
+    }),
   'editor-read-only': (app) => app.open('/edit/family', { portfolios: [receivedFamily] }),
   'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
   'editor-currency': pressInEditor('editor.currency'),

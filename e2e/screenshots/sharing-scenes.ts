@@ -40,6 +40,10 @@ export const sharingScenes = {
   },
   'import-new': openImport(family, []),
   'import-update': openImport(updatedFamily, [receivedFamily]),
+  'import-update-removal': openImport(
+    { ...updatedFamily, grandchildren: updatedFamily.grandchildren.slice(0, 2) },
+    [receivedFamily],
+  ),
   'import-up-to-date': openImport(family, [receivedFamily]),
   'import-older': openImport(family, [{ ...updatedFamily, origin: 'imported' }], '2026-11-20'),
   'import-unreadable': (app) => app.open('/import/abc'),

@@ -37,5 +37,19 @@ export const transactionScenes = {
     await openPage('emma/withdrawal', { symbol: 'VWCE.DE' })(app);
     await app.choose('withdrawal.everything');
   },
+  'withdrawal-removal': async (app) => {
+    await openPage('noah/withdrawal', { transactionId: 'withdrawal' })(app);
+    await app.press('transactionEditor.remove');
+  },
+  'plan-deletion-conflict': async (app) => {
+    const [plan] = longHistory.grandchildren[1].plans;
+    await app.open(`/edit/family/plans/${plan.id}`, { portfolios: [longHistory] });
+    await app.press('planEditor.delete');
+  },
+  'withdrawal-conflict': async (app) => {
+    await openPage('emma/withdrawal', { transactionId: 'withdrawal' })(app);
+    await app.fill('withdrawal.amount', '2000');
+    await app.press('withdrawal.save');
+  },
   'fund-switch': openPage('lina/fund_switch', { symbol: 'LCUW.DE' }),
 };

@@ -104,13 +104,13 @@ describe('a plan that the other parent moved to a sibling', () => {
     ]);
   });
 
-  it('cannot leave a statement behind', async () => {
+  it('asks before it leaves a statement behind', async () => {
     await chooseNoah(
       buildPortfolio({ versionVector: withGift.versionVector, transactions: [buildStatement()] }),
     );
 
     expect(
-      screen.getByText(/^The statement of 15 May 2026 for Emma would have no payment/),
+      screen.getByText(/^This does not fit the statement of 15 May 2026 for Emma/),
     ).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,5 @@
 import { getShortSecurityName, type SecurityNames } from '@/domain/portfolio/portfolio';
 import type { Transaction } from '@/domain/portfolio/transaction';
-import type { TransactionConflict } from '@/domain/portfolio/transaction-conflicts';
-import type { Localization } from '@/lib/i18n/localization';
 import type { PlanTextContext } from '@/lib/plan-text';
 
 import type { IconName } from '../ui/icon';
@@ -46,12 +44,4 @@ export function describeTransaction(
       return { icon: 'flag-outline', title, details };
     }
   }
-}
-
-export function describeTransactionConflict(
-  { kind, transaction, grandchild }: TransactionConflict,
-  { t, formatDate }: Localization,
-): string {
-  const values = { name: grandchild.name, date: formatDate(transaction.date) };
-  return t(`transactionConflict.${kind === 'unfunded' ? transaction.kind : kind}`, values);
 }

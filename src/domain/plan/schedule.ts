@@ -115,12 +115,6 @@ export function findNextPurchase(plan: Plan, date: IsoDate): ScheduledPurchase |
   return listUpcomingPurchases(plan, date)[0];
 }
 
-export function findFirstPurchaseDate(plan: Plan, symbol: string): IsoDate | undefined {
-  return listUpcomingPurchases(plan, DAY_BEFORE_MIN_DATE).find(
-    ({ terms }) => terms.symbol === symbol,
-  )?.date;
-}
-
 export function findNextPurchaseDate(plans: readonly Plan[], date: IsoDate): IsoDate | undefined {
   return plans.flatMap((plan) => findNextPurchase(plan, date)?.date ?? []).sort()[0];
 }

@@ -1,9 +1,9 @@
 import { listDifferences, type Difference } from './differences';
 import { assignLocalIds, type Comparison } from './import-rules';
 import { LOOSE_CRITERIA } from './matching';
-import { listMoves, type Move } from './moved-entries';
+import { listMoves, resolveMove, type Move } from './moved-entries';
 import { listDifferingParts } from './plan-parts';
-import { findPlan, type Grandchild, type Portfolio } from './portfolio';
+import type { Grandchild, Portfolio } from './portfolio';
 import {
   removeGrandchild,
   removePlan,
@@ -53,15 +53,6 @@ function createGrandchildEdit(
     updateGrandchild(portfolio, id, (grandchild) => ({ ...grandchild, ...getFields(grandchild) }));
 }
 
-/** `entryId` is the id of a plan or a transaction. */
-function removeEntry(portfolio: Portfolio, entryId: string): Portfolio {
-  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
-    ...grandchild,
-    transactions: grandchild.transactions.filter(({ id }) => id !== entryId),
-  }));
-  return removePlan({ ...portfolio, grandchildren }, entryId);
-}
-
 function listGrandchildItems(difference: DifferenceOf<'grandchild'>): CombineItem[] {
   const { previous, next } = difference;
   if (!previous || !next) {
@@ -85,7 +76,7 @@ function listPlanItems(difference: DifferenceOf<'plan'>, grandchildId: string): 
   const { previous, next } = difference;
   if (!previous || !next) {
     const takeIncoming: Edit = (portfolio) =>
-      next ? upsertPlan(portfolio, grandchildId, next) : removeEntry(portfolio, previous!.id);
+      next ? upsertPlan(portfolio, grandchildId, next) : removePlan(portfolio, previous!.id);
     return [{ difference, presence: getPresence(difference), takeIncoming }];
   }
   const keepBoth: Edit = (portfolio) =>
@@ -93,8 +84,9 @@ function listPlanItems(difference: DifferenceOf<'plan'>, grandchildId: string): 
   return listDifferingParts(previous, next).map((part) => ({
     difference: { ...difference, next: part.apply(previous) },
     presence: getPresence(part),
-    takeIncoming: (portfolio) =>
-      upsertPlan(portfolio, grandchildId, part.apply(findPlan(portfolio, previous.id)!.plan)),
+    takeIncoming: createGrandchildEdit(grandchildId, ({ plans }) => ({
+      plans: plans.map((plan) => (plan.id === previous.id ? part.apply(plan) : plan)),
+    })),
     keepBoth: part.isFirstTerms ? keepBoth : undefined,
   }));
 }
@@ -138,17 +130,16 @@ function listItems(difference: Difference): CombineItem[] {
     : [createTransactionItem(difference, storedGrandchildId)];
 }
 
-/** Its edits only add the incoming entry. combinePortfolios removes the one that was not chosen. */
-function createMoveItem(move: Move): CombineItem {
+/** The first item only adds the incoming entry; resolveMove completes it. The others are a plan's parts. */
+function listMoveItems(move: Move): CombineItem[] {
   const { removal, addition } = move;
   const addIncoming: Edit = listItems(addition)[0]?.takeIncoming ?? ((portfolio) => portfolio);
-  return {
-    difference: { ...addition, previous: removal.previous } as Difference,
-    presence: 'both',
-    takeIncoming: addIncoming,
-    keepBoth: addIncoming,
-    move,
-  };
+  const difference = { ...removal, next: addition.next } as Difference;
+  const partItems = difference.subject === 'plan' ? listItems(difference) : [];
+  return [
+    { difference, presence: 'both', takeIncoming: addIncoming, keepBoth: addIncoming, move },
+    ...partItems.map((item) => ({ ...item, keepBoth: undefined })),
+  ];
 }
 
 export function prepareCombination(comparison: Comparison, createId: () => string): Combination {
@@ -161,7 +152,7 @@ export function prepareCombination(comparison: Comparison, createId: () => strin
   const items = differences
     .filter((difference) => !movedDifferences.has(difference))
     .flatMap(listItems);
-  return { stored, incoming, items: [...items, ...moves.map(createMoveItem)] };
+  return { stored, incoming, items: [...items, ...moves.flatMap(listMoveItems)] };
 }
 
 /** The result needs a revision of its own before it is stored. */
@@ -178,14 +169,13 @@ export function combinePortfolios(
       .reverse()
       .flatMap(({ keepBoth }) => keepBoth ?? []),
   ];
-  // A moved entry can come with its grandchild's item, so it is removed after all edits.
-  const rejectedIds = [
-    ...listChosenItems('stored').flatMap(({ move }) => move?.addition.next?.id ?? []),
-    ...listChosenItems('incoming').flatMap(({ move }) => move?.removal.previous?.id ?? []),
-  ];
-  const edited = edits.reduce((portfolio, edit) => edit(portfolio), stored);
+  // A moved entry can come or go with its grandchild's item, so it is resolved after all edits.
+  const moveEdits = items.flatMap((item): Edit[] => {
+    const { move } = item;
+    return move ? [(portfolio) => resolveMove(portfolio, move, choices.get(item))] : [];
+  });
   return {
-    ...rejectedIds.reduce(removeEntry, edited),
+    ...[...edits, ...moveEdits].reduce((portfolio, edit) => edit(portfolio), stored),
     securityNames: { ...incoming.securityNames, ...stored.securityNames },
     versionVector: mergeVectors(stored.versionVector, incoming.versionVector),
     lastShare: stored.lastShare ?? incoming.lastShare,

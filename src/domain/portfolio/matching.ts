@@ -32,8 +32,10 @@ function isCorrectedPlan(left: Plan, right: Plan): boolean {
   );
 }
 
+/** True when only the date differs. A statement's close follows its date. */
 function isCorrectedTransaction(left: Transaction, right: Transaction): boolean {
-  return hasSameContent({ ...left, date: right.date }, right);
+  const dateFields = { date: null, close: null };
+  return hasSameContent({ ...left, ...dateFields }, { ...right, ...dateFields });
 }
 
 function isSameTransaction(left: Transaction, right: Transaction): boolean {

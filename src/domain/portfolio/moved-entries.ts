@@ -1,5 +1,7 @@
 import type { Difference } from './differences';
 import { STRICT_CRITERIA } from './matching';
+import { findPlan, type Portfolio } from './portfolio';
+import { removePlan, upsertPlan } from './portfolio-edits';
 import { hasSameContent } from '../util/content';
 import { pairItems } from '../util/pairing';
 
@@ -39,4 +41,34 @@ export function listMoves(differences: Difference[]): Move[] {
   ).flatMap(({ previous, next }) =>
     previous && next ? { removal: previous, addition: next } : [],
   );
+}
+
+/** `entryId` is the id of a plan or a transaction. */
+function removeEntry(portfolio: Portfolio, entryId: string): Portfolio {
+  const grandchildren = portfolio.grandchildren.map((grandchild) => ({
+    ...grandchild,
+    transactions: grandchild.transactions.filter(({ id }) => id !== entryId),
+  }));
+  return removePlan({ ...portfolio, grandchildren }, entryId);
+}
+
+/** In `portfolio` the stored entry has the chosen parts, and the incoming entry may be there too. */
+export function resolveMove(
+  portfolio: Portfolio,
+  { removal, addition }: Move,
+  owner: 'stored' | 'incoming' | 'both' = 'stored',
+): Portfolio {
+  const storedId = removal.previous!.id;
+  const incomingId = addition.next!.id;
+  if (owner === 'stored') return removeEntry(portfolio, incomingId);
+  // Two separate plans share no parts.
+  if (owner === 'both')
+    return removal.subject === 'plan'
+      ? upsertPlan(portfolio, removal.storedGrandchildId!, removal.previous!)
+      : portfolio;
+  const plan = findPlan(portfolio, storedId)?.plan;
+  const targetId = findPlan(portfolio, incomingId)?.grandchild.id;
+  return plan && targetId
+    ? upsertPlan(removePlan(portfolio, incomingId), targetId, plan)
+    : removeEntry(portfolio, storedId);
 }

@@ -1,14 +1,17 @@
+import { roundUnits } from './ledger';
 import { isOutdated } from './price-freshness';
 import { getUnitValueCents, selectQuotes, type Quotes } from './quotes';
 import { computeValuation, type Valuation, type ValuationInput } from './valuation';
 import type { Grandchild } from '../portfolio/portfolio';
 import type { Transaction } from '../portfolio/transaction';
-import { upsertById } from '../util/collections';
+import { sumBy, upsertById } from '../util/collections';
 import type { IsoDate } from '../util/iso-date';
 import { memoize } from '../util/memoize';
 
 /** A stated amount within this fraction of the computed value needs no note. */
 const AMOUNT_TOLERANCE = 0.05;
+/** Fees and execution prices do not explain a larger difference between stated and counted units. */
+export const MAX_PLAUSIBLE_DIFFERENCE = 0.2;
 
 /** `valueCents` is undefined when some of the position's money has no price. */
 export type PositionState = { units: number; valueCents: number | undefined };
@@ -64,13 +67,33 @@ export function isFarFromValue(amountCents: number, valueCents: number): boolean
   return Math.abs(amountCents - valueCents) > valueCents * AMOUNT_TOLERANCE;
 }
 
-/** Returns the computed value of what a stored sale sold, if its amount is far from that. */
+/** Returns the value that was counted before a statement, if its units are implausibly far from that. */
+function findValueBeforeStatement(
+  { id, symbol }: Transaction,
+  { positions }: Valuation,
+  { marketData, currency, today }: Market,
+): number | undefined {
+  const entries = positions.find((position) => position.symbol === symbol)?.entries ?? [];
+  const index = entries.findIndex(({ sourceId }) => sourceId === id);
+  const entry = entries[index];
+  if (!entry || entry.amountCents > 0 || entry.atCostCents !== 0) return undefined;
+  const countedUnits = roundUnits(sumBy(entries.slice(0, index), ({ units }) => units));
+  if (Math.abs(entry.units) <= countedUnits * MAX_PLAUSIBLE_DIFFERENCE) return undefined;
+  const unitValueCents = getUnitValueCents(
+    selectQuotes(marketData, symbol, currency, today),
+    entry.date,
+  );
+  return unitValueCents && Math.round(countedUnits * unitValueCents);
+}
+
+/** Returns the value that was computed for a stored sale or statement, if it states a very different one. */
 export function findContradictingValue(
   transaction: Transaction,
   valuation: Valuation,
   market: Market,
 ): number | undefined {
-  if (transaction.kind === 'statement') return undefined;
+  if (transaction.kind === 'statement')
+    return findValueBeforeStatement(transaction, valuation, market);
   const { valueCents } = readSoldUnits(transaction, valuation, market);
   return valueCents !== undefined && isFarFromValue(transaction.amountCents, valueCents)
     ? valueCents

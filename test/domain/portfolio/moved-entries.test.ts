@@ -84,3 +84,33 @@ it('keeps unrelated plans of two siblings without a question', () => {
 
   expect(items.map(getDefaultChoice)).toEqual(['stored', 'incoming']);
 });
+
+describe('a plan that one parent raised and the other moved', () => {
+  const changes = [{ effectiveMonth: '2026-05', amountCents: 15_000 }];
+  const stored = { grandchildren: [buildGrandchild('Emma', [buildPlan({ changes })]), NOAH] };
+  const incoming = { grandchildren: [buildGrandchild('Emma'), NOAH_WITH_PLAN] };
+
+  it('moves with its raise', () => {
+    expect(
+      combineVersions(stored, incoming, (item) => getDefaultChoice(item) ?? 'incoming'),
+    ).toMatchObject([{ plans: [] }, { plans: [{ changes }] }]);
+  });
+
+  it('has the raise in one plan only when both are kept', () => {
+    expect(
+      combineVersions(incoming, stored, (item) => getDefaultChoice(item) ?? 'both'),
+    ).toMatchObject([{ plans: [{ changes }] }, { plans: [{ changes: [] }] }]);
+  });
+});
+
+it('asks about an opening balance that was entered again on another date', () => {
+  const transactions = [{ ...OPENING_BALANCE.transactions[0], date: '2026-05-18', close: 101 }];
+
+  expect(
+    listOwners(
+      [{ ...EMMA, ...OPENING_BALANCE }, NOAH],
+      [EMMA, { ...NOAH, transactions }],
+      'incoming',
+    ),
+  ).toEqual(['Noah']);
+});

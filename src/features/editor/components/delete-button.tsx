@@ -12,7 +12,7 @@ export type DeleteButtonProps = {
   errorMessage?: string;
   /** Resolves to false when the deletion could not be stored. */
   onDelete: () => Promise<boolean>;
-  /** Options that the confirmation shows below `message`. */
+  /** The confirmation shows them below `message`. */
   children?: ReactNode;
 };
 

@@ -3,6 +3,10 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { DiscardGuard } from '@/components/navigation/discard-guard';
 import { CancelButton } from '@/components/navigation/header-buttons';
+import {
+  ConflictNotice,
+  useConflictConfirmation,
+} from '@/components/portfolio/transaction-conflict';
 import { Button } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { Column } from '@/components/ui/flex';
@@ -38,6 +42,7 @@ type EditorFormProps = {
 export function EditorForm(props: EditorFormProps): ReactNode {
   const { portfolio, title, subtitle, saveLabel, draft, edit, removal, children } = props;
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
+  const { conflictSheet, saveUnlessConflicting } = useConflictConfirmation();
   const [initialDraft] = useState(JSON.stringify(draft));
   const [isSaved, setIsSaved] = useState(false);
   const [failureCount, setFailureCount] = useState(0);
@@ -72,7 +77,7 @@ export function EditorForm(props: EditorFormProps): ReactNode {
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     if (isSaved) return;
-    if (edit) await saveAndClose(edit);
+    if (edit) await saveUnlessConflicting([portfolio], edit(portfolio), () => saveAndClose(edit));
     else setFailureCount(failureCount + 1);
   }
 
@@ -94,12 +99,12 @@ export function EditorForm(props: EditorFormProps): ReactNode {
         </FormContext>
       </View>
       {removal && (
-        <DeleteButton
-          {...removal}
-          errorMessage={removal.errorMessage ?? errorMessage}
-          onDelete={() => saveAndClose(removal.edit)}
-        />
+        <DeleteButton {...removal} onDelete={() => saveAndClose(removal.edit)}>
+          {removal.children}
+          <ConflictNotice portfolio={portfolio} edit={removal.edit} />
+        </DeleteButton>
       )}
+      {conflictSheet}
       <DiscardGuard hasUnsavedInput={JSON.stringify(draft) !== initialDraft && !isSaved} />
     </Page>
   );

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
 import { describeSaveError } from '@/components/portfolio/save-error-text';
-import { describeTransactionConflict } from '@/components/portfolio/transaction-text';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { findTransactionConflict } from '@/domain/portfolio/transaction-conflicts';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useStores } from '@/store/hooks/store-hooks';
 import type { PortfolioEdit } from '@/store/portfolio-store';
@@ -20,12 +18,6 @@ export function usePortfolioEdit(portfolio: Portfolio): PortfolioEditor {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function saveEdit(edit: PortfolioEdit): Promise<boolean> {
-    const conflict = findTransactionConflict([portfolio], edit(portfolio) ?? portfolio);
-    if (conflict) {
-      const remedy = i18n.t(`conflictRemedy.${conflict.kind}`, { name: conflict.grandchild.name });
-      setErrorMessage(`${describeTransactionConflict(conflict, i18n)} ${remedy}`);
-      return false;
-    }
     const result = await portfolioStore.getState().editPortfolio(portfolio, edit);
     setErrorMessage(result.ok ? undefined : describeSaveError(result.error, i18n));
     return result.ok;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BackButton } from '@/components/navigation/header-buttons';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
+import { ConflictNotice } from '@/components/portfolio/transaction-conflict';
 import { GroupedList } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { PageTitle, SectionHeading } from '@/components/ui/heading';
@@ -15,6 +16,7 @@ import { describeAmount, describeOutlook } from '@/lib/plan-text';
 import { getPlanActionRoute, type PlanActionParams } from '@/lib/routes';
 import { useLastDefined } from '@/lib/use-last-defined';
 import { useNavigator } from '@/lib/use-navigator';
+import type { PortfolioEdit } from '@/store/portfolio-store';
 
 import { CopyPlanButton } from './components/copy-plan-button';
 import { PlanActions } from './components/plan-actions';
@@ -30,18 +32,20 @@ export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps)
   const context = useEditorContext(portfolio);
   const { t } = context.i18n;
   const { goBack, openRoute } = useNavigator();
-  const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
+  const { saveEdit } = usePortfolioEdit(portfolio);
   const location = findPlan(portfolio, planId);
   const plan = useLastDefined(location?.plan);
   const grandchild = useLastDefined(location?.grandchild);
   if (!plan || !grandchild) return <NotFoundScreen />;
+
+  const removal: PortfolioEdit = (current) => removePlan(current, planId);
 
   function openAction(action: PlanActionParams['action'], month?: string): void {
     openRoute(getPlanActionRoute(portfolio.id, { planId, action, month }));
   }
 
   async function deletePlan(): Promise<boolean> {
-    const isDeleted = await saveEdit((current) => removePlan(current, planId));
+    const isDeleted = await saveEdit(removal);
     if (isDeleted) goBack();
     return isDeleted;
   }
@@ -88,9 +92,10 @@ export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps)
             ? 'planEditor.deleteRecurringMessage'
             : 'planEditor.deleteMessage',
         )}
-        errorMessage={errorMessage}
         onDelete={deletePlan}
-      />
+      >
+        <ConflictNotice portfolio={portfolio} edit={removal} />
+      </DeleteButton>
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { isOpeningBalance } from '@/domain/portfolio/transaction';
+import type { IsoDate } from '@/domain/util/iso-date';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
 import {
@@ -82,6 +83,22 @@ function checkStartDate(
   return undefined;
 }
 
+/** A start moves back to the 28th, unless that puts it before the birth or a transaction of its position. */
+function getStoredStartDate(
+  draft: PlanDraft,
+  sharedDraft: PlanDraft,
+  grandchild: Grandchild,
+): IsoDate {
+  const { startDate, security } = draft;
+  const movedDate = getDateInMonth(getMonth(startDate), MAX_DAY_OF_MONTH);
+  const startsAtBirth =
+    getFrequency(draft) === 'monthly' && startsBeforeBirth(sharedDraft, grandchild);
+  const crossesTransaction = grandchild.transactions.some(
+    ({ symbol, date }) => symbol === security?.symbol && date >= movedDate && date < startDate,
+  );
+  return isDayMoved(draft) && !startsAtBirth && !crossesTransaction ? movedDate : startDate;
+}
+
 /** The changes and pauses of a stored plan stay as they are. */
 function buildPlan(
   draft: PlanDraft,
@@ -117,12 +134,7 @@ export function validatePlanDraft(
   const draft = { ...sharedDraft, startDate: startDate ?? sharedDraft.startDate };
   const dayOfMonth = getDayOfMonth(draft.occasion === 'birthday' ? draft : sharedDraft);
   const { terms, errors: termsErrors } = readTermsDraft({ ...draft, dayOfMonth }, context);
-  const startsAtBirth =
-    getFrequency(draft) === 'monthly' && startsBeforeBirth(sharedDraft, grandchild);
-  const firstDate =
-    isDayMoved(draft) && !startsAtBirth
-      ? getDateInMonth(getMonth(draft.startDate), MAX_DAY_OF_MONTH)
-      : draft.startDate;
+  const firstDate = getStoredStartDate(draft, sharedDraft, grandchild);
   const note = readNoteInput(draft.noteText, t);
   const plan =
     terms && note.ok
@@ -135,8 +147,7 @@ export function validatePlanDraft(
     ...termsErrors,
     fee: plan && hasExcessiveFee(plan) ? t('planError.fee_too_high') : termsErrors.fee,
     startDate: startDate
-      ? (checkOpeningBalance({ ...draft, startDate: firstDate }, target, context) ??
-        checkStartDate(draft, target, context))
+      ? (checkOpeningBalance(draft, target, context) ?? checkStartDate(draft, target, context))
       : { message: t('planError.birthday_missing'), remedy: 'birth_date' },
     endDate: endsBeforeStart ? t('planError.end_before_start') : undefined,
     note: note.ok ? undefined : note.error,

@@ -1,9 +1,10 @@
+import { listDetachedPlans } from '@/domain/portfolio/sale-plans';
 import {
   listSameDayTransactions,
   type FundSwitch,
   type Withdrawal,
 } from '@/domain/portfolio/transaction';
-import { listDetachedPlans } from '@/domain/portfolio/transaction-edits';
+import { replacePlans } from '@/domain/portfolio/transaction-edits';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { computePositionBefore } from '@/domain/valuation/position-before';
 
@@ -45,19 +46,19 @@ export function createSaleDraft(
     amountText: stored
       ? formatHundredthsInput(stored.amountCents, context.i18n.decimalSeparator)
       : null,
-    affectsPlans: !stored || listDetachedPlans(grandchild, stored).length > 0,
+    affectsPlans: !stored || listDetachedPlans(grandchild, stored, context.marketData).length > 0,
   };
 }
 
 export function readSaleDraft(
   draft: SaleDraft,
-  { context, grandchild, id }: TransactionProps,
+  { context, grandchild, id, stored }: TransactionProps,
 ): SaleReading {
   const { t, decimalSeparator, formatMoney } = context.i18n;
   const { symbol, date, closesPosition } = draft;
   const { valueCents } = computePositionBefore(
     { id, kind: 'withdrawal', date, symbol },
-    grandchild,
+    replacePlans(grandchild, listDetachedPlans(grandchild, stored, context.marketData)),
     context,
   );
   const presetText =

@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { CancelButton } from '@/components/navigation/header-buttons';
 import { describeSaveError } from '@/components/portfolio/save-error-text';
-import { describeTransactionConflict } from '@/components/portfolio/transaction-text';
+import { useConflictConfirmation } from '@/components/portfolio/transaction-conflict';
 import { Button } from '@/components/ui/button';
 import { ErrorMessage } from '@/components/ui/error-message';
 import { PageTitle } from '@/components/ui/heading';
@@ -13,14 +13,10 @@ import {
   combinePortfolios,
   getDefaultChoice,
   prepareCombination,
-  type CombineChoice,
   type CombineItem,
 } from '@/domain/portfolio/combination';
 import type { Comparison } from '@/domain/portfolio/import-rules';
-import {
-  findTransactionConflict,
-  type TransactionConflict,
-} from '@/domain/portfolio/transaction-conflicts';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/store/hooks/store-hooks';
@@ -53,31 +49,25 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   );
   const scrollRef = useRef<ScrollView>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [conflict, setConflict] = useState<TransactionConflict>();
+  const { conflictSheet, saveUnlessConflicting } = useConflictConfirmation();
   const undecidedCount = items.filter((item) => !choices.get(item)).length;
 
-  function selectChoice(item: CombineItem, choice: CombineChoice): void {
-    setChoices(new Map(choices).set(item, choice));
-    setConflict(undefined);
-  }
-
-  async function submitChoices(): Promise<void> {
-    setIsSubmitted(true);
-    if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
-    const combined = combinePortfolios(combination, choices);
-    const newConflict = findTransactionConflict([stored, incoming], combined);
-    setConflict(newConflict);
-    if (newConflict) return;
-    await confirmSave(async () => {
+  function saveCombination(combined: Portfolio): Promise<void> {
+    return confirmSave(async () => {
       const result = await portfolioStore.getState().saveCombination(stored, combined);
       if (result.ok) onSaved(result);
       return result.ok ? undefined : result.error;
     });
   }
 
+  async function submitChoices(): Promise<void> {
+    setIsSubmitted(true);
+    if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
+    const combined = combinePortfolios(combination, choices);
+    await saveUnlessConflicting([stored, incoming], combined, () => saveCombination(combined));
+  }
+
   function getErrorMessage(): string | undefined {
-    if (conflict)
-      return `${describeTransactionConflict(conflict, i18n)} ${t('conflictRemedy.combination')}`;
     if (error === 'invalid_portfolio') return t('combine.invalid');
     return error && describeSaveError(error, i18n);
   }
@@ -89,7 +79,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
         item={item}
         choice={choices.get(item)}
         context={context}
-        onChange={(choice) => selectChoice(item, choice)}
+        onChange={(choice) => setChoices(new Map(choices).set(item, choice))}
       />
     );
   }
@@ -122,6 +112,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
           renderItem={renderRow}
         />
       ))}
+      {conflictSheet}
     </Page>
   );
 }

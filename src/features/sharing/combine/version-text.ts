@@ -124,6 +124,8 @@ function describeMove(
 ): ChoiceTexts {
   const { t } = context.i18n;
   const names = { stored: removal.grandchildName, incoming: addition.grandchildName };
+  // What differs within a plan has items of its own.
+  const { stored, incoming } = removal.subject === 'plan' ? { stored: [], incoming: [] } : versions;
   const storedLines = listEntryLines(removal, 'stored', context);
   const commonLines = listEntryLines(addition, 'incoming', context).filter((line) =>
     storedLines.includes(line),
@@ -134,8 +136,8 @@ function describeMove(
       context,
     ),
     subtitle: commonLines.join('\n'),
-    stored: [t('combineChoice.forChild', { name: names.stored }), ...versions.stored],
-    incoming: [t('combineChoice.forChild', { name: names.incoming }), ...versions.incoming],
+    stored: [t('combineChoice.forChild', { name: names.stored }), ...stored],
+    incoming: [t('combineChoice.forChild', { name: names.incoming }), ...incoming],
   };
 }
 

@@ -1,41 +1,29 @@
 import type { ReactNode } from 'react';
 
 import { Paragraph } from '@/components/ui/paragraph';
-import type { Plan } from '@/domain/plan/plan';
-import { getShortSecurityName, type Grandchild } from '@/domain/portfolio/portfolio';
+import { getShortSecurityName } from '@/domain/portfolio/portfolio';
+import { listDetachedPlans, listMovablePlans, movePlan } from '@/domain/portfolio/sale-plans';
 import type { FundSwitch } from '@/domain/portfolio/transaction';
-import {
-  listDetachedPlans,
-  listLaterPlans,
-  listRunningPlans,
-  movePlan,
-  replacePlans,
-} from '@/domain/portfolio/transaction-edits';
-import { getLaterDate } from '@/domain/util/iso-date';
+import { replacePlans } from '@/domain/portfolio/transaction-edits';
 
 import { PlansSwitch } from './plans-switch';
 import { SaleAmountField, SourceFields } from './sale-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
 import { useDraft } from '../../hooks/use-draft';
-import type { EditorContext } from '../../hooks/use-editor-context';
 import { checkFirstClose } from '../../input/date-validation';
 import { ReinvestmentField } from '../../plan/components/reinvestment-field';
-import { addsDistributions } from '../../plan/reinvestment-choice';
+import { addsDistributions, hasDistributingSecurity } from '../../plan/reinvestment-choice';
 import { getChosenSecurity } from '../../security-search/chosen-security';
 import { SecurityField } from '../../security-search/security-field';
-import { createSaleDraft, readSaleDraft, type SaleDraft } from '../sale-draft';
+import { createSaleDraft, readSaleDraft } from '../sale-draft';
 
-/** Of the plans that start after the switch, those that have not bought the security can move too. */
-function listMovablePlans(
-  grandchild: Grandchild,
-  { symbol, date }: SaleDraft,
-  { marketData, today }: EditorContext,
-): Plan[] {
-  const lastTradingDate = marketData.priceHistories[symbol]?.staleSince ?? today;
-  return [
-    ...listRunningPlans(grandchild, symbol, date),
-    ...listLaterPlans(grandchild, symbol, getLaterDate(date, lastTradingDate)),
-  ];
+/** Returns the option that was selected when the stored switch moved its plans, if any. */
+function findStoredReinvestment({ context, grandchild, stored }: TransactionProps): boolean | null {
+  const movedIds = listDetachedPlans(grandchild, stored, context.marketData).map(({ id }) => id);
+  const movedPlan = grandchild.plans.find(
+    (plan) => movedIds.includes(plan.id) && hasDistributingSecurity(plan, context),
+  );
+  return movedPlan?.reinvestsDistributions ?? null;
 }
 
 export function FundSwitchForm({
@@ -47,7 +35,7 @@ export function FundSwitchForm({
   const { t } = context.i18n;
   const [draft, updateDraft] = useDraft(() => ({
     ...createSaleDraft(props, initialSymbol, true),
-    reinvestsDistributions: null as boolean | null,
+    reinvestsDistributions: findStoredReinvestment(props),
     target: stored
       ? getChosenSecurity(portfolio, { symbol: stored.targetSymbol, isin: null })
       : null,
@@ -55,8 +43,12 @@ export function FundSwitchForm({
   const { symbol, date, target } = draft;
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
-  const detachedPlans = listDetachedPlans(grandchild, stored);
-  const plans = listMovablePlans(replacePlans(grandchild, detachedPlans), draft, context);
+  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
+  const plans = listMovablePlans(
+    replacePlans(grandchild, detachedPlans),
+    draft,
+    context.marketData,
+  );
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   function checkTarget(): string | undefined {
@@ -86,7 +78,9 @@ export function FundSwitchForm({
         ...detachedPlans,
         ...movedPlans.map((plan) => ({
           ...movePlan(plan, target!, date),
-          reinvestsDistributions: draft.reinvestsDistributions ?? plan.reinvestsDistributions,
+          reinvestsDistributions: addsDistributions(plan, target, context)
+            ? draft.reinvestsDistributions === true
+            : plan.reinvestsDistributions,
         })),
       ]}
       newSecurity={target}

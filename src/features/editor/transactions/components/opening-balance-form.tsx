@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { Paragraph } from '@/components/ui/paragraph';
 import { listScheduledPurchases } from '@/domain/plan/schedule';
+import type { Grandchild } from '@/domain/portfolio/portfolio';
 import type { Statement } from '@/domain/portfolio/transaction';
 import { sumBy } from '@/domain/util/collections';
+import type { IsoDate } from '@/domain/util/iso-date';
 
 import { StatementFields } from './statement-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
@@ -16,6 +18,24 @@ import { getChosenSecurity } from '../../security-search/chosen-security';
 import { SecurityField } from '../../security-search/security-field';
 import { createStatementDraft, readStatementDraft } from '../statement-draft';
 
+/** Returns what the plans and the other opening balances have paid into `symbol` by `date`. */
+function sumRecordedPayments(
+  { plans, transactions }: Grandchild,
+  { id, symbol, date }: { id: string; symbol?: string; date: IsoDate },
+): number {
+  const purchases = plans
+    .flatMap((plan) => listScheduledPurchases(plan, date))
+    .filter(({ terms }) => terms.symbol === symbol);
+  const statements = transactions
+    .filter((other) => other.kind === 'statement')
+    .filter((other) => other.id !== id && other.symbol === symbol && other.date <= date);
+  return (
+    sumBy(purchases, ({ terms }) => terms.amountCents) +
+    sumBy(statements, (statement) => statement.additionalPaidInCents)
+  );
+}
+
+/** The parent enters the total that was paid in. Only the part that no other entry records is stored. */
 export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNode {
   const { context, grandchild, id, stored } = props;
   const { portfolio, currency } = context;
@@ -23,16 +43,25 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
   const [draft, updateDraft] = useDraft(() => ({
     ...createStatementDraft(props),
     security: stored ? getChosenSecurity(portfolio, { symbol: stored.symbol, isin: null }) : null,
-    paidInText: stored ? formatHundredthsInput(stored.additionalPaidInCents, decimalSeparator) : '',
+    paidInText: stored
+      ? formatHundredthsInput(
+          stored.additionalPaidInCents + sumRecordedPayments(grandchild, stored),
+          decimalSeparator,
+        )
+      : '',
   }));
   const symbol = draft.security?.symbol;
   const reading = readStatementDraft(draft, { id, symbol, grandchild }, context);
   const { result } = reading;
   const paidIn = readAmountInput(draft.paidInText, context, TRANSACTION_RANGE);
-  const recordedCents = sumBy(
-    grandchild.plans.flatMap((plan) => listScheduledPurchases(plan, draft.date)),
-    ({ terms }) => (terms.symbol === symbol ? terms.amountCents : 0),
-  );
+  const recordedCents = sumRecordedPayments(grandchild, { id, symbol, date: draft.date });
+  const recorded = { amount: formatMoney(recordedCents, currency) };
+  const additionalPaidInCents = paidIn.ok ? paidIn.value - recordedCents : 0;
+
+  function checkPaidIn(): string | undefined {
+    if (!paidIn.ok) return paidIn.error;
+    return additionalPaidInCents > 0 ? undefined : t('openingBalance.nothingMissing', recorded);
+  }
 
   return (
     <TransactionForm
@@ -41,8 +70,8 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
       saveLabel={t('common.save')}
       draft={draft}
       transaction={
-        result && paidIn.ok
-          ? { ...result.statement, additionalPaidInCents: paidIn.value }
+        result && additionalPaidInCents > 0
+          ? { ...result.statement, additionalPaidInCents }
           : undefined
       }
       newSecurity={draft.security}
@@ -58,14 +87,10 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
       <StatementFields draft={draft} reading={reading} onChange={updateDraft} />
       <AmountField
         label={t('openingBalance.paidIn')}
-        hint={
-          recordedCents > 0
-            ? t('openingBalance.recorded', { amount: formatMoney(recordedCents, currency) })
-            : undefined
-        }
+        hint={recordedCents > 0 ? t('openingBalance.recorded', recorded) : undefined}
         currency={currency}
         value={draft.paidInText}
-        error={paidIn.ok ? undefined : paidIn.error}
+        error={checkPaidIn()}
         onChangeText={(paidInText) => updateDraft({ paidInText })}
       />
       {result?.valueCents !== undefined && (

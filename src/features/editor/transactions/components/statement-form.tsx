@@ -9,7 +9,11 @@ import { ThemedText } from '@/components/ui/themed-text';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import type { Statement } from '@/domain/portfolio/transaction';
 import { matchUsualSplitRatio } from '@/domain/security/split-ratios';
-import { computePositionBefore, type PositionState } from '@/domain/valuation/position-before';
+import {
+  computePositionBefore,
+  MAX_PLAUSIBLE_DIFFERENCE,
+  type PositionState,
+} from '@/domain/valuation/position-before';
 import { isOutdated } from '@/domain/valuation/price-freshness';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -18,8 +22,6 @@ import { TransactionForm, type TransactionProps } from './transaction-form';
 import { useDraft } from '../../hooks/use-draft';
 import { createStatementDraft, readStatementDraft } from '../statement-draft';
 
-/** Fees and execution prices do not explain a larger difference. */
-const MAX_PLAUSIBLE_DIFFERENCE = 0.2;
 /** A smaller difference would show as 0.0%. */
 const MIN_VISIBLE_DIFFERENCE = 0.0005;
 const SPLIT_RATIO_TOLERANCE = 1.1;

@@ -3,12 +3,9 @@ import { useState, type ReactNode } from 'react';
 import type { Plan } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
 import { setSecurityName } from '@/domain/portfolio/portfolio-edits';
+import { listDetachedPlans } from '@/domain/portfolio/sale-plans';
 import type { Transaction } from '@/domain/portfolio/transaction';
-import {
-  listDetachedPlans,
-  removeTransaction,
-  upsertTransaction,
-} from '@/domain/portfolio/transaction-edits';
+import { removeTransaction, upsertTransaction } from '@/domain/portfolio/transaction-edits';
 import type { PortfolioEdit } from '@/store/portfolio-store';
 
 import { PlansSwitch } from './plans-switch';
@@ -41,7 +38,7 @@ export function TransactionForm(props: TransactionFormProps): ReactNode {
   const { context, grandchild, stored, transaction, changedPlans, newSecurity } = props;
   const { t } = context.i18n;
   const [restoresPlans, setRestoresPlans] = useState(true);
-  const detachedPlans = listDetachedPlans(grandchild, stored);
+  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
 
   const edit: PortfolioEdit = (portfolio) => {
     // An import can replace the portfolio while this form is open beneath it.

@@ -4,12 +4,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { hasEnded } from '@/domain/plan/schedule';
 import { getShortSecurityName } from '@/domain/portfolio/portfolio';
+import { listDetachedPlans, listRunningPlans } from '@/domain/portfolio/sale-plans';
 import type { Withdrawal } from '@/domain/portfolio/transaction';
-import {
-  listDetachedPlans,
-  listRunningPlans,
-  replacePlans,
-} from '@/domain/portfolio/transaction-edits';
+import { replacePlans } from '@/domain/portfolio/transaction-edits';
 
 import { PlansSwitch } from './plans-switch';
 import { SaleAmountField, SourceFields } from './sale-fields';
@@ -32,13 +29,11 @@ export function WithdrawalForm({
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
   const note = readNoteInput(draft.noteText, t);
-  const detachedPlans = listDetachedPlans(grandchild, stored);
+  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
   // An end that has passed is a stated fact, which an earlier sale does not replace.
-  const runningPlans = listRunningPlans(
-    replacePlans(grandchild, detachedPlans),
-    symbol,
-    date,
-  ).filter((plan) => !hasEnded(plan, context.today));
+  const runningPlans = listRunningPlans(replacePlans(grandchild, detachedPlans), draft).filter(
+    (plan) => !hasEnded(plan, context.today),
+  );
   // A plan that ended with the stored sale goes on only when its switch is turned off.
   const plans = closesPosition
     ? runningPlans

@@ -55,22 +55,17 @@ export const transactionTexts: typeof englishTexts = {
     splitPending:
       'Bei diesem Fonds gab es gerade einen Split, und sein neuer Kurs fehlt noch. Versuchen Sie es in ein paar Tagen wieder.',
   },
-  transactionConflict: {
-    statement:
-      'Vor dem Depotauszug vom %{date} für %{name} gäbe es keine Einzahlung mehr, und seine Anteile würden als Gewinn zählen.',
-    withdrawal:
-      'Vor der Entnahme vom %{date} für %{name} gäbe es keine Einzahlung mehr, und sie würde als Gewinn zählen.',
-    fund_switch:
-      'Vor dem Fondswechsel vom %{date} für %{name} gäbe es keine Einzahlung mehr, und er würde als Gewinn zählen.',
-    counted_twice:
-      'Der Anfangsbestand für %{name} enthält schon, was bis zum %{date} eingezahlt wurde. Ein Sparplan würde das doppelt zählen.',
-  },
-  conflictRemedy: {
-    unfunded:
-      'Entfernen Sie zuerst diesen Eintrag: Tippen Sie im Depot auf %{name} und sehen Sie unter „Weitere Einträge“ nach.',
-    counted_twice:
-      'Wählen Sie einen späteren Beginn, oder entfernen Sie zuerst den Anfangsbestand.',
-    combination: 'Ändern Sie eine Angabe.',
+  conflict: {
+    title: 'Bitte zuerst prüfen',
+    statement: 'Das passt nicht zum Auszug vom %{date} für %{name}.',
+    opening_balance: 'Das passt nicht zum Anfangs\u00ADbestand vom %{date} für %{name}.',
+    withdrawal: 'Das passt nicht zur Entnahme vom %{date} für %{name}.',
+    fund_switch: 'Das passt nicht zum Fonds\u00ADwechsel vom %{date} für %{name}.',
+    falseGain:
+      'Bis dieser Eintrag korrigiert oder entfernt ist, würden %{amount} zu Unrecht als Gewinn zählen.',
+    falseLoss:
+      'Bis dieser Eintrag korrigiert oder entfernt ist, würden %{amount} zu Unrecht als Verlust zählen.',
+    saveAnyway: 'Trotzdem speichern',
   },
   unitsError: {
     missing: 'Bitte geben Sie die Zahl der Anteile ein.',
@@ -84,7 +79,9 @@ export const transactionTexts: typeof englishTexts = {
     title: 'Anfangs\u00ADbestand',
     message: 'Beginnen Sie mit einem Depotauszug, statt alles Frühere einzutragen.',
     paidIn: 'Bisher eingezahlt',
-    recorded: 'Ohne die %{amount}, die die Sparpläne hier bis zu diesem Tag schon enthalten.',
+    recorded: 'Die ganze Summe, einschließlich der %{amount}, die hier schon eingetragen sind.',
+    nothingMissing:
+      'Hier sind schon %{amount} eingetragen. Wenn keine Einzahlung fehlt, wählen Sie stattdessen „Mit Auszug abgleichen“.',
   },
   withdrawal: {
     title: 'Entnahme',

@@ -49,21 +49,15 @@ export const transactionTexts = {
     splitPending:
       'This fund has just been split, and its new price has not arrived yet. Try again in a few days.',
   },
-  transactionConflict: {
-    statement:
-      'The statement of %{date} for %{name} would have no payment before it, and its units would count as gain.',
-    withdrawal:
-      'The withdrawal of %{date} for %{name} would have no payment before it, and would count as gain.',
-    fund_switch:
-      'The change of fund of %{date} for %{name} would have no payment before it, and would count as gain.',
-    counted_twice:
-      'The opening balance for %{name} already includes what was paid in until %{date}. A plan would count that twice.',
-  },
-  conflictRemedy: {
-    unfunded:
-      'Remove that entry first: in the portfolio, tap %{name} and look under “Other entries”.',
-    counted_twice: 'Choose a later start, or remove the opening balance first.',
-    combination: 'Change one of your choices.',
+  conflict: {
+    title: 'Please check this first',
+    statement: 'This does not fit the statement of %{date} for %{name}.',
+    opening_balance: 'This does not fit the opening balance of %{date} for %{name}.',
+    withdrawal: 'This does not fit the withdrawal of %{date} for %{name}.',
+    fund_switch: 'This does not fit the change of fund of %{date} for %{name}.',
+    falseGain: 'Until that entry is corrected or removed, %{amount} would wrongly count as gain.',
+    falseLoss: 'Until that entry is corrected or removed, %{amount} would wrongly count as loss.',
+    saveAnyway: 'Save anyway',
   },
   unitsError: {
     missing: 'Enter the number of units.',
@@ -77,7 +71,9 @@ export const transactionTexts = {
     title: 'Opening balance',
     message: 'Start from a statement instead of entering the whole past.',
     paidIn: 'Paid in so far',
-    recorded: 'Leave out the %{amount} that the plans here already record up to that day.',
+    recorded: 'The total, including the %{amount} that is already entered here.',
+    nothingMissing:
+      '%{amount} is already entered here. If no payment is missing, use “Compare with a statement” instead.',
   },
   withdrawal: {
     title: 'Withdrawal',
