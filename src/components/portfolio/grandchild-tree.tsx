@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { getLeafCount } from '@/domain/portfolio/birthdays';
+import { getColorIndex } from '@/domain/portfolio/grandchild-colors';
 import { useToday } from '@/store/hooks/store-hooks';
 import { getGrandchildColors, type GrandchildColors } from '@/theme/colors';
 import { sizes } from '@/theme/metrics';
@@ -14,8 +15,10 @@ import type { GrandchildProps } from '../navigation/grandchild-route';
 const TreeDrawing = memo(SvgXml);
 
 export function useGrandchildColors({ portfolio, grandchild }: GrandchildProps): GrandchildColors {
-  const index = portfolio.grandchildren.findIndex(({ id }) => id === grandchild.id);
-  return getGrandchildColors(useTheme().colorScheme, Math.max(index, 0));
+  return getGrandchildColors(
+    useTheme().colorScheme,
+    getColorIndex(portfolio.grandchildren, grandchild),
+  );
 }
 
 /** It grows with time, never with money. */

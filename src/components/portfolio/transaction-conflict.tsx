@@ -73,6 +73,8 @@ export function useConflictConfirmation(): ConflictConfirmation {
         title={t('conflict.title')}
         message={pending.message}
         confirmLabel={t('conflict.saveAnyway')}
+        confirmIcon="alert-outline"
+        isDestructive
         closeLabel={t('editor.keepEditing')}
         onConfirm={() => confirmSave(pending.save)}
         onClose={() => setPending(undefined)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './button';
 import { ErrorMessage } from './error-message';
+import type { IconName } from './icon';
 import { Paragraph } from './paragraph';
 import { Sheet } from './sheet';
 import type { PressHandler } from './touchable';
@@ -12,6 +13,7 @@ type ConfirmationSheetProps = {
   confirmLabel: string;
   closeLabel?: string;
   isDestructive?: boolean;
+  confirmIcon?: IconName;
   /** Why the last confirmation failed. */
   errorMessage?: string;
   onConfirm: PressHandler;
@@ -23,6 +25,7 @@ export function ConfirmationSheet({
   message,
   confirmLabel,
   isDestructive,
+  confirmIcon = isDestructive ? 'trash-can-outline' : 'check',
   errorMessage,
   onConfirm,
   children,
@@ -31,7 +34,7 @@ export function ConfirmationSheet({
   const confirmButton = (
     <Button
       label={confirmLabel}
-      icon={isDestructive ? 'trash-can-outline' : 'check'}
+      icon={confirmIcon}
       variant={isDestructive ? 'danger' : 'primary'}
       onPress={onConfirm}
     />

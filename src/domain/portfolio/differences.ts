@@ -18,7 +18,7 @@ export type Difference =
   | ({ subject: 'plan' } & Owner & Pair<Plan>)
   | ({ subject: 'transaction' } & Owner & Pair<Transaction>);
 
-function getOwnFields({ plans, transactions, ...ownFields }: Grandchild): unknown {
+function getOwnFields({ plans, transactions, colorIndex, ...ownFields }: Grandchild): unknown {
   return ownFields;
 }
 

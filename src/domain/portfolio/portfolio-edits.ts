@@ -1,3 +1,4 @@
+import { findUnusedColorIndex, getColorIndex, setColorIndex } from './grandchild-colors';
 import {
   findPlan,
   getSecurityName,
@@ -30,9 +31,15 @@ export function upsertGrandchild(
   portfolio: Portfolio,
   fields: Pick<Grandchild, 'id' | 'name'> & Partial<Grandchild>,
 ): Portfolio {
-  const stored = portfolio.grandchildren.find(({ id }) => id === fields.id);
-  const grandchild = { birthDate: null, plans: [], transactions: [], ...stored, ...fields };
-  return { ...portfolio, grandchildren: upsertById(portfolio.grandchildren, grandchild) };
+  const { grandchildren } = portfolio;
+  if (grandchildren.some(({ id }) => id === fields.id))
+    return updateGrandchild(portfolio, fields.id, (stored) => ({ ...stored, ...fields }));
+  const grandchild = setColorIndex(
+    { birthDate: null, plans: [], transactions: [], ...fields },
+    findUnusedColorIndex(grandchildren, fields.colorIndex),
+    grandchildren.length,
+  );
+  return { ...portfolio, grandchildren: [...grandchildren, grandchild] };
 }
 
 /** The other grandchildren keep their identity, so that nothing is computed for them again. */
@@ -48,7 +55,11 @@ export function updateGrandchild(
 }
 
 export function removeGrandchild(portfolio: Portfolio, grandchildId: string): Portfolio {
-  const grandchildren = portfolio.grandchildren.filter(({ id }) => id !== grandchildId);
+  const grandchildren = portfolio.grandchildren
+    .filter(({ id }) => id !== grandchildId)
+    .map((sibling, index) =>
+      setColorIndex(sibling, getColorIndex(portfolio.grandchildren, sibling), index),
+    );
   return { ...portfolio, grandchildren };
 }
 

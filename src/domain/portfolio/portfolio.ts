@@ -27,6 +27,8 @@ const grandchildSchema = z.object({
   id: z.string().min(1),
   name: createTextSchema(MAX_GRANDCHILD_NAME_LENGTH),
   birthDate: isoDateSchema.nullable(),
+  /** Defaults to the grandchild's index in the portfolio. */
+  colorIndex: z.int().min(0).max(MAX_GRANDCHILD_COUNT).optional(),
   plans: z.array(planSchema),
   transactions: z.array(transactionSchema),
 });

@@ -50,12 +50,13 @@ function listDiscrepancies(
   });
 }
 
-/** An opening balance's unexplained value is its real gain, so no change of it is an improvement. */
-function isWorse(before: Discrepancy, after: Discrepancy): boolean {
-  const increaseCents = isOpeningBalance(after.transaction)
-    ? Math.abs(after.unexplainedCents - before.unexplainedCents)
-    : Math.abs(after.unexplainedCents) - Math.abs(before.unexplainedCents);
-  return increaseCents > after.statedCents * TOLERANCE;
+/** An opening balance's unexplained value is its real gain, so every change of it is false. */
+function computeFalseGainCents(before: Discrepancy, after: Discrepancy): number {
+  if (isOpeningBalance(after.transaction)) return after.unexplainedCents - before.unexplainedCents;
+  const increaseCents = Math.abs(after.unexplainedCents) - Math.abs(before.unexplainedCents);
+  if (increaseCents <= 0) return 0;
+  const hasSameSign = after.unexplainedCents * before.unexplainedCents > 0;
+  return after.unexplainedCents - (hasSameSign ? before.unexplainedCents : 0);
 }
 
 /** Finds a transaction of `originals` that `edited` keeps as it is, but that fits its entries less well. */
@@ -79,12 +80,10 @@ export function findTransactionConflict(
   for (const after of discrepancies) {
     const { transaction, grandchild } = after;
     const before = originalsById.get(transaction.id);
-    if (before && isWorse(before, after) && hasSameContent(before.transaction, transaction))
-      return {
-        transaction,
-        grandchild,
-        gainCents: after.unexplainedCents - before.unexplainedCents,
-      };
+    if (!before || !hasSameContent(before.transaction, transaction)) continue;
+    const gainCents = computeFalseGainCents(before, after);
+    if (Math.abs(gainCents) > after.statedCents * TOLERANCE)
+      return { transaction, grandchild, gainCents };
   }
   return undefined;
 }

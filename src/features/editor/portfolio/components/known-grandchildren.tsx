@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Field } from '@/components/ui/field';
+import { getColorIndex } from '@/domain/portfolio/grandchild-colors';
 import { findGrandchildByName, listPlans, type Portfolio } from '@/domain/portfolio/portfolio';
 import { upsertGrandchild } from '@/domain/portfolio/portfolio-edits';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -15,7 +16,12 @@ export function KnownGrandchildren({ portfolio }: { portfolio: Portfolio }): Rea
   const { t } = useI18n();
   const { crypto } = useServices();
   const { saveEdit, errorMessage } = usePortfolioEdit(portfolio);
-  const allGrandchildren = usePortfolios().flatMap(({ grandchildren }) => grandchildren);
+  const allGrandchildren = usePortfolios().flatMap(({ grandchildren }) =>
+    grandchildren.map((grandchild) => ({
+      ...grandchild,
+      colorIndex: getColorIndex(grandchildren, grandchild),
+    })),
+  );
   if (listPlans(portfolio.grandchildren).length > 0) return null;
   const candidates = allGrandchildren.filter(
     (grandchild) =>
@@ -25,11 +31,11 @@ export function KnownGrandchildren({ portfolio }: { portfolio: Portfolio }): Rea
   if (candidates.length === 0) return null;
 
   function addGrandchild(name: string): void {
-    const { birthDate } = findGrandchildByName(candidates, name)!;
+    const { birthDate, colorIndex } = findGrandchildByName(candidates, name)!;
     void saveEdit((current) =>
       findGrandchildByName(current.grandchildren, name)
         ? current
-        : upsertGrandchild(current, { id: crypto.createUuid(), name, birthDate }),
+        : upsertGrandchild(current, { id: crypto.createUuid(), name, birthDate, colorIndex }),
     );
   }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { GrandchildProps } from '@/components/navigation/grandchild-route';
+import { getColorIndex } from '@/domain/portfolio/grandchild-colors';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { PrintDocument } from '@/services/app-services';
 import { useServices } from '@/services/services-context';
@@ -39,8 +40,7 @@ export function usePrinting(
   ): Promise<void> {
     Keyboard.dismiss();
     setErrorMessage(undefined);
-    const grandchildIndex = portfolio.grandchildren.findIndex(({ id }) => id === grandchild.id);
-    const colors = getGrandchildColors('light', Math.max(grandchildIndex, 0));
+    const colors = getGrandchildColors('light', getColorIndex(portfolio.grandchildren, grandchild));
     const html = renderPageHtml(content, { dedication, colors, i18n });
     await sendDocument({ html, paperSize: i18n.paperSize }).catch(() =>
       setErrorMessage(failureMessage),
