@@ -146,6 +146,7 @@ export const portfolioArbitrary = fc
         id: fc.uuid(),
         name: createTextArbitrary(30),
         birthDate: fc.option(date),
+        colorIndex: fc.integer({ min: 0, max: 20 }),
         plans,
         transactions: transactionsArbitrary,
       }),

@@ -100,7 +100,7 @@ function getSearchEndDate(plan: Plan, date: IsoDate): IsoDate {
     date,
     plan.startDate,
     changes.at(-1)?.effectiveMonth,
-    pauses.at(-1)?.lastMonth,
+    pauses.at(-1)?.lastMonth ?? pauses.at(-1)?.firstMonth,
   ];
   const lastIndex = Math.max(...lastEvents.map((event) => toMonthIndex(event ?? date)));
   return getDateAtMonthIndex(lastIndex + MAX_INTERVAL_MONTHS + 1, 1);

@@ -12,7 +12,6 @@ import {
   upsertPlan,
 } from './portfolio-edits';
 import { mergeVectors } from './version-vector';
-import { upsertById } from '../util/collections';
 import type { Pair } from '../util/pairing';
 import { isSameName } from '../util/text';
 
@@ -100,9 +99,11 @@ function createTransactionItem(
     difference,
     presence: getPresence(difference),
     takeIncoming: createGrandchildEdit(grandchildId, ({ transactions }) => ({
-      transactions: next
-        ? upsertById(transactions, { ...next, id: (previous ?? next).id })
-        : transactions.filter((transaction) => transaction !== previous),
+      transactions: previous
+        ? transactions.flatMap((transaction) =>
+            transaction === previous ? (next ?? []) : transaction,
+          )
+        : [...transactions, next!],
     })),
     keepBoth:
       previous &&

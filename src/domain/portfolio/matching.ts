@@ -8,6 +8,7 @@ import { isSameName } from '../util/text';
 
 /** A gift's date is corrected by days. A larger distance means another gift. */
 const MAX_GIFT_CORRECTION_DAYS = 14;
+const USUAL_CORRECTION_DAYS = 7;
 /** Two parents can date one sale or statement this far apart. */
 const MAX_TRANSACTION_DISTANCE_DAYS = 31;
 
@@ -70,6 +71,7 @@ function isSimilarPlan(left: Plan, right: Plan): boolean {
     return isWithinDays(left.startDate, right.startDate, MAX_GIFT_CORRECTION_DAYS);
   return (
     left.startDate === right.startDate ||
+    left.amountCents === right.amountCents ||
     listPlanSymbols(left).some((symbol) => listPlanSymbols(right).includes(symbol))
   );
 }
@@ -88,7 +90,14 @@ export type MatchCriteria = { plans: IsMatch<Plan>[]; transactions: IsMatch<Tran
 /** For a preview, which must not call a new entry a correction. */
 export const STRICT_CRITERIA: MatchCriteria = {
   plans: [isSamePlan, isCorrectedPlan],
-  transactions: [isSameTransaction, isCorrectedTransaction],
+  transactions: [
+    isSameTransaction,
+    // Of two equal transactions, the nearer one is the corrected one.
+    (left, right) =>
+      isCorrectedTransaction(left, right) &&
+      isWithinDays(left.date, right.date, USUAL_CORRECTION_DAYS),
+    isCorrectedTransaction,
+  ],
 };
 
 /** For Combine, which asks about each pair, and must not count one entry twice unasked. */

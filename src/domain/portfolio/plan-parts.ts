@@ -2,7 +2,10 @@ import type { Pause, Plan, PlanChange, RecurringPlan } from '../plan/plan';
 import { addChange, addPause, arePausesOverlapping } from '../plan/plan-edits';
 import { groupItems } from '../util/collections';
 import { hasSameContent } from '../util/content';
+import { toMonthIndex } from '../util/iso-month';
 import { listDifferingPairs, type Pair } from '../util/pairing';
+
+const MAX_REDATING_MONTHS = 3;
 
 /** A part in which two versions of a plan differ. `apply` gives a plan the next version's part. */
 export type PlanPart = Pair<unknown> & { isFirstTerms: boolean; apply: (plan: Plan) => Plan };
@@ -42,6 +45,16 @@ function setsSameTerm(left: PlanChange, right: PlanChange): boolean {
   return (
     left.effectiveMonth === right.effectiveMonth &&
     Object.entries(left).every((field) => termNames.includes(getTermName(field)))
+  );
+}
+
+/** Two parents can date one raise or one change of security a few months apart. */
+function isRedatedChange(left: PlanChange, right: PlanChange): boolean {
+  const distance = Math.abs(toMonthIndex(left.effectiveMonth) - toMonthIndex(right.effectiveMonth));
+  const ignoredFields = { effectiveMonth: null, isin: null };
+  return (
+    distance <= MAX_REDATING_MONTHS &&
+    hasSameContent({ ...left, ...ignoredFields }, { ...right, ...ignoredFields })
   );
 }
 
@@ -91,7 +104,7 @@ function listHistoryParts(previous: RecurringPlan, next: RecurringPlan): PlanPar
   const changeParts = listDifferingPairs(
     previous.changes.flatMap(splitChange),
     next.changes.flatMap(splitChange),
-    [setsSameTerm],
+    [setsSameTerm, isRedatedChange],
   ).map((pair) => createHistoryPart(pair, (plan) => replaceChange(plan, pair)));
   // Both versions have this part: a plan without an end date may have been resumed.
   const endPart = createHistoryPart({ previous, next }, (plan) => ({

@@ -18,8 +18,9 @@ export function countPointsUntil(points: readonly DatedPoint[], date: IsoDate): 
 }
 
 export function countPointsBefore(points: readonly DatedPoint[], date: IsoDate): number {
-  const pointCount = countPointsUntil(points, date);
-  return points[pointCount - 1]?.date === date ? pointCount - 1 : pointCount;
+  let pointCount = countPointsUntil(points, date);
+  while (points[pointCount - 1]?.date === date) pointCount -= 1;
+  return pointCount;
 }
 
 export function findPointOnOrBefore<Point extends DatedPoint>(

@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
+import { isWeekend } from 'date-fns/isWeekend';
+import { nextMonday } from 'date-fns/nextMonday';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
@@ -34,6 +36,12 @@ export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
 
 export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
   return toIsoDate(addMonths(toLocalDate(date), monthCount));
+}
+
+/** Returns `date`, or the following Monday if it is on a weekend. */
+export function getWeekdayOnOrAfter(date: IsoDate): IsoDate {
+  const localDate = toLocalDate(date);
+  return isWeekend(localDate) ? toIsoDate(nextMonday(localDate)) : date;
 }
 
 /** Negative when `to` is before `from`. */

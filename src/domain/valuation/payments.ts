@@ -13,52 +13,59 @@ type Payment = { date: IsoDate; amountCents: number };
 
 type GrandchildPurchase = Payment & { grandchildId: string };
 
-/** Purchases that were due together count as one payment, even if their exchanges' holidays differ. */
-function listLatestExecutedPurchases(
+/** Lists the purchases of the latest due date after `afterDate`, up to and including `untilDate`. */
+function listLatestDuePurchases(
   grandchildren: Grandchild[],
-  valuation: Valuation,
+  untilDate: IsoDate,
+  afterDate: IsoDate | undefined,
 ): GrandchildPurchase[] {
-  const date = listRecentPurchases(valuation, 1)[0]?.date;
-  if (!date) return [];
-  const duePurchases = listDuePurchases(grandchildren, date, addCalendarMonths(date, -1));
-  const dueDate = sortByDate(duePurchases).at(-1)?.date ?? date;
-  return valuation.positions.flatMap(({ entries, grandchildId }) =>
+  const purchases = grandchildren.flatMap(({ id, plans }) =>
+    plans
+      .flatMap((plan) => listScheduledPurchases(plan, untilDate, afterDate))
+      .map(({ date, terms }) => ({ grandchildId: id, date, amountCents: terms.amountCents })),
+  );
+  const latestDate = sortByDate(purchases).at(-1)?.date;
+  return purchases.filter(({ date }) => date === latestDate);
+}
+
+function listPurchasesExecutedSince(
+  { positions }: Valuation,
+  firstDate: IsoDate,
+): GrandchildPurchase[] {
+  return positions.flatMap(({ entries, grandchildId }) =>
     entries
-      .slice(countPointsBefore(entries, dueDate))
-      .flatMap(({ kind, amountCents }) =>
+      .slice(countPointsBefore(entries, firstDate))
+      .flatMap(({ kind, date, amountCents }) =>
         kind === 'purchase' ? { grandchildId, date, amountCents } : [],
       ),
   );
 }
 
-function listDuePurchases(
-  grandchildren: Grandchild[],
-  today: IsoDate,
-  afterDate?: IsoDate,
-): GrandchildPurchase[] {
-  return grandchildren.flatMap(({ id, plans }) =>
-    plans
-      .flatMap((plan) => listScheduledPurchases(plan, today, afterDate))
-      .map(({ date, terms }) => ({ grandchildId: id, date, amountCents: terms.amountCents })),
-  );
-}
-
-/** A payment `isPending` from its due date until its close is known. */
+/**
+ * Purchases that were due together are one payment, even if their exchanges' holidays differ.
+ * It `isPending` from its due date until all its closes are known.
+ */
 export function findLatestPayment(
   grandchildren: Grandchild[],
   valuation: Valuation,
   today: IsoDate,
 ): (Payment & { grandchildIds: string[]; isPending: boolean }) | undefined {
-  const executedPurchases = listLatestExecutedPurchases(grandchildren, valuation);
-  const pendingPurchases =
-    valuation.pendingCount > 0
-      ? listDuePurchases(grandchildren, today, executedPurchases[0]?.date)
-      : [];
-  const isPending = pendingPurchases.length > 0;
-  const candidates = isPending ? sortByDate(pendingPurchases) : executedPurchases;
-  const date = candidates.at(-1)?.date;
+  const executionDate = listRecentPurchases(valuation, 1)[0]?.date;
+  const afterDate = executionDate && addCalendarMonths(executionDate, -1);
+  const executedPurchases = executionDate
+    ? listPurchasesExecutedSince(
+        valuation,
+        listLatestDuePurchases(grandchildren, executionDate, afterDate)[0]?.date ?? executionDate,
+      )
+    : [];
+  const duePurchases =
+    valuation.pendingCount > 0 ? listLatestDuePurchases(grandchildren, today, afterDate) : [];
+  const isPending =
+    duePurchases[0] !== undefined &&
+    duePurchases.length > listPurchasesExecutedSince(valuation, duePurchases[0].date).length;
+  const purchases = isPending ? duePurchases : executedPurchases;
+  const date = sortByDate(purchases).at(-1)?.date;
   if (!date) return undefined;
-  const purchases = candidates.filter((purchase) => purchase.date === date);
   return {
     date,
     amountCents: sumBy(purchases, (purchase) => purchase.amountCents),

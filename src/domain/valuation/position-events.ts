@@ -10,7 +10,7 @@ import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
 import { isClosingTransaction, listTransactionSymbols } from '../portfolio/transaction';
-import { getEarlierDate, type IsoDate } from '../util/iso-date';
+import { getEarlierDate, getWeekdayOnOrAfter, type IsoDate } from '../util/iso-date';
 
 /** The order of events within one day. Those of equal rank keep the order of their transactions. */
 const EVENT_RANKS = {
@@ -56,7 +56,12 @@ function addPurchase(
   const execution = typeof result === 'string' ? null : result;
   // A sale of everything includes each purchase that was due by its date, whenever that executes.
   const saleDate = execution?.priceDate === date ? undefined : findSaleDate(position, date);
-  if (result === 'pending' && !saleDate && !isOutdated(date, today)) {
+  const awaitsClose =
+    result === 'pending' &&
+    !saleDate &&
+    !isOutdated(date, today) &&
+    getWeekdayOnOrAfter(date) > position.settledUntil;
+  if (awaitsClose) {
     position.pendingCount += 1;
   } else if (execution || date <= position.settledUntil) {
     const priceDate = execution?.priceDate ?? date;

@@ -33,6 +33,11 @@ export function getStatementScale(
   if (recentPoints.some((recentPoint) => recentPoint.close === close)) return 1;
 
   const scale = close / point.close;
+  // The stored close can also predate a recent split, which the stated units already include.
+  const ratios = [announcedRatio, multiplyRatiosAfter(recentPoints[0]!.date, splits)];
+  const matchedRatio = matchRatio(scale, [1, ...ratios], ANNOUNCED_SPLIT_TOLERANCE) ?? 1;
+  if (matchedRatio !== 1 && ratios.includes(matchedRatio)) return announcedRatio;
+
   const factor = getMoveFactor(close, point.close);
   const exactRatio = matchRatio(
     scale,
@@ -40,12 +45,7 @@ export function getStatementScale(
     ROUNDING_TOLERANCE,
   );
   if (exactRatio) return exactRatio;
-
-  // If the series lacks the close of `date`, `scale` includes a market move of unknown size.
-  const lacksClose = date > points.at(-1)!.date || isGap(point, { date });
-  const isAnnounced =
-    announcedRatio !== 1 &&
-    matchRatio(scale, [1, announcedRatio], ANNOUNCED_SPLIT_TOLERANCE) === announcedRatio;
-  if (lacksClose || isAnnounced) return announcedRatio;
+  // Across a gap, `scale` includes a market move of unknown size.
+  if (isGap(point, { date })) return announcedRatio;
   return factor < MIN_RESTATEMENT_FACTOR ? 1 : (matchUsualSplitRatio(scale) ?? scale);
 }

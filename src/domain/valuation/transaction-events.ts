@@ -30,13 +30,13 @@ type EffectiveTransactions = {
   settledUntil: Map<string, IsoDate>;
 };
 
-/** A switch from before its target's first close is estimated at that close, so that the source is sold. */
+/** A switch executes at its target's close. Before the first close, a sale is estimated at that one. */
 function findSaleExecution(transaction: Transaction, getQuotes: GetQuotes): Execution | null {
   const { date } = transaction;
   if (transaction.kind === 'statement') return null;
-  if (transaction.kind === 'withdrawal')
-    return findTransactionExecution(getQuotes(transaction.symbol), date);
-  const quotes = getQuotes(transaction.targetSymbol);
+  const quotes = getQuotes(
+    transaction.kind === 'withdrawal' ? transaction.symbol : transaction.targetSymbol,
+  );
   const execution = findTransactionExecution(quotes, date);
   if (execution || !quotes.points[0]) return execution;
   const firstExecution = findTransactionExecution(quotes, quotes.points[0].date);

@@ -1,7 +1,8 @@
+import { computeUnitsValueCents } from './entry-values';
 import { roundUnits, type LedgerEntry } from './ledger';
 import type { Position } from './positions';
 import { isOutdated } from './price-freshness';
-import { getUnitValueCents, selectQuotes } from './quotes';
+import { selectQuotes } from './quotes';
 import type { Valuation, ValuationInput } from './valuation';
 import type { Grandchild } from '../portfolio/portfolio';
 import { groupItems, listUnique, sumBy } from '../util/collections';
@@ -57,17 +58,17 @@ function hasCurrentPoint(points: DatedPoint[], date: IsoDate): boolean {
 function computePositionValue(
   { symbol, entries }: Position,
   date: IsoDate,
-  { marketData, currency }: PriceInput,
+  { marketData, currency, today }: PriceInput,
 ): DatedValue {
   const pastEntries = entries.filter((entry) => entry.date <= date);
   const units = roundUnits(sumBy(pastEntries, (entry) => entry.units));
   const atCostCents = sumBy(pastEntries, (entry) => entry.atCostCents);
-  const quotes = selectQuotes(marketData, symbol, currency, date);
+  const quotes = selectQuotes(marketData, symbol, currency, today);
   const hasCurrentPrice =
     hasCurrentPoint(quotes.points, date) &&
     (!quotes.fxPoints || hasCurrentPoint(quotes.fxPoints, date));
   return {
-    valueCents: Math.round(units * (getUnitValueCents(quotes, date) ?? 0)) + atCostCents,
+    valueCents: computeUnitsValueCents(units, date, quotes) + atCostCents,
     isApproximate: atCostCents > 0 || (units > 0 && !hasCurrentPrice),
   };
 }

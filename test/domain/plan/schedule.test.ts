@@ -75,3 +75,12 @@ describe('the next purchase', () => {
     expect(findNextPurchase(buildPlan({ endDate: '2026-06-14' }), '2026-06-10')).toBeUndefined();
   });
 });
+
+it('finds the next purchase between a long pause and an open one', () => {
+  const pauses = [
+    { firstMonth: '2026-06', lastMonth: '2028-05' },
+    { firstMonth: '2029-01', lastMonth: null },
+  ];
+
+  expect(findNextPurchase(buildPlan({ pauses }), '2026-06-10').date).toBe('2028-06-15');
+});

@@ -175,6 +175,16 @@ it.each([
     {},
     { plans: [buildPlan({ amountCents: 6000, startDate: '2026-04-01' })] },
   ],
+  [
+    'one raise in two months',
+    { plans: [buildPlan({ changes: [RAISE] })] },
+    { plans: [buildPlan({ changes: [{ ...RAISE, effectiveMonth: '2026-06' }] })] },
+  ],
+  [
+    'a plan with a corrected security and start date',
+    {},
+    { plans: [buildPlan({ symbol: 'SPY', startDate: '2026-04-01' })] },
+  ],
   ['an end that one version lacks', {}, { plans: [buildPlan({ endDate: '2026-05-31' })] }],
   [
     'a pause that overlaps two others',

@@ -124,3 +124,16 @@ it('counts a pending purchase as paid in when everything is sold on its day', ()
 
   expect(paidInCents).toBe(20_000);
 });
+
+it.each([
+  ['counts a pending purchase of a weekday', '2026-06-09', 20_000],
+  ['leaves out a pending purchase of a weekend', '2026-06-07', 10_000],
+])('%s that has a statement', (_name, date, expectedCents) => {
+  const { paidInCents } = computeLedgerFigures({
+    plans: [buildOneOffPlan(), buildOneOffPlan({ id: 'pending', startDate: date })],
+    transactions: [buildStatement({ date })],
+    securities,
+  });
+
+  expect(paidInCents).toBe(expectedCents);
+});

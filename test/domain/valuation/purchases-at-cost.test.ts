@@ -133,3 +133,15 @@ it("estimates a switch from before its target's first close at that close", () =
 
   expect(holdings).toMatchObject([{ symbol: 'IQQH.DE', units: 42.5, estimatedCents: 42_500 }]);
 });
+
+it('estimates a withdrawal from before the first close at that close', () => {
+  const figures = computeLedgerFigures({
+    transactions: [
+      buildStatement({ date: '2025-06-02', additionalPaidInCents: 40_000 }),
+      buildWithdrawal(),
+    ],
+    securities: [{ closes: { '2026-06-09': 100 } }],
+  });
+
+  expect(figures).toMatchObject({ valueCents: 30_000, withdrawnCents: 10_000 });
+});

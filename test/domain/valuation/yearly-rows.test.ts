@@ -123,3 +123,12 @@ it('merges the earliest years beyond 19 rows', () => {
   expect(rows).toHaveLength(19);
   expect(rows[0]).toMatchObject({ firstYear: 2005, lastYear: 2008, paidInCents: 10_000 });
 });
+
+it('approximates units from before the first close at that close', () => {
+  const [firstRow] = computeRows(
+    [],
+    [buildStatement({ date: '2023-06-01', additionalPaidInCents: 15_000 })],
+  );
+
+  expect(firstRow).toMatchObject({ lastYear: 2023, valueCents: 20_000, isApproximate: true });
+});

@@ -59,7 +59,7 @@ it('names the statement that the deletion of a plan would contradict', async () 
 
   expect(
     screen.getByText(
-      'This does not fit the statement of 15 May 2026 for Emma. Until that entry is corrected or removed, €425.00 would wrongly count as gain.',
+      'This does not fit the statement of 15 May 2026 for Emma. Until that entry is corrected or removed, €400.00 would wrongly count as gain.',
     ),
   ).toBeOnTheScreen();
 });
