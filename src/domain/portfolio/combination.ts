@@ -32,6 +32,7 @@ export type CombineItem = {
   move?: Move;
 };
 
+type Choices = Map<CombineItem, CombineChoice | undefined>;
 type Combination = { stored: Portfolio; incoming: Portfolio; items: CombineItem[] };
 
 function getPresence({ previous, next }: Pair<unknown>): CombineItem['presence'] {
@@ -42,6 +43,19 @@ function getPresence({ previous, next }: Pair<unknown>): CombineItem['presence']
 /** No default drops anything, so an entry with two versions has none. */
 export function getDefaultChoice({ presence }: CombineItem): CombineChoice | undefined {
   return presence === 'both' ? undefined : presence;
+}
+
+function getStoredPlanId({ difference }: CombineItem): string | undefined {
+  return difference.subject === 'plan' ? difference.previous?.id : undefined;
+}
+
+/** Leaves out the other parts of a plan that is kept in both versions. */
+export function listRelevantItems(items: CombineItem[], choices: Choices): CombineItem[] {
+  const isKeptTwice = (item: CombineItem): boolean => choices.get(item) === 'both';
+  const planIds = items.filter(isKeptTwice).flatMap((item) => getStoredPlanId(item) ?? []);
+  return items.filter(
+    (item) => isKeptTwice(item) || !planIds.includes(getStoredPlanId(item) ?? ''),
+  );
 }
 
 function createGrandchildEdit(
@@ -159,7 +173,7 @@ export function prepareCombination(comparison: Comparison, createId: () => strin
 /** The result needs a revision of its own before it is stored. */
 export function combinePortfolios(
   { stored, incoming, items }: Combination,
-  choices: Map<CombineItem, CombineChoice | undefined>,
+  choices: Choices,
 ): Portfolio {
   const listChosenItems = (choice: CombineChoice): CombineItem[] =>
     items.filter((item) => choices.get(item) === choice);

@@ -3,7 +3,6 @@ import type { FundSwitch, Transaction, Withdrawal } from './transaction';
 import {
   getTermsInMonth,
   listPlanSymbols,
-  type Plan,
   type PurchaseTerms,
   type RecurringPlan,
 } from '../plan/plan';
@@ -11,73 +10,63 @@ import { addChange, removeChange } from '../plan/plan-edits';
 import { getFirstOpenMonth, hasEnded } from '../plan/schedule';
 import { getLaterDate, type IsoDate } from '../util/iso-date';
 import { getMonth, type IsoMonth } from '../util/iso-month';
+import { MAX_DATE } from '../util/limits';
 import type { MarketData } from '../valuation/market-data';
 
 type Sale = Pick<Transaction, 'symbol' | 'date'>;
 
+function listRecurringPlans({ plans }: Grandchild): RecurringPlan[] {
+  return plans.filter((plan) => plan.kind === 'monthly');
+}
+
 /** Lists the plans that have started by `date` and would go on buying `symbol`, paused ones included. */
-export function listRunningPlans({ plans }: Grandchild, { symbol, date }: Sale): RecurringPlan[] {
-  return plans
-    .filter((plan) => plan.kind === 'monthly')
+export function listRunningPlans(grandchild: Grandchild, { symbol, date }: Sale): RecurringPlan[] {
+  return listRecurringPlans(grandchild)
     .filter((plan) => plan.startDate <= date && !hasEnded(plan, date))
     .filter((plan) => getTermsInMonth(plan, getFirstOpenMonth(plan, date)).symbol === symbol);
 }
 
-/** True when `plan` starts after the sale, and too late to have bought its security, which is stale. */
-function startsAfterLastClose(
-  plan: Plan,
-  { symbol, date }: Sale,
-  { priceHistories }: MarketData,
-): boolean {
-  const staleSince = priceHistories[symbol]?.staleSince;
-  return staleSince ? plan.startDate > getLaterDate(date, staleSince) : false;
-}
-
+/** Adds the plans that start after the sale, and too late to have bought its security because that is stale. */
 export function listMovablePlans(
   grandchild: Grandchild,
   sale: Sale,
-  marketData: MarketData,
-): Plan[] {
-  return [
-    ...listRunningPlans(grandchild, sale),
-    ...grandchild.plans.filter(
-      (plan) => plan.symbol === sale.symbol && startsAfterLastClose(plan, sale, marketData),
-    ),
-  ];
+  { priceHistories }: MarketData,
+): RecurringPlan[] {
+  const staleSince = priceHistories[sale.symbol]?.staleSince ?? MAX_DATE;
+  const laterPlans = listRecurringPlans(grandchild).filter(
+    ({ symbol, startDate }) =>
+      symbol === sale.symbol && startDate > getLaterDate(sale.date, staleSince),
+  );
+  return [...listRunningPlans(grandchild, sale), ...laterPlans];
 }
 
 function getMoveMonth(plan: RecurringPlan, switchDate: IsoDate): IsoMonth {
   return getLaterDate(getFirstOpenMonth(plan, switchDate), getMonth(plan.startDate));
 }
 
-/** Every purchase after `date` buys the new security. A one-off must be after `date`. */
+/** Every purchase after `date` buys the new security. */
 export function movePlan(
-  plan: Plan,
+  plan: RecurringPlan,
   { symbol, isin }: Pick<PurchaseTerms, 'symbol' | 'isin'>,
   date: IsoDate,
-): Plan {
-  if (plan.kind === 'oneoff') return { ...plan, symbol, isin };
+): RecurringPlan {
   return addChange(plan, { effectiveMonth: getMoveMonth(plan, date), symbol, isin });
 }
 
-function undoEnd(plan: Plan, { symbol, date, closesPosition }: Withdrawal): Plan | undefined {
-  if (plan.kind === 'oneoff' || !listPlanSymbols(plan).includes(symbol)) return undefined;
-  return closesPosition && plan.endDate === date ? { ...plan, endDate: null } : undefined;
+function undoEnd(
+  plan: RecurringPlan,
+  { symbol, date, closesPosition }: Withdrawal,
+): RecurringPlan | undefined {
+  const endsWithSale =
+    closesPosition && plan.endDate === date && listPlanSymbols(plan).includes(symbol);
+  return endsWithSale ? { ...plan, endDate: null } : undefined;
 }
 
 function undoMove(
-  plan: Plan,
-  fundSwitch: FundSwitch,
+  plan: RecurringPlan,
+  { symbol, targetSymbol, date }: FundSwitch,
   { transactions }: Grandchild,
-  marketData: MarketData,
-): Plan | undefined {
-  const { symbol, targetSymbol, date } = fundSwitch;
-  const movedBack = movePlan(plan, { symbol, isin: null }, date);
-  if (plan.kind === 'oneoff')
-    return plan.symbol === targetSymbol && startsAfterLastClose(plan, fundSwitch, marketData)
-      ? movedBack
-      : undefined;
-
+): RecurringPlan | undefined {
   const month = getMoveMonth(plan, date);
   const change = plan.changes.find(({ effectiveMonth }) => effectiveMonth === month);
   if (change?.symbol !== targetSymbol) return undefined;
@@ -91,7 +80,7 @@ function undoMove(
         other.symbol === earlierSymbol &&
         other.targetSymbol === symbol,
     );
-    return isSecondSwitch ? movedBack : undefined;
+    return isSecondSwitch ? movePlan(plan, { symbol, isin: null }, date) : undefined;
   }
   const { symbol: _symbol, isin, effectiveMonth, ...otherTerms } = change;
   return Object.keys(otherTerms).length > 0
@@ -103,13 +92,12 @@ function undoMove(
 export function listDetachedPlans(
   grandchild: Grandchild,
   transaction: Transaction | undefined,
-  marketData: MarketData,
-): Plan[] {
+): RecurringPlan[] {
   if (!transaction || transaction.kind === 'statement') return [];
-  return grandchild.plans.flatMap(
+  return listRecurringPlans(grandchild).flatMap(
     (plan) =>
       (transaction.kind === 'withdrawal'
         ? undoEnd(plan, transaction)
-        : undoMove(plan, transaction, grandchild, marketData)) ?? [],
+        : undoMove(plan, transaction, grandchild)) ?? [],
   );
 }

@@ -17,11 +17,15 @@ export type RangeSummary = {
   /** Paid in during the range. */
   paidInCents: number;
   withdrawnCents: number;
-  /** The value of the opening balances that are dated in the range. It is 0 if `isSinceStart`. */
+  /** The value of the opening balances that are dated in the range. */
   openingValueCents: number;
   /** The change in value that no deposit, withdrawal or carry-over explains. */
   gainCents: number;
 };
+
+function listOpeningBalances(carryOvers: CarryOver[]): CarryOver[] {
+  return carryOvers.filter(({ paidInCents }) => paidInCents > 0);
+}
 
 function buildSummary(
   points: HistoryPoint[],
@@ -32,7 +36,7 @@ function buildSummary(
   const paidInCents = (lastPoint?.paidInCents ?? 0) - (baseline?.paidInCents ?? 0);
   const withdrawnCents = (lastPoint?.withdrawnCents ?? 0) - (baseline?.withdrawnCents ?? 0);
   const valueChangeCents = (lastPoint?.valueCents ?? 0) - (baseline?.valueCents ?? 0);
-  const openingBalances = carryOvers.filter((carryOver) => carryOver.paidInCents > 0);
+  const openingBalances = listOpeningBalances(carryOvers);
   return {
     points,
     isSinceStart: !baseline,
@@ -53,11 +57,11 @@ export function summarizeRange(
   range: HistoryRange,
   carryOvers: CarryOver[] = [],
 ): RangeSummary {
-  if (range === 'All') return buildSummary(history);
+  if (range === 'All') return buildSummary(history, undefined, listOpeningBalances(carryOvers));
   const startDate = addCalendarMonths(history.at(-1)!.date, -MONTH_COUNTS[range]);
   const earlierPointCount = countPointsUntil(history, startDate);
   const baseline = history[earlierPointCount - 1];
-  if (!baseline) return buildSummary(history);
+  if (!baseline) return buildSummary(history, undefined, listOpeningBalances(carryOvers));
   return buildSummary(
     [{ ...baseline, date: startDate }, ...history.slice(earlierPointCount)],
     baseline,

@@ -13,15 +13,20 @@ type Payment = { date: IsoDate; amountCents: number };
 
 type GrandchildPurchase = Payment & { grandchildId: string };
 
-/** Lists the purchases of the latest due date after `afterDate`, up to and including `untilDate`. */
+/** Lists the purchases that can execute, of the latest due date after `afterDate`, up to and including `untilDate`. */
 function listLatestDuePurchases(
   grandchildren: Grandchild[],
+  { positions }: Valuation,
   untilDate: IsoDate,
   afterDate: IsoDate | undefined,
 ): GrandchildPurchase[] {
+  const tradedSymbols = new Set(
+    positions.filter(({ priceAge }) => priceAge?.isStale === false).map(({ symbol }) => symbol),
+  );
   const purchases = grandchildren.flatMap(({ id, plans }) =>
     plans
       .flatMap((plan) => listScheduledPurchases(plan, untilDate, afterDate))
+      .filter(({ terms }) => tradedSymbols.has(terms.symbol))
       .map(({ date, terms }) => ({ grandchildId: id, date, amountCents: terms.amountCents })),
   );
   const latestDate = sortByDate(purchases).at(-1)?.date;
@@ -55,11 +60,14 @@ export function findLatestPayment(
   const executedPurchases = executionDate
     ? listPurchasesExecutedSince(
         valuation,
-        listLatestDuePurchases(grandchildren, executionDate, afterDate)[0]?.date ?? executionDate,
+        listLatestDuePurchases(grandchildren, valuation, executionDate, afterDate)[0]?.date ??
+          executionDate,
       )
     : [];
   const duePurchases =
-    valuation.pendingCount > 0 ? listLatestDuePurchases(grandchildren, today, afterDate) : [];
+    valuation.pendingCount > 0
+      ? listLatestDuePurchases(grandchildren, valuation, today, afterDate)
+      : [];
   const isPending =
     duePurchases[0] !== undefined &&
     duePurchases.length > listPurchasesExecutedSince(valuation, duePurchases[0].date).length;

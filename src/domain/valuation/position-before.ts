@@ -16,11 +16,13 @@ export const MAX_PLAUSIBLE_DIFFERENCE = 0.2;
 /** `valueCents` is undefined when some of the position's money has no price. */
 export type PositionState = { units: number; valueCents: number | undefined };
 
-type Market = Omit<ValuationInput, 'grandchildren'>;
+export type Market = Omit<ValuationInput, 'grandchildren'>;
+
+type TransactionKey = Pick<Transaction, 'id' | 'kind' | 'date' | 'symbol'>;
 
 /** Reads the ledger entry of `transaction` from the valuation of its grandchild. */
 function readSoldUnits(
-  { id, symbol }: Transaction,
+  { id, symbol }: TransactionKey,
   { positions }: Valuation,
   { marketData, currency, today }: Market,
 ): PositionState {
@@ -36,19 +38,23 @@ function readSoldUnits(
   return { units, valueCents: isPriced ? Math.round(units * unitValueCents) : undefined };
 }
 
-/** Repeats a current last close on `today`, so that the purchases that are pending execute at it. */
-function extendQuotes(quotes: Quotes, today: IsoDate): Quotes {
+/**
+ * Repeats the last close on `today`, so that pending purchases execute at it. A sale includes them
+ * however old that close is, but a statement's units cannot be compared at an outdated one.
+ */
+function extendQuotes(quotes: Quotes, kind: Transaction['kind'], today: IsoDate): Quotes {
   const lastPoint = quotes.points.at(-1);
-  if (!lastPoint || lastPoint.date === today || isOutdated(lastPoint.date, today)) return quotes;
+  if (!lastPoint || lastPoint.date === today) return quotes;
+  if (kind === 'statement' && isOutdated(lastPoint.date, today)) return quotes;
   return { ...quotes, points: [...quotes.points, { ...lastPoint, date: today }] };
 }
 
-/** Returns the position just before a transaction, by substituting a closing transaction for it. */
-export function computePositionBefore(
-  { id, kind, date, symbol }: Pick<Transaction, 'id' | 'kind' | 'date' | 'symbol'>,
+/** Values `grandchild` with a transaction that closes the position substituted for the given one. */
+export function valueWithClosedPosition(
+  { id, kind, date, symbol }: TransactionKey,
   grandchild: Grandchild,
   market: Market,
-): PositionState {
+): Valuation {
   const closing: Transaction =
     kind === 'statement'
       ? { id, date, symbol, kind, units: 0, close: 1, additionalPaidInCents: 0 }
@@ -58,9 +64,21 @@ export function computePositionBefore(
   ];
   const { marketData, currency, today } = market;
   const getQuotes = memoize((quotedSymbol: string) =>
-    extendQuotes(selectQuotes(marketData, quotedSymbol, currency, today), today),
+    extendQuotes(selectQuotes(marketData, quotedSymbol, currency, today), kind, today),
   );
-  return readSoldUnits(closing, computeValuation({ ...market, grandchildren }, getQuotes), market);
+  return computeValuation({ ...market, grandchildren }, getQuotes);
+}
+
+export function computePositionBefore(
+  transaction: TransactionKey,
+  grandchild: Grandchild,
+  market: Market,
+): PositionState {
+  return readSoldUnits(
+    transaction,
+    valueWithClosedPosition(transaction, grandchild, market),
+    market,
+  );
 }
 
 export function isFarFromValue(amountCents: number, valueCents: number): boolean {

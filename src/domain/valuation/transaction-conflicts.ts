@@ -1,11 +1,13 @@
 import { computeUnexplainedCents, computeUnitsValueCents } from './entry-values';
 import { computePositions } from './positions';
-import { createQuoteSelector, type GetQuotes } from './quotes';
+import { getUnitValueCents, selectQuotes, type GetQuotes, type Quotes } from './quotes';
 import type { ValuationInput } from './valuation';
 import type { Grandchild, Portfolio } from '../portfolio/portfolio';
 import { isOpeningBalance, type Transaction } from '../portfolio/transaction';
 import { hasSameContent } from '../util/content';
 import type { IsoDate } from '../util/iso-date';
+import { MIN_DATE } from '../util/limits';
+import { memoize } from '../util/memoize';
 
 /** A fraction of the value that a transaction states. Fees and rounding explain a smaller difference. */
 const TOLERANCE = 0.01;
@@ -27,7 +29,6 @@ function listDiscrepancies(
   getQuotes: GetQuotes,
   today: IsoDate,
 ): Discrepancy[] {
-  if (grandchild.transactions.length === 0) return [];
   const transactionsById = new Map(grandchild.transactions.map((entry) => [entry.id, entry]));
   return computePositions(grandchild, getQuotes, today).flatMap(({ symbol, entries }) => {
     const quotes = getQuotes(symbol);
@@ -50,38 +51,76 @@ function listDiscrepancies(
   });
 }
 
-/** An opening balance's unexplained value is its real gain, so every change of it is false. */
-function computeFalseGainCents(before: Discrepancy, after: Discrepancy): number {
-  if (isOpeningBalance(after.transaction)) return after.unexplainedCents - before.unexplainedCents;
-  const increaseCents = Math.abs(after.unexplainedCents) - Math.abs(before.unexplainedCents);
-  if (increaseCents <= 0) return 0;
-  const hasSameSign = after.unexplainedCents * before.unexplainedCents > 0;
-  return after.unexplainedCents - (hasSameSign ? before.unexplainedCents : 0);
+function computeFalseGainCents(
+  { unexplainedCents: beforeCents }: Discrepancy,
+  { unexplainedCents: afterCents }: Discrepancy,
+): number {
+  if (Math.abs(afterCents) <= Math.abs(beforeCents)) return 0;
+  return afterCents * beforeCents > 0 ? afterCents - beforeCents : afterCents;
 }
 
-/** Finds a transaction of `originals` that `edited` keeps as it is, but that fits its entries less well. */
+/** A security without prices gets a constant close, that of a statement if it has one. */
+function completeQuotes(
+  quotes: Quotes,
+  symbol: string,
+  transactions: Transaction[],
+  today: IsoDate,
+): Quotes {
+  if (getUnitValueCents(quotes, today) !== undefined) return quotes;
+  const statements = transactions.filter((transaction) => transaction.kind === 'statement');
+  const close = statements.find((statement) => statement.symbol === symbol)?.close ?? 1;
+  return { ...quotes, fxPoints: null, points: [MIN_DATE, today].map((date) => ({ date, close })) };
+}
+
+function listTransactions(grandchildren: Grandchild[]): Transaction[] {
+  return grandchildren.flatMap(({ transactions }) => transactions);
+}
+
+/**
+ * Finds a statement or sale of `originals` that `edited` keeps as it is, but that fits its entries
+ * less well. An opening balance fits any, because keepOpeningTotals adjusts it.
+ */
 export function findTransactionConflict(
   originals: Portfolio[],
   edited: Portfolio,
   { marketData, today }: Pick<ValuationInput, 'marketData' | 'today'>,
 ): TransactionConflict | undefined {
-  const getQuotes = createQuoteSelector(marketData, edited.currency, today);
   const originalGrandchildren = originals.flatMap(({ grandchildren }) => grandchildren);
-  const discrepancies = edited.grandchildren
-    .filter((grandchild) => !originalGrandchildren.includes(grandchild))
-    .flatMap((grandchild) => listDiscrepancies(grandchild, getQuotes, today));
-  const keptIds = new Set(discrepancies.map(({ transaction }) => transaction.id));
-  const originalsById = new Map(
-    originalGrandchildren
-      .filter(({ transactions }) => transactions.some(({ id }) => keptIds.has(id)))
-      .flatMap((grandchild) => listDiscrepancies(grandchild, getQuotes, today))
-      .map((discrepancy) => [discrepancy.transaction.id, discrepancy]),
+  const changedGrandchildren = edited.grandchildren.filter(
+    (grandchild) => !originalGrandchildren.includes(grandchild),
   );
-  for (const after of discrepancies) {
+  const originalsById = new Map(
+    listTransactions(originalGrandchildren).map((entry) => [entry.id, entry]),
+  );
+  const keptTransactions = listTransactions(changedGrandchildren).filter((entry) =>
+    hasSameContent(entry, originalsById.get(entry.id)),
+  );
+  const keptIds = new Set(keptTransactions.map(({ id }) => id));
+  const getQuotes = memoize((symbol: string) =>
+    completeQuotes(
+      selectQuotes(marketData, symbol, edited.currency, today),
+      symbol,
+      keptTransactions,
+      today,
+    ),
+  );
+
+  function listKeptDiscrepancies(grandchild: Grandchild): Discrepancy[] {
+    if (!grandchild.transactions.some(({ id }) => keptIds.has(id))) return [];
+    // An edited statement only shifts a difference between itself and a later transaction.
+    const transactions = grandchild.transactions.filter(
+      (entry) => keptIds.has(entry.id) || entry.kind !== 'statement' || isOpeningBalance(entry),
+    );
+    return listDiscrepancies({ ...grandchild, transactions }, getQuotes, today).filter(
+      ({ transaction }) => keptIds.has(transaction.id) && !isOpeningBalance(transaction),
+    );
+  }
+
+  const originalDiscrepancies = originalGrandchildren.flatMap(listKeptDiscrepancies);
+  for (const after of changedGrandchildren.flatMap(listKeptDiscrepancies)) {
     const { transaction, grandchild } = after;
-    const before = originalsById.get(transaction.id);
-    if (!before || !hasSameContent(before.transaction, transaction)) continue;
-    const gainCents = computeFalseGainCents(before, after);
+    const before = originalDiscrepancies.find((entry) => entry.transaction.id === transaction.id);
+    const gainCents = before ? computeFalseGainCents(before, after) : 0;
     if (Math.abs(gainCents) > after.statedCents * TOLERANCE)
       return { transaction, grandchild, gainCents };
   }

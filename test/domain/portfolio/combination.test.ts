@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { combinePortfolios, getDefaultChoice } from '@/domain/portfolio/combination';
+import {
+  combinePortfolios,
+  getDefaultChoice,
+  listRelevantItems,
+} from '@/domain/portfolio/combination';
 import { listDifferences } from '@/domain/portfolio/differences';
 
 import { assertProperty, portfolioArbitrary } from '../../support/arbitraries';
@@ -212,4 +216,13 @@ it('keeps a raise and a fund change of the same month', () => {
   );
 
   expect(emma.plans[0].changes).toEqual([{ ...RAISE, ...securityChange }]);
+});
+
+it('asks nothing more about two plans that are both kept', () => {
+  const { items } = prepareVersions(
+    {},
+    { plans: [buildPlan({ symbol: 'SPY', endDate: '2026-05-31' })] },
+  );
+
+  expect(listRelevantItems(items, new Map([[items[0], 'both']]))).toEqual([items[0]]);
 });

@@ -4,17 +4,13 @@ import {
   buildFundSwitch,
   buildGrandchild,
   buildMarketData,
-  buildOneOffPlan,
   buildPlan,
 } from '../../support/builders';
 
 const fundSwitch = buildFundSwitch();
 const closes = { '2026-05-15': 100 };
 const staleMarket = buildMarketData({ closes, staleSince: '2026-05-15' });
-const laterPlans = [
-  buildPlan({ startDate: '2026-09-01' }),
-  buildOneOffPlan({ startDate: '2026-12-24' }),
-];
+const laterPlans = [buildPlan({ startDate: '2026-09-01' })];
 const emma = buildGrandchild('Emma', laterPlans);
 
 describe('plans that start after a switch', () => {
@@ -31,6 +27,6 @@ describe('plans that start after a switch', () => {
       movePlan(plan, { symbol: 'IQQH.DE', isin: null }, fundSwitch.date),
     );
 
-    expect(listDetachedPlans({ ...emma, plans }, fundSwitch, staleMarket)).toEqual(laterPlans);
+    expect(listDetachedPlans({ ...emma, plans }, fundSwitch)).toEqual(laterPlans);
   });
 });

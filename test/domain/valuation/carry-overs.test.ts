@@ -26,10 +26,11 @@ describe('an opening balance', () => {
     });
   });
 
-  it('counts in full since the start', () => {
+  it('is named apart in a range since the start too', () => {
     expect(summarizeFigures(fields, 'All')).toMatchObject({
-      paidInCents: 60_000,
-      gainCents: 50_000,
+      paidInCents: 10_000,
+      openingValueCents: 90_000,
+      gainCents: 10_000,
     });
   });
 

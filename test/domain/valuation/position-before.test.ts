@@ -21,3 +21,7 @@ it("includes today's purchase, whose close does not exist yet", () => {
 it("includes today's purchase once, when its close exists", () => {
   expect(computeSaleValueCents('2026-06-10')).toBe(30_000);
 });
+
+it('includes a purchase after the last close of a dropped security', () => {
+  expect(computeSaleValueCents('2026-05-11')).toBe(30_000);
+});

@@ -100,8 +100,8 @@ export function EditorForm(props: EditorFormProps): ReactNode {
       </View>
       {removal && (
         <DeleteButton {...removal} onDelete={() => saveAndClose(removal.edit)}>
-          {removal.children}
           <ConflictNotice portfolio={portfolio} edit={removal.edit} />
+          {removal.children}
         </DeleteButton>
       )}
       {conflictSheet}

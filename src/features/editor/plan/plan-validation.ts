@@ -5,7 +5,6 @@ import {
   type RecurringTerms,
 } from '@/domain/plan/plan';
 import type { Grandchild } from '@/domain/portfolio/portfolio';
-import { isOpeningBalance } from '@/domain/portfolio/transaction';
 import type { IsoDate } from '@/domain/util/iso-date';
 import { getDateInMonth, getMonth } from '@/domain/util/iso-month';
 
@@ -33,20 +32,6 @@ type PlanErrors = TermsErrors & {
 };
 
 export type PlanTarget = { planId: string; grandchild: Grandchild; storedPlan?: Plan };
-
-function checkOpeningBalance(
-  { startDate, security }: PlanDraft,
-  { grandchild, storedPlan }: PlanTarget,
-  { i18n }: EditorContext,
-): StartDateError | undefined {
-  const openingBalance = grandchild.transactions
-    .filter(isOpeningBalance)
-    .find(({ symbol, date }) => symbol === security?.symbol && date >= startDate);
-  if (!openingBalance || (storedPlan && storedPlan.startDate <= openingBalance.date))
-    return undefined;
-  const date = i18n.formatDate(openingBalance.date);
-  return { message: i18n.t('planError.start_in_opening_balance', { date }) };
-}
 
 /** A stored start date stays valid as it ages. */
 function checkStartDate(
@@ -147,7 +132,7 @@ export function validatePlanDraft(
     ...termsErrors,
     fee: plan && hasExcessiveFee(plan) ? t('planError.fee_too_high') : termsErrors.fee,
     startDate: startDate
-      ? (checkOpeningBalance(draft, target, context) ?? checkStartDate(draft, target, context))
+      ? checkStartDate(draft, target, context)
       : { message: t('planError.birthday_missing'), remedy: 'birth_date' },
     endDate: endsBeforeStart ? t('planError.end_before_start') : undefined,
     note: note.ok ? undefined : note.error,

@@ -46,7 +46,7 @@ export function createSaleDraft(
     amountText: stored
       ? formatHundredthsInput(stored.amountCents, context.i18n.decimalSeparator)
       : null,
-    affectsPlans: !stored || listDetachedPlans(grandchild, stored, context.marketData).length > 0,
+    affectsPlans: !stored || listDetachedPlans(grandchild, stored).length > 0,
   };
 }
 
@@ -58,7 +58,7 @@ export function readSaleDraft(
   const { symbol, date, closesPosition } = draft;
   const { valueCents } = computePositionBefore(
     { id, kind: 'withdrawal', date, symbol },
-    replacePlans(grandchild, listDetachedPlans(grandchild, stored, context.marketData)),
+    replacePlans(grandchild, listDetachedPlans(grandchild, stored)),
     context,
   );
   const presetText =

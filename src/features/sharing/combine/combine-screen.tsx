@@ -12,14 +12,17 @@ import { Paragraph } from '@/components/ui/paragraph';
 import {
   combinePortfolios,
   getDefaultChoice,
+  listRelevantItems,
   prepareCombination,
   type CombineItem,
 } from '@/domain/portfolio/combination';
 import type { Comparison } from '@/domain/portfolio/import-rules';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { keepOpeningTotals } from '@/domain/valuation/opening-balances';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/store/hooks/store-hooks';
+import { useValuationInput } from '@/store/hooks/valuation-hooks';
 import type { SaveResult } from '@/store/portfolio-store';
 
 import { CombineRow } from './combine-row';
@@ -43,10 +46,12 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   const context = useDifferenceContext(comparison);
   const { pinPrompt, error, isSaving, confirmSave } = useConfirmedSave();
   const [combination] = useState(() => prepareCombination(comparison, crypto.createUuid));
-  const { stored, incoming, items } = combination;
+  const { stored, incoming } = combination;
+  const market = useValuationInput(stored);
   const [choices, setChoices] = useState(
-    () => new Map(items.map((item) => [item, getDefaultChoice(item)])),
+    () => new Map(combination.items.map((item) => [item, getDefaultChoice(item)])),
   );
+  const items = listRelevantItems(combination.items, choices);
   const scrollRef = useRef<ScrollView>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { conflictSheet, saveUnlessConflicting } = useConflictConfirmation();
@@ -63,7 +68,11 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   async function submitChoices(): Promise<void> {
     setIsSubmitted(true);
     if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
-    const combined = combinePortfolios(combination, choices);
+    const combined = keepOpeningTotals(
+      [stored, incoming],
+      combinePortfolios(combination, choices),
+      market,
+    );
     await saveUnlessConflicting([stored, incoming], combined, () => saveCombination(combined));
   }
 

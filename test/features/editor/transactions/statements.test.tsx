@@ -118,15 +118,32 @@ it('values an opening balance in a security that no plan names', async () => {
   expect(screen.getByLabelText('Paid in: €150,000.00')).toBeOnTheScreen();
 });
 
-it('refuses a new plan whose purchases an opening balance includes', async () => {
-  await openPage(
-    { transactions: [buildStatement({ additionalPaidInCents: 50_000 })] },
-    '/edit/family/plans/new?grandchildId=emma',
-  );
+describe('a new plan that starts before an opening balance of €500', () => {
+  async function submitPlan(amountText) {
+    await openPage(
+      { plans: [], transactions: [buildStatement({ additionalPaidInCents: 50_000 })] },
+      '/edit/family/plans/new?grandchildId=emma',
+    );
+    await searchSecurity('VWCE.DE');
+    await typeText('Amount', amountText);
+    await pickDate('Start date', '2026-04-15');
+    await press('Save plan');
+  }
 
-  await pickDate('Start date', '2026-04-01');
+  it('leaves the total that was paid in', async () => {
+    await submitPlan('100');
 
-  expect(screen.getByText(/^The opening balance already includes/)).toBeOnTheScreen();
+    await openUrl(VIEWER_URL);
+
+    expect(screen.getByText('€100 a month')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Paid in: €500.00')).toBeOnTheScreen();
+  });
+
+  it('asks first when its payments exceed that total', async () => {
+    await submitPlan('1000');
+
+    expect(screen.getByText(/^These payments add up to at least the whole/)).toBeOnTheScreen();
+  });
 });
 
 it("names an opening balance apart from a month's payments", async () => {

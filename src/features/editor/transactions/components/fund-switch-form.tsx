@@ -19,7 +19,7 @@ import { createSaleDraft, readSaleDraft } from '../sale-draft';
 
 /** Returns the option that was selected when the stored switch moved its plans, if any. */
 function findStoredReinvestment({ context, grandchild, stored }: TransactionProps): boolean | null {
-  const movedIds = listDetachedPlans(grandchild, stored, context.marketData).map(({ id }) => id);
+  const movedIds = listDetachedPlans(grandchild, stored).map(({ id }) => id);
   const movedPlan = grandchild.plans.find(
     (plan) => movedIds.includes(plan.id) && hasDistributingSecurity(plan, context),
   );
@@ -43,7 +43,7 @@ export function FundSwitchForm({
   const { symbol, date, target } = draft;
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
-  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
+  const detachedPlans = listDetachedPlans(grandchild, stored);
   const plans = listMovablePlans(
     replacePlans(grandchild, detachedPlans),
     draft,

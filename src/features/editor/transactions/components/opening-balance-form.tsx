@@ -2,11 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { Paragraph } from '@/components/ui/paragraph';
-import { listScheduledPurchases } from '@/domain/plan/schedule';
-import type { Grandchild } from '@/domain/portfolio/portfolio';
 import type { Statement } from '@/domain/portfolio/transaction';
-import { sumBy } from '@/domain/util/collections';
-import type { IsoDate } from '@/domain/util/iso-date';
+import { sumRecordedPayments } from '@/domain/valuation/opening-balances';
 
 import { StatementFields } from './statement-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
@@ -18,23 +15,6 @@ import { getChosenSecurity } from '../../security-search/chosen-security';
 import { SecurityField } from '../../security-search/security-field';
 import { createStatementDraft, readStatementDraft } from '../statement-draft';
 
-/** Returns what the plans and the other opening balances have paid into `symbol` by `date`. */
-function sumRecordedPayments(
-  { plans, transactions }: Grandchild,
-  { id, symbol, date }: { id: string; symbol?: string; date: IsoDate },
-): number {
-  const purchases = plans
-    .flatMap((plan) => listScheduledPurchases(plan, date))
-    .filter(({ terms }) => terms.symbol === symbol);
-  const statements = transactions
-    .filter((other) => other.kind === 'statement')
-    .filter((other) => other.id !== id && other.symbol === symbol && other.date <= date);
-  return (
-    sumBy(purchases, ({ terms }) => terms.amountCents) +
-    sumBy(statements, (statement) => statement.additionalPaidInCents)
-  );
-}
-
 /** The parent enters the total that was paid in. Only the part that no other entry records is stored. */
 export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNode {
   const { context, grandchild, id, stored } = props;
@@ -45,7 +25,7 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
     security: stored ? getChosenSecurity(portfolio, { symbol: stored.symbol, isin: null }) : null,
     paidInText: stored
       ? formatHundredthsInput(
-          stored.additionalPaidInCents + sumRecordedPayments(grandchild, stored),
+          stored.additionalPaidInCents + sumRecordedPayments(stored, grandchild, context),
           decimalSeparator,
         )
       : '',
@@ -54,7 +34,9 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
   const reading = readStatementDraft(draft, { id, symbol, grandchild }, context);
   const { result } = reading;
   const paidIn = readAmountInput(draft.paidInText, context, TRANSACTION_RANGE);
-  const recordedCents = sumRecordedPayments(grandchild, { id, symbol, date: draft.date });
+  const recordedCents = symbol
+    ? sumRecordedPayments({ id, symbol, date: draft.date }, grandchild, context)
+    : 0;
   const recorded = { amount: formatMoney(recordedCents, currency) };
   const additionalPaidInCents = paidIn.ok ? paidIn.value - recordedCents : 0;
 

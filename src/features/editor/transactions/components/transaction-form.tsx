@@ -38,7 +38,7 @@ export function TransactionForm(props: TransactionFormProps): ReactNode {
   const { context, grandchild, stored, transaction, changedPlans, newSecurity } = props;
   const { t } = context.i18n;
   const [restoresPlans, setRestoresPlans] = useState(true);
-  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
+  const detachedPlans = listDetachedPlans(grandchild, stored);
 
   const edit: PortfolioEdit = (portfolio) => {
     // An import can replace the portfolio while this form is open beneath it.

@@ -29,7 +29,7 @@ export function WithdrawalForm({
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
   const note = readNoteInput(draft.noteText, t);
-  const detachedPlans = listDetachedPlans(grandchild, stored, context.marketData);
+  const detachedPlans = listDetachedPlans(grandchild, stored);
   // An end that has passed is a stated fact, which an earlier sale does not replace.
   const runningPlans = listRunningPlans(replacePlans(grandchild, detachedPlans), draft).filter(
     (plan) => !hasEnded(plan, context.today),

@@ -100,6 +100,8 @@ export const editorTexts: typeof englishTexts = {
     dateFor: 'Datum für %{name}',
     dayMoved: 'Es zählt am 28., denn diesen Tag hat jeder Monat.',
     startsAfterBirth: 'Für %{names} beginnt er erst nach der Geburt.',
+    inOpeningBalance:
+      'Einzahlungen bis zum %{date} gehören zum Anfangsbestand und zählen nicht doppelt.',
   },
   interval: {
     1: 'Monatlich',
@@ -131,8 +133,6 @@ export const editorTexts: typeof englishTexts = {
       'In diesem Monat gibt es schon eine Änderung. Korrigieren Sie stattdessen diese Zeile.',
     nothing_changed: 'Es wurde noch nichts geändert.',
     birthday_missing: 'Wählen Sie das Datum oder tragen Sie das Geburtsdatum ein.',
-    start_in_opening_balance:
-      'Der Anfangsbestand enthält schon die Einzahlungen bis zum %{date}. Wählen Sie einen späteren Tag, damit nichts doppelt zählt.',
     start_before_birth:
       '%{name} war da noch nicht geboren. Wählen Sie ein späteres Datum, oder wählen Sie %{name} ab.',
   },

@@ -58,7 +58,6 @@ export const transactionTexts: typeof englishTexts = {
   conflict: {
     title: 'Bitte zuerst prüfen',
     statement: 'Das passt nicht zum Auszug vom %{date} für %{name}.',
-    opening_balance: 'Das passt nicht zum Anfangs\u00ADbestand vom %{date} für %{name}.',
     withdrawal: 'Das passt nicht zur Entnahme vom %{date} für %{name}.',
     fund_switch: 'Das passt nicht zum Fonds\u00ADwechsel vom %{date} für %{name}.',
     falseGain:
@@ -66,6 +65,8 @@ export const transactionTexts: typeof englishTexts = {
     falseLoss:
       'Bis dieser Eintrag korrigiert oder entfernt ist, würden %{amount} zu Unrecht als Verlust zählen.',
     saveAnyway: 'Trotzdem speichern',
+    fullyRecorded:
+      'Diese Einzahlungen ergeben mindestens den ganzen Anfangsbestand vom %{date} für %{name}. Lindling behält dann nur seine Anteile, als Auszug.',
   },
   unitsError: {
     missing: 'Bitte geben Sie die Zahl der Anteile ein.',

@@ -96,6 +96,8 @@ export const editorTexts = {
     dateFor: 'Date for %{name}',
     dayMoved: 'It counts on the 28th, a day that every month has.',
     startsAfterBirth: 'For %{names} it starts only after their birth.',
+    inOpeningBalance:
+      'Payments until %{date} are part of the opening balance, and do not count twice.',
   },
   interval: {
     1: 'Monthly',
@@ -125,8 +127,6 @@ export const editorTexts = {
     month_taken: 'That month has a change already. Correct that line instead.',
     nothing_changed: 'Nothing has been changed yet.',
     birthday_missing: 'Choose the date, or enter the birth date.',
-    start_in_opening_balance:
-      'The opening balance already includes what was paid in until %{date}. Choose a later day, so that nothing counts twice.',
     start_before_birth: '%{name} was not born yet. Choose a later date, or leave %{name} out.',
   },
   saveError: {

@@ -52,12 +52,13 @@ export const transactionTexts = {
   conflict: {
     title: 'Please check this first',
     statement: 'This does not fit the statement of %{date} for %{name}.',
-    opening_balance: 'This does not fit the opening balance of %{date} for %{name}.',
     withdrawal: 'This does not fit the withdrawal of %{date} for %{name}.',
     fund_switch: 'This does not fit the change of fund of %{date} for %{name}.',
     falseGain: 'Until that entry is corrected or removed, %{amount} would wrongly count as gain.',
     falseLoss: 'Until that entry is corrected or removed, %{amount} would wrongly count as loss.',
     saveAnyway: 'Save anyway',
+    fullyRecorded:
+      'These payments add up to at least the whole opening balance of %{date} for %{name}. Lindling then keeps only its units, as a statement.',
   },
   unitsError: {
     missing: 'Enter the number of units.',
