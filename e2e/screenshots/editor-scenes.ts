@@ -1,3 +1,4 @@
+import { buildOneOffPlan } from '../../test/support/builders';
 import { family, longNamesAndLargeAmounts, receivedFamily } from '../support/portfolios';
 
 function openEditor(app) {
@@ -52,6 +53,18 @@ export const editorScenes = {
         },
       ],
     }),
+  'editor-many-gifts': (app) => {
+    const [emma, ...siblings] = family.grandchildren;
+    const gifts = Array.from({ length: 6 }, (_, index) =>
+      buildOneOffPlan({
+        id: `gift-${index}`,
+        startDate: `${2021 + index}-12-24`,
+        note: 'Christmas',
+      }),
+    );
+    const grandchildren = [{ ...emma, plans: [...emma.plans, ...gifts] }, ...siblings];
+    return app.open('/edit/family', { portfolios: [{ ...family, grandchildren }] });
+  },
   'editor-read-only': (app) => app.open('/edit/family', { portfolios: [receivedFamily] }),
   'editor-extreme': (app) => app.open('/edit/family', { portfolios: [longNamesAndLargeAmounts] }),
   'editor-currency': pressInEditor('editor.currency'),

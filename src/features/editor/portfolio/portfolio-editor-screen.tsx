@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { HeaderButton } from '@/components/navigation/header-buttons';
 import { LimitedAddButton } from '@/components/portfolio/limited-add-button';
@@ -13,14 +13,13 @@ import { isCurrentVersionShared } from '@/domain/portfolio/share-status';
 import { getRevision } from '@/domain/portfolio/version-vector';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { getShareRoute } from '@/lib/routes';
-import { useItemsAfterPaint } from '@/lib/use-has-painted';
 import { useNavigator } from '@/lib/use-navigator';
 import { useStores } from '@/store/hooks/store-hooks';
 
 import { KnownGrandchildren } from './components/known-grandchildren';
 import { DeleteButton } from '../components/delete-button';
 import { CurrencyField } from './components/currency-field';
-import { GrandchildCard } from './components/grandchild-card';
+import { GrandchildCards } from './components/grandchild-cards';
 import { PortfolioNameField } from './components/portfolio-name-field';
 import { ViewOnlyButton } from './components/view-only-button';
 import { GrandchildSheet } from '../grandchild/components/grandchild-sheet';
@@ -43,8 +42,8 @@ export function PortfolioEditorScreen({
   const { id, name, grandchildren } = portfolio;
   const isStored = getRevision(portfolio) > 0;
   const hasGrandchildren = grandchildren.length > 0;
-  // The other cards start below the first screenful, so a large family does not delay the tap.
-  const renderedGrandchildren = useItemsAfterPaint(grandchildren, 2);
+  // Rendering every card again would delay each save of a large family.
+  const deferredPortfolio = useDeferredValue(portfolio);
 
   async function deletePortfolio(): Promise<boolean> {
     const isDeleted = await portfolioStore.getState().deletePortfolio(id);
@@ -78,9 +77,7 @@ export function PortfolioEditorScreen({
       {portfolio.lastShare && <SharingReminder portfolio={portfolio} />}
       <SectionHeading>{t('overview.grandchildren')}</SectionHeading>
       {!hasGrandchildren && <Paragraph>{t('editor.noGrandchildren')}</Paragraph>}
-      {renderedGrandchildren.map((grandchild) => (
-        <GrandchildCard key={grandchild.id} portfolio={portfolio} grandchild={grandchild} />
-      ))}
+      <GrandchildCards portfolio={deferredPortfolio} />
       <KnownGrandchildren portfolio={portfolio} />
       <LimitedAddButton
         label={t('editor.addGrandchild')}
