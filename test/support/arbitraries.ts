@@ -126,6 +126,14 @@ export const transactionsArbitrary = fc.array(
       close: createHundredthsArbitrary(1, 2000),
       additionalPaidInCents: fc.oneof(fc.constant(0), amountCents),
     }),
+    fc.record({
+      ...transactionFields,
+      kind: fc.constant('statement'),
+      units: createHundredthsArbitrary(0, 500),
+      close: createHundredthsArbitrary(1, 2000),
+      additionalPaidInCents: fc.constant(0),
+      totalPaidInCents: amountCents,
+    }),
   ),
   { maxLength: 4 },
 );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { findFullyRecordedBalance } from '@/domain/valuation/opening-balances';
+import { isOpeningBalance } from '@/domain/portfolio/transaction';
 import { findTransactionConflict } from '@/domain/valuation/transaction-conflicts';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useMarketData, useToday } from '@/store/hooks/store-hooks';
@@ -20,20 +20,11 @@ function useConflictText(): (
   const { t, formatDate, formatMoney } = useI18n();
   const market = { marketData: useMarketData(), today: useToday() };
   return (originals, edited) => {
-    if (!edited) return undefined;
-    const balance = findFullyRecordedBalance(originals, edited, {
-      ...market,
-      currency: edited.currency,
-    });
-    if (balance)
-      return t('conflict.fullyRecorded', {
-        name: balance.grandchild.name,
-        date: formatDate(balance.transaction.date),
-      });
-    const conflict = findTransactionConflict(originals, edited, market);
+    const conflict = edited && findTransactionConflict(originals, edited, market);
     if (!conflict) return undefined;
     const { transaction, grandchild, gainCents } = conflict;
-    const cause = t(`conflict.${transaction.kind}`, {
+    const kind = isOpeningBalance(transaction) ? 'opening_balance' : transaction.kind;
+    const cause = t(`conflict.${kind}`, {
       name: grandchild.name,
       date: formatDate(transaction.date),
     });

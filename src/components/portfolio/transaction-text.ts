@@ -1,5 +1,5 @@
 import { getShortSecurityName, type SecurityNames } from '@/domain/portfolio/portfolio';
-import type { Transaction } from '@/domain/portfolio/transaction';
+import { getStatedCents, type Transaction } from '@/domain/portfolio/transaction';
 import type { PlanTextContext } from '@/lib/plan-text';
 
 import type { IconName } from '../ui/icon';
@@ -34,12 +34,13 @@ export function describeTransaction(
         ],
       };
     case 'statement': {
-      const { units, additionalPaidInCents } = transaction;
+      const { units } = transaction;
+      const paidInCents = getStatedCents(transaction);
       const details = [`${t('holdings.units', { units: formatUnits(units) })} · ${date}`];
-      if (additionalPaidInCents === 0)
+      if (paidInCents === 0)
         return { icon: 'file-check-outline', title: t('transaction.statement'), details };
       const title = t('transaction.openingBalance', {
-        amount: formatShortMoney(additionalPaidInCents, currency),
+        amount: formatShortMoney(paidInCents, currency),
       });
       return { icon: 'flag-outline', title, details };
     }

@@ -40,6 +40,7 @@ const FIELD_CODES = new Map(
     closesPosition: 'cp',
     targetSymbol: 'ts',
     additionalPaidInCents: 'ap',
+    totalPaidInCents: 'tp',
   }),
 );
 

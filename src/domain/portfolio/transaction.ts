@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { noteSchema } from '../plan/plan';
 import { symbolSchema } from '../security/identifiers';
-import { compareDates, isoDateSchema } from '../util/iso-date';
+import { compareDates, isoDateSchema, type IsoDate } from '../util/iso-date';
 import { MAX_TRANSACTION_CENTS, MAX_UNITS } from '../util/limits';
 
 const commonFields = { id: z.string().min(1), date: isoDateSchema, symbol: symbolSchema };
@@ -36,8 +36,10 @@ const statementSchema = z.object({
   units: z.number().min(0).max(MAX_UNITS),
   /** The close of `date` per unit as the statement counts them, which reveals a later split. */
   close: z.number().min(1e-6).max(1e9),
-  /** Money that no plan records. A statement that has some is an opening balance. */
+  /** Money that no plan records. */
   additionalPaidInCents: z.int().min(0).max(MAX_TRANSACTION_CENTS),
+  /** All that was paid in by `date`. If it is set, the ledger derives the additional money from it. */
+  totalPaidInCents: amountCents.optional(),
 });
 
 export const transactionSchema = z.discriminatedUnion('kind', [
@@ -63,8 +65,25 @@ export function isClosingTransaction(transaction: Transaction): boolean {
   return transaction.kind === 'fund_switch' || transaction.closesPosition;
 }
 
+/** Returns the amount of a sale or an opening balance, and 0 for any other statement. */
+export function getStatedCents(transaction: Transaction): number {
+  if (transaction.kind !== 'statement') return transaction.amountCents;
+  return transaction.totalPaidInCents ?? transaction.additionalPaidInCents;
+}
+
 export function isOpeningBalance(transaction: Transaction): boolean {
-  return transaction.kind === 'statement' && transaction.additionalPaidInCents > 0;
+  return transaction.kind === 'statement' && getStatedCents(transaction) > 0;
+}
+
+/** Finds an opening balance that includes a payment into `symbol` on `date`. */
+export function findOpeningBalance(
+  transactions: Transaction[],
+  symbol: string | undefined,
+  date: IsoDate,
+): Transaction | undefined {
+  return transactions.find(
+    (other) => isOpeningBalance(other) && other.symbol === symbol && other.date >= date,
+  );
 }
 
 /** In ascending order of date. Within a date, statements are last and the rest keeps its order. */

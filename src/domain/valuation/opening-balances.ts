@@ -1,106 +1,42 @@
-import { valueWithClosedPosition, type Market } from './position-before';
-import type { Position } from './positions';
-import type { Grandchild, Portfolio } from '../portfolio/portfolio';
-import {
-  isOpeningBalance,
-  sortTransactions,
-  type Statement,
-  type Transaction,
-} from '../portfolio/transaction';
-import { sumBy, upsertById } from '../util/collections';
-import { hasSameContent } from '../util/content';
+import type { LedgerEntry } from './ledger';
+import { listScheduledPurchases } from '../plan/schedule';
+import type { Grandchild } from '../portfolio/portfolio';
+import type { Statement } from '../portfolio/transaction';
+import { sumBy } from '../util/collections';
 
-/** Sums the payments behind what `position` held before `transactionId`, following switches to their source. */
-function sumPaidInBefore(transactionId: string, position: Position, positions: Position[]): number {
-  const entries = position.entries.slice(
-    0,
-    position.entries.findIndex(({ sourceId }) => sourceId === transactionId),
-  );
-  const lastSwitchIndex = entries.map(({ kind }) => kind).lastIndexOf('switch_out');
-  return sumBy(entries.slice(lastSwitchIndex + 1), ({ kind, sourceId, amountCents }) => {
-    if (kind === 'purchase' || kind === 'statement') return amountCents;
-    if (kind !== 'switch_in') return 0;
-    const source = positions.find(
-      (other) => other !== position && other.entries.some((entry) => entry.sourceId === sourceId),
-    )!;
-    return sumPaidInBefore(sourceId, source, positions);
+/** The events or entries of one position, in the order in which they take effect. */
+type CashFlows = Pick<LedgerEntry, 'kind' | 'sourceId' | 'amountCents'>[];
+
+/** Sums the payments behind the units that a statement or sale finds, following switches to their source. */
+export function sumPaidInBefore(transactionId: string, positions: CashFlows[]): number {
+  const isTransaction = ({ kind, sourceId }: CashFlows[number]): boolean =>
+    sourceId === transactionId && kind !== 'switch_in';
+  const position = positions.find((cashFlows) => cashFlows.some(isTransaction))!;
+  const earlierFlows = position.slice(0, position.findIndex(isTransaction));
+  const lastSwitchIndex = earlierFlows.map(({ kind }) => kind).lastIndexOf('switch_out');
+  return sumBy(earlierFlows.slice(lastSwitchIndex + 1), ({ kind, sourceId, amountCents }) => {
+    if (kind === 'switch_in') return sumPaidInBefore(sourceId, positions);
+    return kind === 'purchase' || kind === 'statement' ? amountCents : 0;
   });
 }
 
-/** Returns the part of an opening balance's total that the other entries of `grandchild` record. */
-export function sumRecordedPayments(
-  balance: Pick<Statement, 'id' | 'symbol' | 'date'>,
-  grandchild: Grandchild,
-  market: Market,
+/** Returns what `statement` adds to the `recordedCents` that were paid in before it. */
+export function getAdditionalCents(
+  { additionalPaidInCents, totalPaidInCents }: Statement,
+  recordedCents: number,
 ): number {
-  const { positions } = valueWithClosedPosition(
-    { ...balance, kind: 'statement' },
-    grandchild,
-    market,
-  );
-  return sumPaidInBefore(
-    balance.id,
-    positions.find(({ symbol }) => symbol === balance.symbol)!,
-    positions,
-  );
+  return totalPaidInCents === undefined
+    ? additionalPaidInCents
+    : Math.max(totalPaidInCents - recordedCents, 0);
 }
 
-function keepTotal(
-  grandchild: Grandchild,
-  balance: Statement,
-  original: Grandchild,
-  market: Market,
-): Grandchild {
-  const totalCents = balance.additionalPaidInCents + sumRecordedPayments(balance, original, market);
-  const additionalPaidInCents = Math.max(
-    totalCents - sumRecordedPayments(balance, grandchild, market),
-    0,
+/** Like getAdditionalCents, for a statement that has no price and is therefore in no ledger. */
+export function getUnpricedCents(statement: Statement, { plans }: Grandchild): number {
+  const purchases = plans
+    .flatMap((plan) => listScheduledPurchases(plan, statement.date))
+    .filter(({ terms }) => terms.symbol === statement.symbol);
+  return getAdditionalCents(
+    statement,
+    sumBy(purchases, ({ terms }) => terms.amountCents),
   );
-  return {
-    ...grandchild,
-    transactions: upsertById(grandchild.transactions, { ...balance, additionalPaidInCents }),
-  };
-}
-
-/**
- * Keeps the total of each opening balance that `edited` takes over from `originals`, whatever earlier
- * payments it adds or removes. One whose total is fully recorded becomes a plain statement.
- */
-export function keepOpeningTotals(
-  originals: Portfolio[],
-  edited: Portfolio,
-  market: Market,
-): Portfolio {
-  const originalGrandchildren = originals.flatMap(({ grandchildren }) => grandchildren);
-  const grandchildren = edited.grandchildren.map((editedGrandchild) => {
-    if (originalGrandchildren.includes(editedGrandchild)) return editedGrandchild;
-    let grandchild = editedGrandchild;
-    for (const balance of sortTransactions(grandchild.transactions)) {
-      if (balance.kind !== 'statement' || !isOpeningBalance(balance)) continue;
-      const original = originalGrandchildren.find(({ transactions }) =>
-        transactions.some((other) => other.id === balance.id && hasSameContent(other, balance)),
-      );
-      if (original) grandchild = keepTotal(grandchild, balance, original, market);
-    }
-    return grandchild;
-  });
-  return { ...edited, grandchildren };
-}
-
-/** Finds an opening balance that keepOpeningTotals would turn into a plain statement. */
-export function findFullyRecordedBalance(
-  originals: Portfolio[],
-  edited: Portfolio,
-  market: Market,
-): { transaction: Transaction; grandchild: Grandchild } | undefined {
-  const remainingIds = keepOpeningTotals(originals, edited, market).grandchildren.flatMap(
-    ({ transactions }) => transactions.filter(isOpeningBalance).map(({ id }) => id),
-  );
-  return edited.grandchildren
-    .flatMap((grandchild) =>
-      grandchild.transactions
-        .filter(isOpeningBalance)
-        .map((transaction) => ({ transaction, grandchild })),
-    )
-    .find(({ transaction }) => !remainingIds.includes(transaction.id));
 }

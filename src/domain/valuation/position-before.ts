@@ -1,4 +1,5 @@
 import { roundUnits } from './ledger';
+import { sumPaidInBefore } from './opening-balances';
 import { isOutdated } from './price-freshness';
 import { getUnitValueCents, selectQuotes, type Quotes } from './quotes';
 import { computeValuation, type Valuation, type ValuationInput } from './valuation';
@@ -16,7 +17,7 @@ export const MAX_PLAUSIBLE_DIFFERENCE = 0.2;
 /** `valueCents` is undefined when some of the position's money has no price. */
 export type PositionState = { units: number; valueCents: number | undefined };
 
-export type Market = Omit<ValuationInput, 'grandchildren'>;
+type Market = Omit<ValuationInput, 'grandchildren'>;
 
 type TransactionKey = Pick<Transaction, 'id' | 'kind' | 'date' | 'symbol'>;
 
@@ -50,7 +51,7 @@ function extendQuotes(quotes: Quotes, kind: Transaction['kind'], today: IsoDate)
 }
 
 /** Values `grandchild` with a transaction that closes the position substituted for the given one. */
-export function valueWithClosedPosition(
+function valueWithClosedPosition(
   { id, kind, date, symbol }: TransactionKey,
   grandchild: Grandchild,
   market: Market,
@@ -78,6 +79,23 @@ export function computePositionBefore(
     transaction,
     valueWithClosedPosition(transaction, grandchild, market),
     market,
+  );
+}
+
+/** Returns the part of an opening balance's total that the other entries of `grandchild` record. */
+export function sumRecordedPayments(
+  balance: Omit<TransactionKey, 'kind'>,
+  grandchild: Grandchild,
+  market: Market,
+): number {
+  const { positions } = valueWithClosedPosition(
+    { ...balance, kind: 'statement' },
+    grandchild,
+    market,
+  );
+  return sumPaidInBefore(
+    balance.id,
+    positions.map(({ entries }) => entries),
   );
 }
 

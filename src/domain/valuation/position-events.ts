@@ -1,4 +1,5 @@
 import type { PositionEvent } from './ledger';
+import { getAdditionalCents, getUnpricedCents, sumPaidInBefore } from './opening-balances';
 import { isOutdated } from './price-freshness';
 import { findExecution, type GetQuotes, type Quotes } from './quotes';
 import {
@@ -102,6 +103,20 @@ function compareEvents(left: PositionEvent, right: PositionEvent): number {
   return left.date < right.date ? -1 : 1;
 }
 
+/** Reduces each total to the part that no earlier event records. The events must be sorted. */
+function setOpeningAmounts(
+  positions: Map<string, PositionEvents>,
+  transactions: EffectiveTransaction[],
+): void {
+  const eventLists = [...positions.values()].map(({ events }) => events);
+  for (const { transaction } of transactions) {
+    if (transaction.kind !== 'statement' || transaction.totalPaidInCents === undefined) continue;
+    const { id, symbol } = transaction;
+    const event = positions.get(symbol)!.events.find(({ sourceId }) => sourceId === id)!;
+    event.amountCents = getAdditionalCents(transaction, sumPaidInBefore(id, eventLists));
+  }
+}
+
 /** Expands the plans, transactions and distributions of `grandchild` into dated events, by symbol. */
 export function listPositionEvents(
   grandchild: Grandchild,
@@ -154,12 +169,13 @@ export function listPositionEvents(
   for (const transaction of grandchild.transactions) {
     if (transaction.date > today || countedTransactions.has(transaction)) continue;
     if (transaction.kind === 'statement') {
-      positions.get(transaction.symbol)!.unpricedCents += transaction.additionalPaidInCents;
+      positions.get(transaction.symbol)!.unpricedCents += getUnpricedCents(transaction, grandchild);
     } else if (transaction.kind === 'fund_switch') {
       positions.get(transaction.targetSymbol)!.unpricedCents += transaction.amountCents;
     }
   }
 
   for (const { events } of positions.values()) events.sort(compareEvents);
+  setOpeningAmounts(positions, transactions);
   return positions;
 }

@@ -3,7 +3,12 @@ import { computePositions } from './positions';
 import { getUnitValueCents, selectQuotes, type GetQuotes, type Quotes } from './quotes';
 import type { ValuationInput } from './valuation';
 import type { Grandchild, Portfolio } from '../portfolio/portfolio';
-import { isOpeningBalance, type Transaction } from '../portfolio/transaction';
+import {
+  findOpeningBalance,
+  isClosingTransaction,
+  isOpeningBalance,
+  type Transaction,
+} from '../portfolio/transaction';
 import { hasSameContent } from '../util/content';
 import type { IsoDate } from '../util/iso-date';
 import { MIN_DATE } from '../util/limits';
@@ -59,27 +64,40 @@ function computeFalseGainCents(
   return afterCents * beforeCents > 0 ? afterCents - beforeCents : afterCents;
 }
 
-/** A security without prices gets a constant close, that of a statement if it has one. */
-function completeQuotes(
-  quotes: Quotes,
-  symbol: string,
-  transactions: Transaction[],
-  today: IsoDate,
-): Quotes {
+/** Gives a security without prices a constant close, so that a switch into it takes effect. */
+function completeQuotes(quotes: Quotes, today: IsoDate): Quotes {
   if (getUnitValueCents(quotes, today) !== undefined) return quotes;
-  const statements = transactions.filter((transaction) => transaction.kind === 'statement');
-  const close = statements.find((statement) => statement.symbol === symbol)?.close ?? 1;
-  return { ...quotes, fxPoints: null, points: [MIN_DATE, today].map((date) => ({ date, close })) };
+  return {
+    ...quotes,
+    fxPoints: null,
+    points: [MIN_DATE, today].map((date) => ({ date, close: 1 })),
+  };
+}
+
+/** An opening balance fits any earlier payments, but it would restore the units of an earlier sale. */
+function findRestoredSale(
+  grandchild: Grandchild,
+  originalGrandchildren: Grandchild[],
+): TransactionConflict | undefined {
+  for (const sale of grandchild.transactions) {
+    if (sale.kind === 'statement' || !isClosingTransaction(sale)) continue;
+    const balance = findOpeningBalance(grandchild.transactions, sale.symbol, sale.date);
+    const original =
+      balance && originalGrandchildren.find(({ transactions }) => transactions.includes(balance));
+    if (
+      original &&
+      !original.transactions.some(({ id, date }) => id === sale.id && date <= balance.date)
+    )
+      return { transaction: balance, grandchild, gainCents: sale.amountCents };
+  }
+  return undefined;
 }
 
 function listTransactions(grandchildren: Grandchild[]): Transaction[] {
   return grandchildren.flatMap(({ transactions }) => transactions);
 }
 
-/**
- * Finds a statement or sale of `originals` that `edited` keeps as it is, but that fits its entries
- * less well. An opening balance fits any, because keepOpeningTotals adjusts it.
- */
+/** Finds a transaction of `originals` that `edited` keeps as it is, but that fits its entries less well. */
 export function findTransactionConflict(
   originals: Portfolio[],
   edited: Portfolio,
@@ -96,14 +114,11 @@ export function findTransactionConflict(
     hasSameContent(entry, originalsById.get(entry.id)),
   );
   const keptIds = new Set(keptTransactions.map(({ id }) => id));
-  const getQuotes = memoize((symbol: string) =>
-    completeQuotes(
-      selectQuotes(marketData, symbol, edited.currency, today),
-      symbol,
-      keptTransactions,
-      today,
-    ),
-  );
+  const getQuotes = memoize((symbol: string) => {
+    const quotes = selectQuotes(marketData, symbol, edited.currency, today);
+    const isCompared = keptTransactions.some((transaction) => transaction.symbol === symbol);
+    return isCompared ? quotes : completeQuotes(quotes, today);
+  });
 
   function listKeptDiscrepancies(grandchild: Grandchild): Discrepancy[] {
     if (!grandchild.transactions.some(({ id }) => keptIds.has(id))) return [];
@@ -124,5 +139,7 @@ export function findTransactionConflict(
     if (Math.abs(gainCents) > after.statedCents * TOLERANCE)
       return { transaction, grandchild, gainCents };
   }
-  return undefined;
+  return changedGrandchildren.flatMap(
+    (grandchild) => findRestoredSale(grandchild, originalGrandchildren) ?? [],
+  )[0];
 }

@@ -90,13 +90,10 @@ it('finds a statement contradicted by a switch into a security without prices', 
   ).toBe(20_000);
 });
 
-it('finds a statement in a security without prices contradicted', () => {
-  const symbol = 'EUNL.DE';
-  const portfolio = buildFamily([buildPlan({ symbol })], [{ ...STATEMENT, symbol }]);
+it('finds an opening balance contradicted by an earlier sale of everything', () => {
+  const edit = createTransactionEdit(buildFundSwitch({ date: '2026-04-20', amountCents: 20_000 }));
 
-  expect(
-    findFalseGainCents(portfolio, createPlanEdit(buildPlan({ symbol, amountCents: 5000 }))),
-  ).toBe(15_000);
+  expect(findFalseGainCents(buildFamily([buildPlan()], [OPENING_BALANCE]), edit)).toBe(20_000);
 });
 
 it.each([

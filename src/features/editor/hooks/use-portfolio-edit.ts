@@ -2,11 +2,9 @@ import { useState } from 'react';
 
 import { describeSaveError } from '@/components/portfolio/save-error-text';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { keepOpeningTotals } from '@/domain/valuation/opening-balances';
+import { useI18n } from '@/lib/i18n/i18n-context';
 import { useStores } from '@/store/hooks/store-hooks';
 import type { PortfolioEdit } from '@/store/portfolio-store';
-
-import { useEditorContext } from './use-editor-context';
 
 type PortfolioEditor = {
   /** Resolves to false when nothing was stored; `errorMessage` then says why. */
@@ -15,16 +13,13 @@ type PortfolioEditor = {
 };
 
 export function usePortfolioEdit(portfolio: Portfolio): PortfolioEditor {
-  const context = useEditorContext(portfolio);
+  const i18n = useI18n();
   const { portfolioStore } = useStores();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function saveEdit(edit: PortfolioEdit): Promise<boolean> {
-    const result = await portfolioStore.getState().editPortfolio(portfolio, (current) => {
-      const edited = edit(current);
-      return edited && keepOpeningTotals([current], edited, context);
-    });
-    setErrorMessage(result.ok ? undefined : describeSaveError(result.error, context.i18n));
+    const result = await portfolioStore.getState().editPortfolio(portfolio, edit);
+    setErrorMessage(result.ok ? undefined : describeSaveError(result.error, i18n));
     return result.ok;
   }
 

@@ -10,8 +10,11 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { Paragraph } from '@/components/ui/paragraph';
-import { findPlan, type Portfolio } from '@/domain/portfolio/portfolio';
+import type { Plan } from '@/domain/plan/plan';
+import { findPlan, type Grandchild, type Portfolio } from '@/domain/portfolio/portfolio';
 import { removePlan } from '@/domain/portfolio/portfolio-edits';
+import { findOpeningBalance } from '@/domain/portfolio/transaction';
+import type { Localization } from '@/lib/i18n/localization';
 import { describeAmount, describeOutlook } from '@/lib/plan-text';
 import { getPlanActionRoute, type PlanActionParams } from '@/lib/routes';
 import { useLastDefined } from '@/lib/use-last-defined';
@@ -25,6 +28,19 @@ import { listHistoryLines } from './history-lines';
 import { DeleteButton } from '../components/delete-button';
 import { useEditorContext } from '../hooks/use-editor-context';
 import { usePortfolioEdit } from '../hooks/use-portfolio-edit';
+
+function describeDeletion(
+  plan: Plan,
+  { transactions }: Grandchild,
+  { t, formatDate }: Localization,
+): string {
+  const openingBalance = findOpeningBalance(transactions, plan.symbol, plan.startDate);
+  if (openingBalance)
+    return t('planEditor.deleteInOpeningBalance', { date: formatDate(openingBalance.date) });
+  return t(
+    plan.kind === 'monthly' ? 'planEditor.deleteRecurringMessage' : 'planEditor.deleteMessage',
+  );
+}
 
 type PlanHistoryScreenProps = { portfolio: Portfolio; planId: string };
 
@@ -87,11 +103,7 @@ export function PlanHistoryScreen({ portfolio, planId }: PlanHistoryScreenProps)
       <DeleteButton
         label={t('planEditor.delete')}
         title={t('planEditor.deleteTitle')}
-        message={t(
-          plan.kind === 'monthly'
-            ? 'planEditor.deleteRecurringMessage'
-            : 'planEditor.deleteMessage',
-        )}
+        message={describeDeletion(plan, grandchild, context.i18n)}
         onDelete={deletePlan}
       >
         <ConflictNotice portfolio={portfolio} edit={removal} />

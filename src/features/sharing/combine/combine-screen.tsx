@@ -18,11 +18,9 @@ import {
 } from '@/domain/portfolio/combination';
 import type { Comparison } from '@/domain/portfolio/import-rules';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { keepOpeningTotals } from '@/domain/valuation/opening-balances';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/store/hooks/store-hooks';
-import { useValuationInput } from '@/store/hooks/valuation-hooks';
 import type { SaveResult } from '@/store/portfolio-store';
 
 import { CombineRow } from './combine-row';
@@ -47,7 +45,6 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   const { pinPrompt, error, isSaving, confirmSave } = useConfirmedSave();
   const [combination] = useState(() => prepareCombination(comparison, crypto.createUuid));
   const { stored, incoming } = combination;
-  const market = useValuationInput(stored);
   const [choices, setChoices] = useState(
     () => new Map(combination.items.map((item) => [item, getDefaultChoice(item)])),
   );
@@ -68,11 +65,7 @@ export function CombineScreen({ comparison, onSaved, onCancel }: CombineScreenPr
   async function submitChoices(): Promise<void> {
     setIsSubmitted(true);
     if (undecidedCount > 0) return scrollRef.current?.scrollTo({ y: 0 });
-    const combined = keepOpeningTotals(
-      [stored, incoming],
-      combinePortfolios(combination, choices),
-      market,
-    );
+    const combined = combinePortfolios(combination, choices);
     await saveUnlessConflicting([stored, incoming], combined, () => saveCombination(combined));
   }
 

@@ -105,8 +105,8 @@ describe('an opening balance after recorded payments', () => {
     return device;
   }
 
-  it('stores only the part of the total that no entry records', async () => {
-    expect(readTransactions(await submitBalance('800'))[1].additionalPaidInCents).toBe(30_000);
+  it('stores the total', async () => {
+    expect(readTransactions(await submitBalance('800'))[1].totalPaidInCents).toBe(80_000);
   });
 
   it('is refused when the entries record the whole total', async () => {

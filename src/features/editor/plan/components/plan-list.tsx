@@ -19,12 +19,14 @@ import { EditorPlanRow } from './editor-plan-row';
 
 const COLLAPSED_PLAN_COUNT = 6;
 
-/** Selects the plan that was entered last, then the running ones, then the other recent ones. */
+/** Selects the plan that was entered last, then the running, the ended and the other recent ones. */
 function selectMainPlans(plans: Plan[], today: IsoDate): Plan[] {
-  const runningPlans = plans.filter((plan) => plan.kind === 'monthly' && !hasEnded(plan, today));
+  const recurringPlans = plans.filter((plan) => plan.kind === 'monthly');
+  const runningPlans = recurringPlans.filter((plan) => !hasEnded(plan, today));
   const mainPlans = listUnique([
     ...plans.slice(-1),
     ...runningPlans,
+    ...recurringPlans,
     ...[...plans].reverse(),
   ]).slice(0, COLLAPSED_PLAN_COUNT);
   return plans.filter((plan) => mainPlans.includes(plan));

@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { DateField, OptionalDateField } from '@/components/ui/date-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { isOpeningBalance } from '@/domain/portfolio/transaction';
+import { findOpeningBalance } from '@/domain/portfolio/transaction';
 import { getLaterDate, type IsoDate } from '@/domain/util/iso-date';
 
 import { StartDateRemedy } from './start-date-remedy';
@@ -76,11 +76,8 @@ export function DateFields({
     : [results.find(({ errors }) => errors.startDate) ?? results[0]!];
 
   function getHint(date: IsoDate | undefined): string | undefined {
-    const openingBalance = results
-      .flatMap(({ grandchild }) => grandchild.transactions.filter(isOpeningBalance))
-      .find(
-        (balance) => balance.symbol === draft.security?.symbol && balance.date >= (date ?? today),
-      );
+    const transactions = results.flatMap(({ grandchild }) => grandchild.transactions);
+    const openingBalance = findOpeningBalance(transactions, draft.security?.symbol, date ?? today);
     if (openingBalance)
       return t('planEditor.inOpeningBalance', {
         date: context.i18n.formatDate(openingBalance.date),

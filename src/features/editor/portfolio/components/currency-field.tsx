@@ -7,14 +7,17 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetModal } from '@/components/ui/sheet-modal';
 import { PORTFOLIO_CURRENCIES, type PortfolioCurrency } from '@/domain/portfolio/currency';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getStatedCents } from '@/domain/portfolio/transaction';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { usePortfolioEdit } from '../../hooks/use-portfolio-edit';
 
 function findFirstAmountCents({ grandchildren }: Portfolio): number | undefined {
   return grandchildren
-    .flatMap(({ plans, transactions }) => [...plans, ...transactions])
-    .map((entry) => (entry.kind === 'statement' ? entry.additionalPaidInCents : entry.amountCents))
+    .flatMap(({ plans, transactions }) => [
+      ...plans.map(({ amountCents }) => amountCents),
+      ...transactions.map(getStatedCents),
+    ])
     .find((cents) => cents > 0);
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { Paragraph } from '@/components/ui/paragraph';
 import type { Statement } from '@/domain/portfolio/transaction';
-import { sumRecordedPayments } from '@/domain/valuation/opening-balances';
+import { sumRecordedPayments } from '@/domain/valuation/position-before';
 
 import { StatementFields } from './statement-fields';
 import { TransactionForm, type TransactionProps } from './transaction-form';
@@ -15,7 +15,6 @@ import { getChosenSecurity } from '../../security-search/chosen-security';
 import { SecurityField } from '../../security-search/security-field';
 import { createStatementDraft, readStatementDraft } from '../statement-draft';
 
-/** The parent enters the total that was paid in. Only the part that no other entry records is stored. */
 export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNode {
   const { context, grandchild, id, stored } = props;
   const { portfolio, currency } = context;
@@ -25,7 +24,8 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
     security: stored ? getChosenSecurity(portfolio, { symbol: stored.symbol, isin: null }) : null,
     paidInText: stored
       ? formatHundredthsInput(
-          stored.additionalPaidInCents + sumRecordedPayments(stored, grandchild, context),
+          stored.totalPaidInCents ??
+            stored.additionalPaidInCents + sumRecordedPayments(stored, grandchild, context),
           decimalSeparator,
         )
       : '',
@@ -38,11 +38,11 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
     ? sumRecordedPayments({ id, symbol, date: draft.date }, grandchild, context)
     : 0;
   const recorded = { amount: formatMoney(recordedCents, currency) };
-  const additionalPaidInCents = paidIn.ok ? paidIn.value - recordedCents : 0;
+  const exceedsRecorded = paidIn.ok && paidIn.value > recordedCents;
 
   function checkPaidIn(): string | undefined {
     if (!paidIn.ok) return paidIn.error;
-    return additionalPaidInCents > 0 ? undefined : t('openingBalance.nothingMissing', recorded);
+    return exceedsRecorded ? undefined : t('openingBalance.nothingMissing', recorded);
   }
 
   return (
@@ -52,8 +52,8 @@ export function OpeningBalanceForm(props: TransactionProps<Statement>): ReactNod
       saveLabel={t('common.save')}
       draft={draft}
       transaction={
-        result && additionalPaidInCents > 0
-          ? { ...result.statement, additionalPaidInCents }
+        result && exceedsRecorded
+          ? { ...result.statement, totalPaidInCents: paidIn.value }
           : undefined
       }
       newSecurity={draft.security}

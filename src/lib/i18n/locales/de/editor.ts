@@ -102,6 +102,8 @@ export const editorTexts: typeof englishTexts = {
     startsAfterBirth: 'Für %{names} beginnt er erst nach der Geburt.',
     inOpeningBalance:
       'Einzahlungen bis zum %{date} gehören zum Anfangsbestand und zählen nicht doppelt.',
+    deleteInOpeningBalance:
+      'Einzahlungen bis zum %{date} bleiben im Anfangsbestand. Spätere zählen dann nicht mehr mit.',
   },
   interval: {
     1: 'Monatlich',

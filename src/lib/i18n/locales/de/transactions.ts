@@ -65,8 +65,7 @@ export const transactionTexts: typeof englishTexts = {
     falseLoss:
       'Bis dieser Eintrag korrigiert oder entfernt ist, würden %{amount} zu Unrecht als Verlust zählen.',
     saveAnyway: 'Trotzdem speichern',
-    fullyRecorded:
-      'Diese Einzahlungen ergeben mindestens den ganzen Anfangsbestand vom %{date} für %{name}. Lindling behält dann nur seine Anteile, als Auszug.',
+    opening_balance: 'Das passt nicht zum Anfangsbestand vom %{date} für %{name}.',
   },
   unitsError: {
     missing: 'Bitte geben Sie die Zahl der Anteile ein.',

@@ -98,6 +98,8 @@ export const editorTexts = {
     startsAfterBirth: 'For %{names} it starts only after their birth.',
     inOpeningBalance:
       'Payments until %{date} are part of the opening balance, and do not count twice.',
+    deleteInOpeningBalance:
+      'Payments until %{date} stay in the opening balance. Later ones no longer count in the figures.',
   },
   interval: {
     1: 'Monthly',

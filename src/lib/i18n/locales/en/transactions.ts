@@ -57,8 +57,7 @@ export const transactionTexts = {
     falseGain: 'Until that entry is corrected or removed, %{amount} would wrongly count as gain.',
     falseLoss: 'Until that entry is corrected or removed, %{amount} would wrongly count as loss.',
     saveAnyway: 'Save anyway',
-    fullyRecorded:
-      'These payments add up to at least the whole opening balance of %{date} for %{name}. Lindling then keeps only its units, as a statement.',
+    opening_balance: 'This does not fit the opening balance of %{date} for %{name}.',
   },
   unitsError: {
     missing: 'Enter the number of units.',
