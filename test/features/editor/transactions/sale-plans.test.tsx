@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openPage } from './support/grandchild-page';
-import { pickDate, press } from '../../../support/app-driver';
+import { pickDate, press, typeText } from '../../../support/app-driver';
 import { buildFundSwitch, buildPlan, buildWithdrawal } from '../../../support/builders';
 import { readStoredPlans } from '../../../support/test-device';
 
@@ -115,4 +115,23 @@ it("presets a later date's value with the purchases that the plan's end had prev
   await pickDate('Date', '2026-05-15');
 
   expect(screen.getByText(/^Lindling counts €425.00/)).toBeOnTheScreen();
+});
+
+it("keeps a later plan moved when a switch is corrected without the source's prices", async () => {
+  const symbol = 'LCUW.DE';
+  const changes = [{ effectiveMonth: '2026-09', symbol: 'IQQH.DE', isin: null }];
+  const device = await openPage({
+    plans: [
+      buildPlan({ symbol, endDate: '2026-05-15' }),
+      buildPlan({ id: 'later', symbol, startDate: '2026-09-01', changes }),
+    ],
+    transactions: [buildFundSwitch({ symbol })],
+  });
+  await press(/^€425 moved/);
+  await typeText('Amount that moved', '430');
+
+  await press('Save the change of fund');
+
+  expect(screen.getByText(/^€430 moved/)).toBeOnTheScreen();
+  expect(readStoredPlans(device)[1].changes).toEqual(changes);
 });

@@ -5,6 +5,7 @@ import { getShortSecurityName } from '@/domain/portfolio/portfolio';
 import { listDetachedPlans, listMovablePlans, movePlan } from '@/domain/portfolio/sale-plans';
 import type { FundSwitch } from '@/domain/portfolio/transaction';
 import { replacePlans } from '@/domain/portfolio/transaction-edits';
+import { listUnique } from '@/domain/util/collections';
 
 import { PlansSwitch } from './plans-switch';
 import { SaleAmountField, SourceFields } from './sale-fields';
@@ -44,11 +45,10 @@ export function FundSwitchForm({
   const reading = readSaleDraft(draft, props);
   const { amountCents } = reading;
   const detachedPlans = listDetachedPlans(grandchild, stored);
-  const plans = listMovablePlans(
-    replacePlans(grandchild, detachedPlans),
-    draft,
-    context.marketData,
-  );
+  const plans = listUnique([
+    ...listMovablePlans(replacePlans(grandchild, detachedPlans), draft, context.marketData),
+    ...(symbol === stored?.symbol ? detachedPlans : []),
+  ]);
   const fieldProps = { context, grandchild, draft, reading, onChange: updateDraft };
 
   function checkTarget(): string | undefined {
