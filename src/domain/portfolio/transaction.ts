@@ -65,6 +65,10 @@ export function isClosingTransaction(transaction: Transaction): boolean {
   return transaction.kind === 'fund_switch' || transaction.closesPosition;
 }
 
+export function isClosingSale(transaction: Transaction): boolean {
+  return transaction.kind !== 'statement' && isClosingTransaction(transaction);
+}
+
 /** Returns the amount of a sale or an opening balance, and 0 for any other statement. */
 export function getStatedCents(transaction: Transaction): number {
   if (transaction.kind !== 'statement') return transaction.amountCents;

@@ -10,7 +10,7 @@ import {
 import { getFeeCents, listPlanSymbols, type Plan } from '../plan/plan';
 import { listScheduledPurchases, type ScheduledPurchase } from '../plan/schedule';
 import { listSymbols, type Grandchild } from '../portfolio/portfolio';
-import { isClosingTransaction, listTransactionSymbols } from '../portfolio/transaction';
+import { isClosingSale, listTransactionSymbols } from '../portfolio/transaction';
 import { getEarlierDate, getWeekdayOnOrAfter, type IsoDate } from '../util/iso-date';
 
 /** The order of events within one day. Those of equal rank keep the order of their transactions. */
@@ -129,9 +129,7 @@ export function listPositionEvents(
     getQuotes,
     today,
   );
-  const closingSales = transactions.filter(
-    ({ transaction }) => transaction.kind !== 'statement' && isClosingTransaction(transaction),
-  );
+  const closingSales = transactions.filter(({ transaction }) => isClosingSale(transaction));
   const positions = new Map<string, PositionEvents>();
   for (const symbol of listSymbols([grandchild])) {
     const quotes = getQuotes(symbol);

@@ -33,7 +33,6 @@ export function computePositions(
         pendingCount,
         overdueCents,
         unpricedCents,
-
         grandchildId: grandchild.id,
         symbol,
         // Without a close or a rate no event adds units.

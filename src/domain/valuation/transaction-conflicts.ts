@@ -5,7 +5,8 @@ import type { ValuationInput } from './valuation';
 import type { Grandchild, Portfolio } from '../portfolio/portfolio';
 import {
   findOpeningBalance,
-  isClosingTransaction,
+  getStatedCents,
+  isClosingSale,
   isOpeningBalance,
   type Transaction,
 } from '../portfolio/transaction';
@@ -79,8 +80,7 @@ function findRestoredSale(
   grandchild: Grandchild,
   originalGrandchildren: Grandchild[],
 ): TransactionConflict | undefined {
-  for (const sale of grandchild.transactions) {
-    if (sale.kind === 'statement' || !isClosingTransaction(sale)) continue;
+  for (const sale of grandchild.transactions.filter(isClosingSale)) {
     const balance = findOpeningBalance(grandchild.transactions, sale.symbol, sale.date);
     const original =
       balance && originalGrandchildren.find(({ transactions }) => transactions.includes(balance));
@@ -88,7 +88,7 @@ function findRestoredSale(
       original &&
       !original.transactions.some(({ id, date }) => id === sale.id && date <= balance.date)
     )
-      return { transaction: balance, grandchild, gainCents: sale.amountCents };
+      return { transaction: balance, grandchild, gainCents: getStatedCents(sale) };
   }
   return undefined;
 }
