@@ -1,3 +1,4 @@
+import { buildStatement } from '../../test/support/builders';
 import { longHistory } from '../support/portfolios';
 
 function openPage(path, query?) {
@@ -10,6 +11,18 @@ function fillStatement(unitsText) {
     await openPage('emma/statement', { symbol: 'VWCE.DE' })(app);
     await app.fill('statement.units', unitsText);
   };
+}
+
+function openWithOpeningBalance(app, path, query?) {
+  const [emma, ...siblings] = longHistory.grandchildren;
+  const balance = buildStatement({
+    date: '2026-12-30',
+    units: 60,
+    close: 166,
+    totalPaidInCents: 700_000,
+  });
+  const grandchildren = [{ ...emma, transactions: [balance] }, ...siblings];
+  return app.open(path, { portfolios: [{ ...longHistory, grandchildren }], query });
 }
 
 export const transactionScenes = {
@@ -27,6 +40,15 @@ export const transactionScenes = {
     await app.searchSecurity('VTI');
     await app.fill('statement.units', '21.4');
     await app.fill('openingBalance.paidIn', '4000');
+  },
+  'opening-balance-correction': (app) =>
+    openWithOpeningBalance(app, '/edit/family/grandchildren/emma/opening_balance', {
+      transactionId: 'statement',
+    }),
+  'opening-balance-plan': (app) => openWithOpeningBalance(app, '/edit/family/plans/plan/start'),
+  'opening-balance-range': async (app) => {
+    await openWithOpeningBalance(app, '/portfolios/family/grandchildren/emma');
+    await app.choose('rangeName.1M');
   },
   'withdrawal-too-large': async (app) => {
     await openPage('emma/withdrawal', { transactionId: 'withdrawal' })(app);
